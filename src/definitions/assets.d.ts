@@ -1,0 +1,14 @@
+declare module '*.webp' {
+    const asset: number;
+    export default asset;
+}
+
+declare module '*.png' {
+    const asset: number;
+    export default asset;
+}
+
+declare module '*.wav' {
+    const asset: number;
+    export default asset;
+}

@@ -1,0 +1,3 @@
+export const IMAGE_STYLES = ['realistic', 'toy'] as const;
+
+export type ImageStyle = (typeof IMAGE_STYLES)[number];

@@ -1,0 +1,6 @@
+export type SoundId = 'correct' | 'wrong' | 'finish';
+
+export interface SoundPlayer {
+    /** Restarts the sound when it is already playing. */
+    playSound(soundId: SoundId): void;
+}

@@ -1,0 +1,4 @@
+export interface WakeLock {
+    acquireLock(): void;
+    releaseLock(): void;
+}
