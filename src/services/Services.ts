@@ -1,3 +1,4 @@
+import type {Accessibility} from './Accessibility';
 import type {AppLifecycle} from './AppLifecycle';
 import type {DeviceLocale} from './DeviceLocale';
 import type {KeyValueStorage} from './KeyValueStorage';
@@ -17,6 +18,7 @@ export type Services = {
     appLifecycle: AppLifecycle;
     locale: DeviceLocale;
     wakeLock: WakeLock;
+    accessibility: Accessibility;
     /** Milliseconds since the Unix epoch. */
     getTime: () => number;
     /** A uniform value in [0, 1). */
