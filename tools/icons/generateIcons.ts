@@ -1,0 +1,3 @@
+import {generateTabIcons} from './generateTabIcons';
+
+generateTabIcons();
