@@ -1,0 +1,9 @@
+export type SessionResult = {
+    correctCount: number;
+    totalCount: number;
+    starCount: number;
+    coinsEarned: number;
+    missedFoodIds: string[];
+    /** Always false in free play. */
+    isLevelCleared: boolean;
+};
