@@ -1,0 +1,51 @@
+import type {SessionConfig} from '../entities/SessionConfig';
+import type {AppThunk} from './createStore';
+import {addTeamPoints, markAnswerRevealed} from './liveSessionSlice';
+import {selectContinuationPlan, selectHasUnshownFoods, selectLiveSession, selectSessionMode} from './sessionSelectors';
+import {advanceQuestion, finishSession, replaceSession, startSession} from './sessionThunks';
+
+export function startMasterSession(config: SessionConfig, teamNames: string[]): AppThunk {
+    const trimmedNames = teamNames.map(name => name.trim());
+    return startSession(config, trimmedNames);
+}
+
+export function revealAnswer(): AppThunk {
+    return dispatch => {
+        dispatch(markAnswerRevealed());
+    };
+}
+
+/** Works with or without a reveal, and finishes the session after the last food. */
+export function showNextFood(): AppThunk {
+    return dispatch => {
+        dispatch(markAnswerRevealed());
+        dispatch(advanceQuestion());
+    };
+}
+
+/** A score stops at 0. */
+export function changeTeamScore(teamIndex: number, scoreDelta: number): AppThunk {
+    return dispatch => {
+        dispatch(addTeamPoints({teamIndex, scoreDelta}));
+    };
+}
+
+/** Finishes at any question, which only Quiz Master allows. */
+export function finishMasterSession(): AppThunk {
+    return (dispatch, getState) => {
+        if (selectSessionMode(getState()).kind === 'host') {
+            dispatch(finishSession());
+        }
+    };
+}
+
+/** Keep Playing: follows a finished session with a new one that has the same teams and scores, and unshown foods. */
+export function continueMasterSession(): AppThunk {
+    return (dispatch, getState) => {
+        const state = getState();
+        const {config, session, teams} = selectLiveSession(state);
+        if (session.status === 'finished' && selectHasUnshownFoods(state)) {
+            dispatch(replaceSession({config, plan: selectContinuationPlan(state), teams}));
+        }
+    };
+}

@@ -1,0 +1,53 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import * as v from 'valibot';
+import {formatTimestamp} from '../entities/fieldSchemas';
+import {
+    createProfileSchema,
+    INITIAL_PROFILE_PROGRESS,
+    MAX_VOICE_RATE,
+    MIN_VOICE_RATE,
+    type Settings,
+} from '../entities/Profile';
+import {appendOutcome, getAdjustedDifficulty} from '../rules/difficulty';
+import {HINT_COST} from '../rules/scoring';
+import {addSoloAnswer, applyHint, applySessionResult, openSession, resetProgress} from './actions';
+
+export const profileSlice = createSlice({
+    name: 'profile',
+    // Redux requires an initial state; loadStore always preloads the real profile.
+    initialState: v.parse(createProfileSchema('en', formatTimestamp(0)), {}),
+    reducers: {
+        changeSettings(profile, {payload}: PayloadAction<Partial<Settings>>) {
+            Object.assign(profile, payload);
+            profile.voiceRate = Math.min(Math.max(profile.voiceRate, MIN_VOICE_RATE), MAX_VOICE_RATE);
+        },
+    },
+    extraReducers: builder =>
+        builder
+            .addCase(openSession, (profile, {payload}) => {
+                const {config} = payload.liveSession;
+                if (config.kind === 'level') {
+                    profile.lastPlayedTrack = config.track;
+                }
+            })
+            .addCase(addSoloAnswer, (profile, {payload}) => {
+                if (payload.isRated) {
+                    profile.recentAnswerOutcomes = appendOutcome(profile.recentAnswerOutcomes, payload.isCorrect);
+                }
+            })
+            .addCase(applyHint, profile => {
+                profile.coins -= HINT_COST;
+            })
+            .addCase(applySessionResult, (profile, {payload}) => {
+                profile.coins += payload.result.coinsEarned;
+                profile.finishedSessionCount += 1;
+                const difficulty = getAdjustedDifficulty(profile);
+                if (difficulty !== profile.freePlayDifficultyMax) {
+                    profile.freePlayDifficultyMax = difficulty;
+                    profile.recentAnswerOutcomes = [];
+                }
+            })
+            .addCase(resetProgress, profile => ({...profile, ...INITIAL_PROFILE_PROGRESS})),
+});
+
+export const {changeSettings} = profileSlice.actions;

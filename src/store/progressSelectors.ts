@@ -1,0 +1,38 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {FOODS} from '../data/foods';
+import type {FoodStat} from '../entities/FoodStat';
+import type {LevelKey, Track} from '../entities/Level';
+import type {LevelProgress} from '../entities/LevelProgress';
+import type {ModeId} from '../entities/QuizMode';
+import type {RootState} from './createStore';
+
+const CATALOG_FOOD_IDS = new Set(FOODS.map(food => food.id));
+
+export function selectModeBestStars(state: RootState, modeId: ModeId): number {
+    return state.modeBests.find(best => best.modeId === modeId)?.bestStars ?? 0;
+}
+
+/** One record per level of `track`, in level order. */
+export const selectTrackProgress = createSelector(
+    [(state: RootState) => state.levelProgress, (_: RootState, track: Track) => track],
+    (levelProgress, track): LevelProgress[] => levelProgress.filter(record => record.track === track),
+);
+
+/** Counts both tracks. */
+export function selectClearedLevelCount(state: RootState): number {
+    return state.levelProgress.filter(record => record.clearedAt !== null).length;
+}
+
+/** The first uncleared level of the last played track, or its last level when all are cleared. */
+export const selectContinueLevel = createSelector(
+    [(state: RootState) => selectTrackProgress(state, state.profile.lastPlayedTrack)],
+    (records): LevelKey => {
+        const {track, number} = records.find(record => record.clearedAt === null) ?? records[records.length - 1];
+        return {track, number};
+    },
+);
+
+/** One record per catalog food that was a target. Records of foods outside the catalog stay in storage only. */
+export const selectFoodStats = createSelector([(state: RootState) => state.foodStats], (foodStats): FoodStat[] =>
+    foodStats.filter(stat => CATALOG_FOOD_IDS.has(stat.foodId)),
+);
