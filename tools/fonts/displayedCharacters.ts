@@ -9,7 +9,6 @@ import type {Language} from '../../src/entities/Language';
 type Translations = string | {[key: string]: Translations};
 
 const LOCALES_DIRECTORY = path.join(__dirname, '../../src/locales');
-const PRINTABLE_ASCII = Array.from({length: 0x7f - 0x20}, (_, index) => String.fromCharCode(0x20 + index));
 
 function flattenTranslations(translations: Translations): string[] {
     return typeof translations === 'string' ? [translations] : Object.values(translations).flatMap(flattenTranslations);
@@ -26,7 +25,6 @@ function readLocaleStrings(language: Language): string[] {
 export function getDisplayedCharacters(language: Language): string[] {
     const foodNames = FOODS.map(food => food.names[language]);
     const strings = [
-        ...PRINTABLE_ASCII,
         ...foodNames,
         // Word Puzzle tiles are upper case.
         ...foodNames.map(name => name.toUpperCase()),
@@ -35,5 +33,5 @@ export function getDisplayedCharacters(language: Language): string[] {
         LANGUAGE_NAMES[language],
         ...readLocaleStrings(language),
     ];
-    return [...new Set(strings.join('').replaceAll('\n', ''))];
+    return [...new Set(strings.join(''))];
 }

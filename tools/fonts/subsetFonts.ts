@@ -2,13 +2,15 @@ import {copyFile, readFile, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import subsetFont from 'subset-font';
 import {LANGUAGES} from '../../src/entities/Language';
-import {FONT_FAMILIES, LOGO_FONT_FAMILY} from '../../src/styles/fonts';
+import {FONT_FAMILIES} from '../../src/styles/fonts';
 import {getDisplayedCharacters} from './displayedCharacters';
 
 type SourceFont = {postScriptName: string; packageName: string; filePath: string};
 
 const PACKAGES_DIRECTORY = path.join(__dirname, '../../node_modules/@expo-google-fonts');
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../assets/fonts');
+
+const PRINTABLE_ASCII = Array.from({length: 0x7f - 0x20}, (_, index) => String.fromCharCode(0x20 + index));
 
 // The OpenType name records that hold the licence description and its URL.
 const LICENSE_NAME_IDS = [13, 14];
@@ -27,11 +29,8 @@ const SOURCE_FONTS: SourceFont[] = [
 ];
 
 function getSubsetCharacters(fontFamily: string): string[] {
-    if (fontFamily === LOGO_FONT_FAMILY) {
-        return getDisplayedCharacters('en');
-    }
     const languages = LANGUAGES.filter(language => Object.values(FONT_FAMILIES[language]).includes(fontFamily));
-    return languages.flatMap(getDisplayedCharacters);
+    return [...PRINTABLE_ASCII, ...languages.flatMap(getDisplayedCharacters)];
 }
 
 async function writeSubset({postScriptName, packageName, filePath}: SourceFont): Promise<void> {
