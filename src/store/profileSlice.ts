@@ -1,16 +1,27 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import * as v from 'valibot';
+import {getMode} from '../data/modes';
 import {formatTimestamp} from '../entities/fieldSchemas';
 import {
     createProfileSchema,
     INITIAL_PROFILE_PROGRESS,
     MAX_VOICE_RATE,
     MIN_VOICE_RATE,
+    type Profile,
     type Settings,
 } from '../entities/Profile';
 import {appendOutcome, getAdjustedDifficulty} from '../rules/difficulty';
+import {isSoloMode} from '../rules/modes';
 import {HINT_COST} from '../rules/scoring';
 import {addSoloAnswer, applyHint, applySessionResult, openSession, resetProgress} from './actions';
+
+function adjustDifficulty(profile: Profile): void {
+    const difficulty = getAdjustedDifficulty(profile);
+    if (difficulty !== profile.freePlayDifficultyMax) {
+        profile.freePlayDifficultyMax = difficulty;
+        profile.recentAnswerOutcomes = [];
+    }
+}
 
 export const profileSlice = createSlice({
     name: 'profile',
@@ -38,13 +49,11 @@ export const profileSlice = createSlice({
             .addCase(applyHint, profile => {
                 profile.coins -= HINT_COST;
             })
-            .addCase(applySessionResult, (profile, {payload}) => {
-                profile.coins += payload.result.coinsEarned;
+            .addCase(applySessionResult, (profile, {payload: {config, result}}) => {
+                profile.coins += result.coinsEarned;
                 profile.finishedSessionCount += 1;
-                const difficulty = getAdjustedDifficulty(profile);
-                if (difficulty !== profile.freePlayDifficultyMax) {
-                    profile.freePlayDifficultyMax = difficulty;
-                    profile.recentAnswerOutcomes = [];
+                if (config.kind === 'mode' && isSoloMode(getMode(config.modeId))) {
+                    adjustDifficulty(profile);
                 }
             })
             .addCase(resetProgress, profile => ({...profile, ...INITIAL_PROFILE_PROGRESS})),
