@@ -1,4 +1,4 @@
-import sharp from 'sharp';
+import {renderSvg} from './renderSvg';
 import {writeImage} from './writeImage';
 
 const ICON_SIZE_DP = 26;
@@ -19,9 +19,8 @@ const ICON_SHAPES = {
 export async function generateTabIcons(): Promise<void> {
     for (const [iconName, shapes] of Object.entries(ICON_SHAPES)) {
         for (const [index, suffix] of SCALE_SUFFIXES.entries()) {
-            const size = ICON_SIZE_DP * (index + 1);
-            const svg = `<svg width="${size}" height="${size}" viewBox="0 0 ${ICON_SIZE_DP} ${ICON_SIZE_DP}">${shapes}</svg>`;
-            await writeImage(sharp(Buffer.from(svg)), `assets/icons/${iconName}${suffix}.png`);
+            const icon = await renderSvg(shapes, ICON_SIZE_DP, ICON_SIZE_DP * (index + 1));
+            writeImage(`assets/icons/${iconName}${suffix}.png`, icon);
         }
     }
 }

@@ -1,12 +1,7 @@
-import {mkdirSync} from 'node:fs';
+import {mkdirSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
-import type {Sharp} from 'sharp';
 
-export const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
-
-/** Writes `image` as a PNG file at `relativePath`, relative to the project directory. */
-export async function writeImage(image: Sharp, relativePath: string): Promise<void> {
-    const outputPath = path.join(PROJECT_DIRECTORY, relativePath);
+export function writeImage(outputPath: string, image: Buffer): void {
     mkdirSync(path.dirname(outputPath), {recursive: true});
-    await image.png({compressionLevel: 9}).toFile(outputPath);
+    writeFileSync(outputPath, image);
 }
