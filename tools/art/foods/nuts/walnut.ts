@@ -1,0 +1,156 @@
+import type {Vector3} from 'three';
+import {blendColors} from '../../geometry/color';
+import {type Metaball, createBranch, createSmoothUnion} from '../../geometry/implicit';
+import {TAU, evaluateGaussian, smoothstep, vec3} from '../../geometry/math';
+import {type Mesh, type Shader, shadeMesh} from '../../geometry/mesh';
+import {sampleNoise, warpPosition} from '../../geometry/noise';
+import {poseAccessory, poseGroup} from '../../geometry/pose';
+import {deformMesh, transformMesh} from '../../geometry/transform';
+import {createVeinMap} from '../../geometry/veins';
+import {createWhole} from '../../parts/body';
+import {addToyFace} from '../../parts/toyFace';
+import type {Style} from '../../style';
+
+const PALETTE = {
+    shell: {realistic: 0xcba374, toy: 0xcf9858},
+    patch: 0xa8723e,
+    highlight: 0xe2c79c,
+    furrow: {realistic: 0x80542c, toy: 0x74401a},
+    seam: 0x4a2c16,
+    kernelCrease: {realistic: 0x6e3a16, toy: 0x9a5622},
+    kernel: {realistic: 0xb57c3e, toy: 0xe4ac60},
+    kernelCrest: {realistic: 0xdcb676, toy: 0xf4cc88},
+};
+const PROFILE = [
+    [0, -1.05],
+    [0.42, -0.97],
+    [0.82, -0.58],
+    [0.95, 0],
+    [0.82, 0.56],
+    [0.46, 0.95],
+    [0.14, 1.09],
+    [0, 1.14],
+] as const;
+const VEIN_ROOT_XS = [-0.85, -0.68, -0.36, -0.2, -0.05, 0.1, 0.26, 0.38, 0.66, 0.84];
+const WRINKLE = {
+    frequency: {realistic: 2.9, toy: 2.3},
+    depth: {realistic: 0.034, toy: 0.04},
+    shade: {realistic: 0.3, toy: 0.55},
+};
+/** The [x, y] tips of the lobes of one wing of the kernel. */
+const KERNEL_LOBE_TIPS = [
+    [0.24, 0.7],
+    [0.46, 0.56],
+    [0.58, 0.26],
+    [0.6, -0.08],
+    [0.54, -0.42],
+    [0.3, -0.74],
+] as const;
+const SEAM_AZIMUTH = {realistic: 42, toy: 0};
+const SHELL_POSE = {realistic: {rotation: [0, -66, 14]}, toy: {scale: [1.08, 1, 0.96], rotation: [0, -5, 0]}} as const;
+const KERNEL_POSE = {
+    realistic: {scale: 0.95, rotation: [44, 8, -20], position: [1.2, -1.35, 0]},
+    toy: {scale: 0.7, rotation: [56, 10, -6], position: [1.2, -0.9, 0]},
+} as const;
+const FACE = {expression: 'smile', size: 0.92, roll: 5, offset: [0, -0.13], blushColor: 0xff8670} as const;
+
+/** Returns 0 where the toy's face needs a smooth shell, and 1 elsewhere. */
+function getReliefMask(style: Style, {x, y, z}: Vector3): number {
+    return style.isToy && y < 0 ? smoothstep(0.75, 1.1, Math.hypot(x / 0.7, (z - 0.12) / 0.42)) : 1;
+}
+
+/** Returns 1 along meandering lines, the zero set of noise. It is present in both styles. */
+function sampleWrinkle(position: Vector3, frequency: number): number {
+    return evaluateGaussian(sampleNoise(warpPosition(position, {frequency: 2.5, amplitude: 0.03}), {frequency}), 0.38);
+}
+
+/** The seam of the shell lies in the x = 0 plane. */
+function createShellShader(style: Style): Shader {
+    const palette = style.resolveValues(PALETTE);
+    const {frequency, depth, shade} = style.resolveValues(WRINKLE);
+    const seamWidth = style.selectValue({realistic: 0.012, toy: 0.03});
+    const roots = VEIN_ROOT_XS.map(x => ({x, y: -0.95, angle: 0, length: 1.8, width: 0.007, branchDepth: 1}));
+    const sampleVeins = createVeinMap({roots, tortuosity: 0.36, branchSpacing: 0.42, seed: 3});
+    return ({position, u, v}) => {
+        const patch = style.sampleNoise(position, {frequency: 2.6, octaves: 4});
+        const grain = style.sampleNoise(position, {frequency: 26, octaves: 3});
+        const mask = getReliefMask(style, position);
+        const seamDistance = Math.cos(u * TAU) * Math.hypot(position.x, position.y) + 0.012 * patch;
+        const flange = mask * evaluateGaussian(seamDistance, 0.12);
+        const seam = mask * evaluateGaussian(seamDistance, seamWidth);
+        const relief = mask * (1 - flange) * smoothstep(0, 0.12, Math.min(v, 1 - v));
+        const furrow = style.realism * relief * Math.exp(-sampleVeins(2 * u - 1, 2 * v - 1).distance / 0.014);
+        const wrinkle = relief * sampleWrinkle(vec3(Math.abs(position.x), position.y, 0.55 * position.z), frequency);
+        const pit = relief * style.sampleSpots(position, {frequency: 6, radius: 0.45 + 0.1 * grain});
+        return {
+            color: blendColors(
+                palette.shell,
+                [palette.patch, 0.2 + 0.5 * patch],
+                [palette.highlight, 0.3 * (grain - patch)],
+                [palette.furrow, shade * wrinkle + 0.55 * furrow + 0.35 * pit - 0.25 * grain],
+                [
+                    palette.seam,
+                    0.85 * seam + 0.5 * style.sampleSpots(position, {frequency: 30, radius: 0.25, density: 0.4}),
+                ],
+            ),
+            roughness: 0.45 + 0.2 * furrow,
+            height:
+                0.08 * flange - 0.04 * seam - depth * wrinkle - 0.02 * (furrow + pit) + 0.0016 * grain + 0.01 * patch,
+        };
+    };
+}
+
+function createShell(style: Style): Mesh {
+    const asymmetry = 0.035 * style.realism;
+    const shell = createWhole({profile: PROFILE, asymmetry, material: 'matte', shadeSkin: createShellShader(style)});
+    return transformMesh(shell, {rotation: [0, 0, style.selectValue(SEAM_AZIMUTH)]});
+}
+
+function createKernelWing(side: number): Metaball[] {
+    return KERNEL_LOBE_TIPS.flatMap(([x, y]) =>
+        createBranch({
+            start: vec3(0.25 * side, 0.65 * y, 0.08),
+            end: vec3(x * side, y),
+            startRadius: 0.16,
+            endRadius: 0.145,
+        }),
+    );
+}
+
+/** Returns a domed half kernel in the XY plane: two folded wings that a low bridge joins. */
+function createKernel(style: Style): Mesh {
+    const palette = style.resolveValues(PALETTE);
+    const bridge = createBranch({start: vec3(0, -0.35), end: vec3(0, 0.6), startRadius: 0.13, endRadius: 0.08});
+    const union = createSmoothUnion([...bridge, ...[-1, 1].flatMap(createKernelWing)], {
+        blendRadius: 0.018,
+        cellSize: 0.007,
+    });
+    const kernel = shadeMesh(union, 'satin', ({position, normal}) => {
+        const {x, y, z} = position;
+        const wingTop = smoothstep(0.08, 0.18, Math.abs(x)) * smoothstep(-0.3, 0.9, normal.z);
+        const crease = wingTop * sampleWrinkle(vec3(Math.abs(x), 0.75 * y, 0.3 * z), 2.6);
+        const crinkle = style.sampleNoise(position, {frequency: 6, octaves: 4});
+        const vein = style.realism * evaluateGaussian(crinkle, 0.07);
+        return {
+            color: blendColors(
+                palette.kernel,
+                [
+                    palette.kernelCrest,
+                    0.6 * (1 - crease) + 0.4 * style.sampleNoise(position, {frequency: 2.5, octaves: 3}),
+                ],
+                [palette.kernelCrease, 0.5 * crease ** 2 + 0.22 * vein + 0.45 * evaluateGaussian(x, 0.1)],
+            ),
+            roughness: 0.44,
+            height: 0.03 - 0.08 * crease + 0.007 * crinkle,
+        };
+    });
+    return deformMesh(kernel, point => {
+        point.z -= 0.25 * (point.x ** 2 + point.y ** 2);
+        return warpPosition(point, {frequency: 1.8, amplitude: 0.035 * style.realism});
+    });
+}
+
+export default function buildWalnut(style: Style): Mesh[] {
+    const shell = poseGroup([createShell(style)], style.selectValue(SHELL_POSE));
+    return [...addToyFace(style, shell, FACE), ...poseAccessory([createKernel(style)], style.selectValue(KERNEL_POSE))];
+}
