@@ -1,0 +1,36 @@
+import type {CloseUpCrop} from '../../../src/entities/CloseUpCrop';
+import type {ImageStyle} from '../../../src/entities/ImageStyle';
+import {getDetailScores} from './detailScores';
+import {getFaceMask} from './faceMask';
+import {createMeanSampler, GRID_SIZE, isOpaque, type Pixel, type Square} from './pixelGrid';
+
+const CROP_SIZES = [36, 32, 28, 24, 20, 16, 12];
+const MIN_OPAQUE_FRACTION = 0.9;
+// At 0 the smallest square on an edge always wins; at 2 the largest square always wins.
+const SIZE_EXPONENT = 1.5;
+
+const CANDIDATE_SQUARES = CROP_SIZES.flatMap(size => {
+    const offsets = Array.from({length: GRID_SIZE - size + 1}, (_, offset) => offset);
+    return offsets.flatMap(top => offsets.map(left => ({left, top, size})));
+});
+
+/** Finds the opaque square with the most detail, preferring larger squares and avoiding a toy's face. */
+export function findCloseUpCrop(pixels: Pixel[], imageStyle: ImageStyle): CloseUpCrop | null {
+    const faceMask = imageStyle === 'toy' ? getFaceMask(pixels) : pixels.map(() => false);
+    const getOpaqueFraction = createMeanSampler(pixels.map(isOpaque));
+    const getFaceFraction = createMeanSampler(faceMask);
+    const getMeanDetail = createMeanSampler(
+        getDetailScores(pixels).map((score, index) => (faceMask[index] ? 0 : score)),
+    );
+    const getScore = (square: Square): number =>
+        getMeanDetail(square) * (1 - getFaceFraction(square)) * square.size ** SIZE_EXPONENT;
+
+    const opaqueSquares = CANDIDATE_SQUARES.filter(square => getOpaqueFraction(square) >= MIN_OPAQUE_FRACTION);
+    if (opaqueSquares.length === 0) {
+        return null;
+    }
+    const {left, top, size} = opaqueSquares.reduce((best, square) =>
+        getScore(square) > getScore(best) ? square : best,
+    );
+    return {x: left / GRID_SIZE, y: top / GRID_SIZE, size: size / GRID_SIZE};
+}
