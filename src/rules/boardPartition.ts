@@ -26,33 +26,36 @@ export function getSequenceLengths(targetCount: number): number[] {
     return lengths;
 }
 
-/** Returns clusters of confusable foods, largest first. */
-function clusterFoods(foods: Food[], language: Language): Food[][] {
-    const clusters: Food[][] = [];
-    for (const food of foods) {
-        const cluster = clusters.find(members => members.some(member => areFoodsConfusable(member, food, language)));
-        if (cluster) {
-            cluster.push(food);
-        } else {
-            clusters.push([food]);
-        }
-    }
-    return clusters.sort((first, second) => second.length - first.length);
+type TargetConflicts = {food: Food; confusableFoods: Food[]};
+
+function countConflicts({confusableFoods}: TargetConflicts, foods: Food[]): number {
+    return confusableFoods.filter(food => foods.includes(food)).length;
 }
 
 /**
- * Distributes `targets` round-robin over boards of `boardSizes`, whose sum is the target count. Confusable foods are
- * consecutive in the queue, so they go to different boards.
+ * Distributes `targets` over boards of `boardSizes`, whose sum is the target count, and keeps confusable foods apart.
+ * This is greedy graph colouring: the most constrained food goes first, to the open board with the fewest conflicts.
  */
 export function partitionTargets(targets: Food[], boardSizes: number[], language: Language): Food[][] {
-    const queue = clusterFoods(targets, language).flat();
     const boards: Food[][] = boardSizes.map(() => []);
-    let queueIndex = 0;
-    for (let roundIndex = 0; roundIndex < Math.max(...boardSizes); roundIndex++) {
-        for (const board of boards.filter((_, boardIndex) => roundIndex < boardSizes[boardIndex])) {
-            board.push(queue[queueIndex]);
-            queueIndex += 1;
-        }
+    let queue: TargetConflicts[] = targets
+        .map(food => ({
+            food,
+            confusableFoods: targets.filter(other => other !== food && areFoodsConfusable(food, other, language)),
+        }))
+        .sort((first, second) => second.confusableFoods.length - first.confusableFoods.length);
+
+    while (queue.length > 0) {
+        const assignedFoods = boards.flat();
+        const target = queue.find(candidate => countConflicts(candidate, assignedFoods) > 0) ?? queue[0];
+        const [bestBoard] = boards
+            .filter((board, boardIndex) => board.length < boardSizes[boardIndex])
+            .sort(
+                (first, second) =>
+                    countConflicts(target, first) - countConflicts(target, second) || first.length - second.length,
+            );
+        bestBoard.push(target.food);
+        queue = queue.filter(candidate => candidate !== target);
     }
     return boards;
 }
