@@ -1,0 +1,13 @@
+import {createTheme} from '@rneui/themed';
+import {COLORS, HUES} from './colors';
+
+export const THEME = createTheme({
+    mode: 'light',
+    lightColors: {
+        primary: HUES.green.fill,
+        background: COLORS.surface,
+        black: COLORS.text,
+        divider: COLORS.emptySlot,
+        error: HUES.red.text,
+    },
+});
