@@ -1,9 +1,12 @@
 import {createContext, useContext} from 'react';
+import type {Narrator} from './Narrator';
 import type {Services} from './Services';
 
-export const ServicesContext = createContext<Services | null>(null);
+export type AppServices = Services & {narrator: Narrator};
 
-export function useServices(): Services {
+export const ServicesContext = createContext<AppServices | null>(null);
+
+export function useServices(): AppServices {
     const services = useContext(ServicesContext);
     if (!services) {
         throw new Error('useServices was called outside ServicesContext');
