@@ -1,0 +1,53 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, Text, type TextProps} from 'react-native';
+import type {Language} from '../entities/Language';
+import {useScreenSize} from '../hooks/useScreenSize';
+import {useAppSelector} from '../store/hooks';
+import {selectUiLanguage} from '../store/profileSelectors';
+import {COLORS} from '../styles/colors';
+import {FONT_FAMILIES} from '../styles/fonts';
+import {MAX_FONT_SCALE, TEXT_VARIANTS, type TextVariant} from '../styles/typography';
+
+const SYSTEM_FONT_WEIGHTS = {medium: '500', semibold: '700'} as const;
+
+type Props = TextProps & {
+    variant: TextVariant;
+    color?: string;
+    /**
+     * The content's language, which selects the font; the default is the UI language. The bundled fonts are subsets,
+     * so romanisation and typed text use 'system'.
+     */
+    language?: Language | 'system';
+    isCentered?: boolean;
+};
+
+export function AppText({
+    variant,
+    color = COLORS.text,
+    language,
+    isCentered,
+    style,
+    ...textProps
+}: Props): ReactElement {
+    const uiLanguage = useAppSelector(selectUiLanguage);
+    const {scale} = useScreenSize();
+    const {fontSize, weight} = TEXT_VARIANTS[variant];
+    const font =
+        language === 'system'
+            ? {fontWeight: SYSTEM_FONT_WEIGHTS[weight]}
+            : {fontFamily: FONT_FAMILIES[language ?? uiLanguage][weight]};
+
+    return (
+        <Text
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            adjustsFontSizeToFit={textProps.numberOfLines !== undefined}
+            style={[styles.text, font, {color, fontSize: fontSize * scale}, isCentered && styles.centered, style]}
+            {...textProps}
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    text: {flexShrink: 1, includeFontPadding: false},
+    centered: {textAlign: 'center'},
+});

@@ -1,0 +1,27 @@
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import {MIN_TOUCH_SIZE, SPACING} from '../styles/metrics';
+import {PressableCard} from './PressableCard';
+
+type Props = {label: string; isSelected: boolean; onSelect: () => void; children: ReactNode};
+
+/** One choice of a radio group. */
+export function ChoiceCard({label, isSelected, onSelect, children}: Props): ReactElement {
+    return (
+        <PressableCard
+            role="radio"
+            label={label}
+            aria-checked={isSelected}
+            variant={isSelected ? 'outlined' : 'plain'}
+            onPress={onSelect}
+            style={styles.card}
+            faceStyle={styles.face}>
+            {children}
+        </PressableCard>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: {flexGrow: 1, minHeight: MIN_TOUCH_SIZE},
+    face: {alignItems: 'center', justifyContent: 'center', paddingVertical: SPACING.small},
+});

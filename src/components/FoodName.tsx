@@ -1,0 +1,34 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useFoodLabels} from '../hooks/useFoodLabels';
+import {COLORS} from '../styles/colors';
+import {SPACING} from '../styles/metrics';
+import type {TextVariant} from '../styles/typography';
+import {AppText} from './AppText';
+
+type Props = {foodId: string; variant: TextVariant; hasTranslation?: boolean; isCentered?: boolean};
+
+/** A food's target-language name followed by its romanisation and, optionally, its UI-language name. */
+export function FoodName({foodId, variant, hasTranslation, isCentered}: Props): ReactElement {
+    const getFoodLabels = useFoodLabels();
+    const {name, romanization, translation} = getFoodLabels(foodId);
+
+    return (
+        <View style={[styles.row, isCentered && styles.centered]}>
+            <AppText variant={variant} language={name.language} isCentered={isCentered} numberOfLines={2}>
+                {name.text}
+            </AppText>
+            {romanization !== undefined && (
+                <AppText variant="caption" language="system" color={COLORS.secondaryText}>
+                    {romanization}
+                </AppText>
+            )}
+            {hasTranslation && translation !== undefined && <AppText variant="body">({translation})</AppText>}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: {flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.small},
+    centered: {justifyContent: 'center'},
+});

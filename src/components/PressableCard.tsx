@@ -1,0 +1,40 @@
+import type {ReactElement, ReactNode} from 'react';
+import {Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle} from 'react-native';
+import {useGuardedPress} from '../hooks/useGuardedPress';
+import {Card, type CardAppearance} from './Card';
+
+type Props = CardAppearance &
+    Pick<PressableProps, 'testID' | 'role' | 'aria-checked' | 'aria-selected' | 'hitSlop'> & {
+        /** The accessibility label. */
+        label: string;
+        isDisabled?: boolean;
+        onPress: () => void;
+        style?: StyleProp<ViewStyle>;
+        children?: ReactNode;
+    };
+
+/** A card that sinks onto its edge on touch-down. */
+export function PressableCard(props: Props): ReactElement {
+    const {label, isDisabled, onPress, variant, hue, radius, faceStyle, children, ...pressableProps} = props;
+    const handlePress = useGuardedPress(onPress);
+
+    return (
+        <Pressable role="button" aria-label={label} disabled={isDisabled} onPress={handlePress} {...pressableProps}>
+            {({pressed}) => (
+                <Card
+                    variant={variant}
+                    hue={hue}
+                    radius={radius}
+                    isSunk={pressed}
+                    style={styles.card}
+                    faceStyle={faceStyle}>
+                    {children}
+                </Card>
+            )}
+        </Pressable>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: {flexGrow: 1, flexShrink: 1},
+});

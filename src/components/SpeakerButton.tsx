@@ -1,0 +1,26 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Pressable} from 'react-native';
+import {type Phrase, useSpeech} from '../hooks/useSpeech';
+import {useTouchSize} from '../hooks/useTouchSize';
+import {IconBadge} from './IconBadge';
+
+type Props = {phrase: Phrase; isDisabled?: boolean};
+
+export function SpeakerButton({phrase, isDisabled}: Props): ReactElement {
+    const {t} = useTranslation();
+    const {speakPhrases} = useSpeech();
+    const size = useTouchSize();
+
+    return (
+        <Pressable
+            role="button"
+            aria-label={t('common.listen', {text: phrase.text})}
+            disabled={isDisabled}
+            onPress={() => speakPhrases([phrase])}>
+            {({pressed}) => (
+                <IconBadge icon="volume-high" hue="blue" size={size} variant={pressed ? 'solid' : 'tint'} />
+            )}
+        </Pressable>
+    );
+}

@@ -1,0 +1,14 @@
+import type {ReactElement} from 'react';
+import type {StyleProp, ViewStyle} from 'react-native';
+import {useScreenSize} from '../../hooks/useScreenSize';
+import {IconBadge} from '../IconBadge';
+import type {Outcome} from '../motion/Reaction';
+
+const BADGES = {correct: {icon: 'check', hue: 'green'}, wrong: {icon: 'xmark', hue: 'red'}} as const;
+
+type Props = {outcome: Outcome; style?: StyleProp<ViewStyle>};
+
+export function OutcomeBadge({outcome, style}: Props): ReactElement {
+    const {scale} = useScreenSize();
+    return <IconBadge {...BADGES[outcome]} size={34 * scale} style={style} />;
+}

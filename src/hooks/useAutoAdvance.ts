@@ -1,0 +1,27 @@
+import {useEffect, useState} from 'react';
+import {useAppDispatch} from '../store/hooks';
+import {advanceQuestion} from '../store/sessionThunks';
+import {usePausableTimeout} from './usePausableTimeout';
+
+const FEEDBACK_DELAYS_MS = {correct: 1200, wrong: 2200};
+
+type Options = {
+    /** Null until the question is answered. */
+    outcome: 'correct' | 'wrong' | null;
+    isPaused: boolean;
+    isSpeaking: boolean;
+};
+
+/** Advances once the feedback delay has passed and the name has been spoken. Mount its caller once per question. */
+export function useAutoAdvance({outcome, isPaused, isSpeaking}: Options): void {
+    const dispatch = useAppDispatch();
+    const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
+
+    usePausableTimeout(() => setHasDelayElapsed(true), outcome && FEEDBACK_DELAYS_MS[outcome], isPaused);
+
+    useEffect(() => {
+        if (hasDelayElapsed && !isSpeaking && !isPaused) {
+            dispatch(advanceQuestion());
+        }
+    }, [hasDelayElapsed, isSpeaking, isPaused, dispatch]);
+}
