@@ -1,0 +1,3 @@
+export function DuelPlayScreen(): null {
+    return null;
+}

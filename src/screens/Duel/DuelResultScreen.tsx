@@ -1,0 +1,3 @@
+export function DuelResultScreen(): null {
+    return null;
+}

@@ -1,0 +1,3 @@
+export function AlbumScreen(): null {
+    return null;
+}

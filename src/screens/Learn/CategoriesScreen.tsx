@@ -1,0 +1,3 @@
+export function CategoriesScreen(): null {
+    return null;
+}

@@ -1,0 +1,3 @@
+export function LevelMapScreen(): null {
+    return null;
+}

@@ -1,0 +1,41 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../../components/AppText';
+import {CoinBalance} from '../../../components/CoinBalance';
+import {Coin} from '../../../components/graphics/Coin';
+import {PillButton} from '../../../components/PillButton';
+import {useScreenSize} from '../../../hooks/useScreenSize';
+import {HINT_COST} from '../../../rules/scoring';
+import {useAppDispatch, useAppSelector} from '../../../store/hooks';
+import {selectCanBuyHint} from '../../../store/sessionSelectors';
+import {buyHint} from '../../../store/sessionThunks';
+import {useFooterHeight} from '../boards/useFooterHeight';
+
+export function HintBar(): ReactElement {
+    const {t} = useTranslation();
+    const dispatch = useAppDispatch();
+    const {scale} = useScreenSize();
+    const minHeight = useFooterHeight();
+    const canBuyHint = useAppSelector(selectCanBuyHint);
+
+    return (
+        <View style={[styles.bar, {minHeight}]}>
+            <CoinBalance />
+            <PillButton
+                text={t('play.hint')}
+                label={t('play.hintLabel', {cost: HINT_COST})}
+                icon="lightbulb"
+                hue="yellow"
+                isDisabled={!canBuyHint}
+                onPress={() => dispatch(buyHint())}>
+                <Coin size={22 * scale} />
+                <AppText variant="section">{HINT_COST}</AppText>
+            </PillButton>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    bar: {flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between'},
+});

@@ -1,0 +1,54 @@
+import type {ReactElement} from 'react';
+import {useAnswerFeedback} from '../../../hooks/useAnswerFeedback';
+import {useAutoAdvance} from '../../../hooks/useAutoAdvance';
+import {getTargetIds, hasOptions} from '../../../rules/questions';
+import {useAppDispatch, useAppSelector} from '../../../store/hooks';
+import {selectCurrentQuestion, selectLiveSession} from '../../../store/sessionSelectors';
+import {recordAnswer} from '../../../store/sessionThunks';
+import {Board} from '../boards/Board';
+import {FeedbackBanner} from './FeedbackBanner';
+import {HintBar} from './HintBar';
+import {useSpokenPrompt} from './useSpokenPrompt';
+
+/** One question, from its prompt to its feedback. */
+export function QuestionView({isPaused}: {isPaused: boolean}): ReactElement {
+    const dispatch = useAppDispatch();
+    const {session, phase, imageStyle, removedOptionIds, questionIndex} = useAppSelector(selectLiveSession);
+    const question = useAppSelector(selectCurrentQuestion);
+    const {playFeedback, isSpeaking} = useAnswerFeedback();
+    const targetIds = getTargetIds(question);
+    const correctCount = session.answers.filter(answer => answer.correct && targetIds.includes(answer.foodId)).length;
+    const outcome = correctCount === targetIds.length ? 'correct' : 'wrong';
+
+    useSpokenPrompt(question);
+    useAutoAdvance({outcome: phase === 'feedback' ? outcome : null, isPaused, isSpeaking});
+
+    function handleAnswer(foodId: string, isCorrect: boolean): void {
+        const isAccepted = dispatch(recordAnswer(foodId, isCorrect));
+        if (isAccepted) {
+            playFeedback(foodId, isCorrect);
+        }
+    }
+
+    return (
+        <>
+            <Board
+                question={question}
+                phase={phase}
+                isPaused={isPaused}
+                imageStyle={imageStyle}
+                removedOptionIds={removedOptionIds}
+                onAnswer={handleAnswer}
+            />
+            {hasOptions(question) && <HintBar />}
+            {phase === 'feedback' && (
+                <FeedbackBanner
+                    question={question}
+                    questionIndex={questionIndex}
+                    correctCount={correctCount}
+                    outcome={outcome}
+                />
+            )}
+        </>
+    );
+}

@@ -1,0 +1,61 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AppText} from '../../../components/AppText';
+import {MissedFoodList} from '../../../components/MissedFoodList';
+import {ResultBackdrop} from '../../../components/result/ResultBackdrop';
+import {ScoreSummary} from '../../../components/result/ScoreSummary';
+import {Screen} from '../../../components/Screen';
+import {ScrollArea} from '../../../components/ScrollArea';
+import {Section} from '../../../components/Section';
+import {findNextLevel} from '../../../data/levels';
+import {useResultAnnouncement} from '../../../hooks/useResultAnnouncement';
+import {useScreenPadding} from '../../../hooks/useScreenPadding';
+import {useScreenSize} from '../../../hooks/useScreenSize';
+import {useSelectorSnapshot} from '../../../hooks/useSelectorSnapshot';
+import {selectLiveSession, selectSessionResult} from '../../../store/sessionSelectors';
+import {COLORS} from '../../../styles/colors';
+import {ResultActions} from './ResultActions';
+import {ResultHero} from './ResultHero';
+import {useResultMessage} from './useResultMessage';
+
+const CONFETTI_MIN_STAR_COUNT = 2;
+/** The hero's share of the screen height for 0, 1, 2 and more missed foods: it takes the space that they leave. */
+const HERO_HEIGHT_RATIOS = [0.48, 0.4, 0.33, 0.26];
+
+export function QuizResultScreen(): ReactElement {
+    const {t} = useTranslation();
+    const {height} = useScreenSize();
+    const {paddingTop} = useScreenPadding();
+    const {config, imageStyle} = useSelectorSnapshot(selectLiveSession);
+    const result = useSelectorSnapshot(selectSessionResult);
+    const {correctCount, totalCount, coinsEarned, starCount, missedFoodIds, isLevelCleared} = result;
+    const {headline, detail} = useResultMessage(config, result);
+    const hasMisses = missedFoodIds.length > 0;
+    const heroHeight = height * HERO_HEIGHT_RATIOS[Math.min(missedFoodIds.length, HERO_HEIGHT_RATIOS.length - 1)];
+    const hasConfetti = starCount >= CONFETTI_MIN_STAR_COUNT;
+
+    useResultAnnouncement(headline);
+
+    return (
+        <Screen backdrop={<ResultBackdrop height={paddingTop + heroHeight} hue="yellow" hasConfetti={hasConfetti} />}>
+            <ScrollArea>
+                <ResultHero starCount={starCount} height={heroHeight} />
+                <AppText variant="title" role="heading" isCentered>
+                    {headline}
+                </AppText>
+                {detail !== undefined && (
+                    <AppText variant="body" color={COLORS.secondaryText} isCentered>
+                        {detail}
+                    </AppText>
+                )}
+                <ScoreSummary correctCount={correctCount} totalCount={totalCount} coinsEarned={coinsEarned} />
+                {hasMisses && (
+                    <Section title={t('result.missedFoods')}>
+                        <MissedFoodList foodIds={missedFoodIds} imageStyle={imageStyle} />
+                    </Section>
+                )}
+            </ScrollArea>
+            <ResultActions nextLevel={config.kind === 'level' && isLevelCleared ? findNextLevel(config) : undefined} />
+        </Screen>
+    );
+}

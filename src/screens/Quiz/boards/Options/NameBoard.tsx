@@ -1,0 +1,48 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {CloseUpImage} from '../../../../components/CloseUpImage';
+import {FoodImage} from '../../../../components/FoodImage';
+import {Grid} from '../../../../components/Grid';
+import {PicturePanel} from '../../../../components/PicturePanel';
+import type {NameQuestion} from '../../../../entities/Question';
+import {useScreenSize} from '../../../../hooks/useScreenSize';
+import type {BoardProps} from '../BoardProps';
+import {Instruction} from '../Instruction';
+import {ShadowImage} from './ShadowImage';
+import {TextOption} from './TextOption';
+import {useOptions} from './useOptions';
+
+const PANEL_HUES = {picture: 'yellow', closeUp: 'red', shadow: 'blue'} as const;
+
+export function NameBoard(props: BoardProps<NameQuestion>): ReactElement {
+    const {question, phase, imageStyle} = props;
+    const {t} = useTranslation();
+    const {sizeClass} = useScreenSize();
+    const options = useOptions(props);
+
+    function renderPrompt(size: number): ReactElement {
+        const revealProps = {foodId: question.targetId, imageStyle, size, isRevealed: phase === 'feedback'};
+        switch (question.prompt) {
+            case 'picture':
+                return <FoodImage foodId={question.targetId} variant={imageStyle} size={size} />;
+            case 'closeUp':
+                return <CloseUpImage {...revealProps} />;
+            case 'shadow':
+                return <ShadowImage {...revealProps} />;
+        }
+    }
+
+    return (
+        <>
+            <Instruction question={question} />
+            <PicturePanel hue={PANEL_HUES[question.prompt]} label={t(`play.promptLabel.${question.prompt}`)}>
+                {renderPrompt}
+            </PicturePanel>
+            <Grid columnCount={sizeClass === 'tablet' ? 2 : 1}>
+                {options.map(option => (
+                    <TextOption key={option.foodId} {...option} />
+                ))}
+            </Grid>
+        </>
+    );
+}

@@ -1,0 +1,49 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../../../components/AppText';
+import {SpeakerButton} from '../../../../components/SpeakerButton';
+import type {PhotoQuestion} from '../../../../entities/Question';
+import {useFoodLabels} from '../../../../hooks/useFoodLabels';
+import {COLORS} from '../../../../styles/colors';
+import {SPACING} from '../../../../styles/metrics';
+import {getHeadlineVariant} from '../../../../styles/typography';
+import type {BoardProps} from '../BoardProps';
+import {useInstruction} from '../useInstruction';
+import {PictureOptionGrid} from './PictureOptionGrid';
+
+export function PhotoBoard(props: BoardProps<PhotoQuestion>): ReactElement {
+    const instruction = useInstruction(props.question);
+    const getFoodLabels = useFoodLabels();
+    const {name, romanization} = getFoodLabels(props.question.targetId);
+
+    return (
+        <>
+            <View style={styles.prompt}>
+                <AppText variant="body" color={COLORS.secondaryText}>
+                    {instruction.text}
+                </AppText>
+                <View style={styles.nameRow}>
+                    <SpeakerButton phrase={name} />
+                    <AppText
+                        variant={getHeadlineVariant(name.text)}
+                        role="heading"
+                        language={name.language}
+                        numberOfLines={2}>
+                        {name.text}
+                    </AppText>
+                </View>
+                {romanization !== undefined && (
+                    <AppText variant="body" language="system" color={COLORS.secondaryText}>
+                        {romanization}
+                    </AppText>
+                )}
+            </View>
+            <PictureOptionGrid {...props} />
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    prompt: {alignItems: 'center', gap: SPACING.tiny, paddingTop: SPACING.small},
+    nameRow: {maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.large},
+});

@@ -1,0 +1,3 @@
+export function MasterPlayScreen(): null {
+    return null;
+}

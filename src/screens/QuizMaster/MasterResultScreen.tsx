@@ -1,0 +1,3 @@
+export function MasterResultScreen(): null {
+    return null;
+}

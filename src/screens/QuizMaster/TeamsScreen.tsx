@@ -1,0 +1,3 @@
+export function TeamsScreen(): null {
+    return null;
+}

@@ -1,0 +1,3 @@
+export function AboutScreen(): null {
+    return null;
+}

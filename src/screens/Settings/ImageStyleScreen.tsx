@@ -1,0 +1,3 @@
+export function ImageStyleScreen(): null {
+    return null;
+}

@@ -1,0 +1,3 @@
+export function ParentGateScreen(): null {
+    return null;
+}
