@@ -1,0 +1,13 @@
+import {createRoot} from 'react-dom/client';
+import {initializeApp} from '../src/app/initializeApp';
+import {Preview} from './Preview';
+import {createPreviewServices} from './services/createPreviewServices';
+
+const container = document.getElementById('root');
+if (!container) {
+    throw new Error('index.html has no element with id "root"');
+}
+
+const services = createPreviewServices();
+const app = await initializeApp(services);
+createRoot(container).render(<Preview app={app} services={services} />);

@@ -1,0 +1,76 @@
+import {v4 as createUuid} from 'uuid';
+import type {Accessibility} from '../../src/services/Accessibility';
+import type {LifecycleState} from '../../src/services/AppLifecycle';
+import type {KeyValueStorage} from '../../src/services/KeyValueStorage';
+import type {Permissions} from '../../src/services/Permissions';
+import type {Services} from '../../src/services/Services';
+import {SOUND_ASSETS} from '../../src/services/soundAssets';
+import {createBrowserSpeechSynthesizer} from './createBrowserSpeechSynthesizer';
+import {createEmitter, type Emitter} from './Emitter';
+import {createTypedSpeechRecognizer, type TypedSpeechRecognizer} from './TypedSpeechRecognizer';
+
+type PreviewPermissions = Permissions & {setIsDenied: (isDenied: boolean) => void};
+
+export type PreviewServices = Services & {
+    speechRecognizer: TypedSpeechRecognizer;
+    permissions: PreviewPermissions;
+    appLifecycle: Emitter<LifecycleState>;
+};
+
+function createStorage(): KeyValueStorage {
+    return {
+        getItem: async key => localStorage.getItem(key),
+        setMany: async entries => Object.entries(entries).forEach(([key, text]) => localStorage.setItem(key, text)),
+    };
+}
+
+function createPermissions(): PreviewPermissions {
+    let isGranted = true;
+
+    return {
+        checkMicrophone: async () => isGranted,
+        requestMicrophone: async () => isGranted,
+        openSettings: () => console.info('A phone opens its system settings here.'),
+        setIsDenied(isDenied) {
+            isGranted = !isDenied;
+        },
+    };
+}
+
+function createAppLifecycle(): Emitter<LifecycleState> {
+    const emitter = createEmitter<LifecycleState>();
+    document.addEventListener('visibilitychange', () => emitter.emitEvent(document.hidden ? 'background' : 'active'));
+    return emitter;
+}
+
+function createAccessibility(): Accessibility {
+    const reduceMotionQuery = matchMedia('(prefers-reduced-motion: reduce)');
+
+    return {
+        isScreenReaderEnabled: () => false,
+        isReduceMotionEnabled: () => reduceMotionQuery.matches,
+        addListener(listener) {
+            reduceMotionQuery.addEventListener('change', listener);
+            return () => reduceMotionQuery.removeEventListener('change', listener);
+        },
+        announceText: text => console.debug(`Screen reader: ${text}`),
+    };
+}
+
+export function createPreviewServices(): PreviewServices {
+    return {
+        storage: createStorage(),
+        speechRecognizer: createTypedSpeechRecognizer(),
+        speechSynthesizer: createBrowserSpeechSynthesizer(),
+        // Vite resolves an asset import to a URL, where Metro resolves it to a number.
+        soundPlayer: {playSound: soundId => new Audio(String(SOUND_ASSETS[soundId])).play()},
+        permissions: createPermissions(),
+        appLifecycle: createAppLifecycle(),
+        locale: {getLanguageTags: () => [...navigator.languages]},
+        wakeLock: {acquireLock: () => {}, releaseLock: () => {}},
+        accessibility: createAccessibility(),
+        getTime: () => Date.now(),
+        getRandom: Math.random,
+        createId: createUuid,
+    };
+}
