@@ -1,0 +1,28 @@
+import {execSync} from 'node:child_process';
+import {defineConfig} from '@playwright/test';
+
+const port = Number(process.env.PREVIEW_PORT ?? 4173);
+const executablePath = process.env.CHROMIUM_PATH ?? execSync('command -v chromium', {encoding: 'utf8'}).trim();
+const viteOptions = '--config dev/vite.config.mts --logLevel error';
+
+export default defineConfig({
+    outputDir: 'build/playwright',
+    reporter: 'list',
+    fullyParallel: true,
+    workers: 2,
+    timeout: 120_000,
+    expect: {timeout: 15_000},
+    use: {
+        baseURL: `http://localhost:${port}`,
+        viewport: {width: 390, height: 844},
+        locale: 'en-US',
+        hasTouch: true,
+        actionTimeout: 20_000,
+        launchOptions: {executablePath, args: ['--disable-gpu']},
+    },
+    projects: [
+        {name: 'e2e', testDir: 'test/e2e'},
+        {name: 'screenshots', testDir: 'test/screenshots'},
+    ],
+    webServer: {command: `npx vite build ${viteOptions} && npx vite preview ${viteOptions} --port ${port}`, port},
+});

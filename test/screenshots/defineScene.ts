@@ -1,0 +1,54 @@
+import {PreviewPage, type Records} from '../browser/PreviewPage';
+import {test} from '../browser/test';
+
+const DEVICES = [
+    {name: 'small', width: 320, height: 568, portraitInsets: {top: 20}, landscapeInsets: {}},
+    {
+        name: 'phone',
+        width: 390,
+        height: 844,
+        portraitInsets: {top: 47, bottom: 34},
+        landscapeInsets: {left: 47, right: 47, bottom: 21},
+    },
+    {
+        name: 'tablet',
+        width: 820,
+        height: 1180,
+        portraitInsets: {top: 24, bottom: 20},
+        landscapeInsets: {top: 24, bottom: 20},
+    },
+];
+const LANGUAGES = (process.env.SCREENSHOT_LANGUAGES ?? 'en,fr,ja').split(',');
+const ENTRANCE_DURATION_MS = 600;
+
+type SceneOptions = {records?: Records & {profile?: object}; isLandscape?: boolean};
+type SaveScreenshot = (stateName: string, delayMs?: number) => Promise<void>;
+
+/** Runs `playScene` on each device in each language; it saves build/screenshots/<device>-<language>/<state>.png. */
+export function defineScene(
+    sceneName: string,
+    {records, isLandscape}: SceneOptions,
+    playScene: (app: PreviewPage, saveScreenshot: SaveScreenshot) => Promise<void>,
+) {
+    for (const {name, width, height, portraitInsets, landscapeInsets} of DEVICES) {
+        for (const language of LANGUAGES) {
+            test(`${sceneName} ${name}-${language}`, async ({page}) => {
+                await page.setViewportSize(isLandscape ? {width: height, height: width} : {width, height});
+                const devTools = await page.context().newCDPSession(page);
+                await devTools.send('Emulation.setSafeAreaInsetsOverride', {
+                    insets: isLandscape ? landscapeInsets : portraitInsets,
+                });
+                const profile = {uiLanguage: language, targetLanguage: language, ...records?.profile};
+                const app = await PreviewPage.launchApp(page, {...records, profile});
+
+                await playScene(app, async (stateName, delayMs = ENTRANCE_DURATION_MS) => {
+                    await page.waitForTimeout(delayMs);
+                    await page.screenshot({
+                        path: `build/screenshots/${name}-${language}/${stateName}.png`,
+                        style: '.controls, .transcript {opacity: 0}',
+                    });
+                });
+            });
+        }
+    }
+}
