@@ -18,6 +18,7 @@ export function ScrollArea({extendsToBottom, children}: Props): ReactElement {
         <ScrollView
             showsVerticalScrollIndicator={false}
             keyboardShouldPersistTaps="handled"
+            automaticallyAdjustKeyboardInsets
             style={[styles.scrollView, {marginBottom: -overlap}]}
             contentContainerStyle={[styles.content, {gap, paddingBottom: overlap}]}>
             {children}
