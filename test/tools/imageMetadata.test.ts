@@ -9,7 +9,7 @@ const FACE = '<circle cx="20" cy="65" r="4"/><circle cx="40" cy="65" r="4"/><cir
 const SEEDS = [66, 73, 80].flatMap(x => [66, 73, 80].map(y => `<circle cx="${x}" cy="${y}" r="2"/>`)).join('');
 
 function rasterizeShapes(...shapes: string[]) {
-    return readPixelGrid(Buffer.from(`<svg width="100" height="100">${shapes.join('')}</svg>`));
+    return readPixelGrid(Buffer.from(`<svg width="100" height="100" fill="#281818">${shapes.join('')}</svg>`));
 }
 
 function containsPoint(crop: CloseUpCrop | null, x: number, y: number) {

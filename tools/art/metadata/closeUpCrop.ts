@@ -6,8 +6,10 @@ import {createMeanSampler, GRID_SIZE, isOpaque, type Pixel, type Square} from '.
 
 const CROP_SIZES = [36, 32, 28, 24, 20, 16, 12];
 const MIN_OPAQUE_FRACTION = 0.9;
-// At 0 the smallest square on an edge always wins; at 2 the largest square always wins.
+// An exponent of 0 would rank squares by their mean detail, and 2 by their total detail.
 const SIZE_EXPONENT = 1.5;
+// Above 0, so that a small fruit that is mostly face still outscores its plain leaf.
+const FACE_WEIGHT = 0.1;
 
 const CANDIDATE_SQUARES = CROP_SIZES.flatMap(size => {
     const offsets = Array.from({length: GRID_SIZE - size + 1}, (_, offset) => offset);
@@ -18,12 +20,10 @@ const CANDIDATE_SQUARES = CROP_SIZES.flatMap(size => {
 export function findCloseUpCrop(pixels: Pixel[], imageStyle: ImageStyle): CloseUpCrop | null {
     const faceMask = imageStyle === 'toy' ? getFaceMask(pixels) : pixels.map(() => false);
     const getOpaqueFraction = createMeanSampler(pixels.map(isOpaque));
-    const getFaceFraction = createMeanSampler(faceMask);
     const getMeanDetail = createMeanSampler(
-        getDetailScores(pixels).map((score, index) => (faceMask[index] ? 0 : score)),
+        getDetailScores(pixels).map((score, index) => (faceMask[index] ? score * FACE_WEIGHT : score)),
     );
-    const getScore = (square: Square): number =>
-        getMeanDetail(square) * (1 - getFaceFraction(square)) * square.size ** SIZE_EXPONENT;
+    const getScore = (square: Square): number => getMeanDetail(square) * square.size ** SIZE_EXPONENT;
 
     const opaqueSquares = CANDIDATE_SQUARES.filter(square => getOpaqueFraction(square) >= MIN_OPAQUE_FRACTION);
     if (opaqueSquares.length === 0) {

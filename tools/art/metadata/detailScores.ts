@@ -9,7 +9,7 @@ type EdgeMetric = {
 };
 
 const TEXTURE: EdgeMetric = {offset: 1, maxDifference: 20, getDifference: getBrightnessDifference};
-const PART_BOUNDARY: EdgeMetric = {offset: 4, maxDifference: 1, getDifference: getHueDifference};
+const PART_BOUNDARY: EdgeMetric = {offset: 5, maxDifference: 0.7, getDifference: getHueDifference};
 
 // The hue of a nearly grey pixel is noise; this bias shrinks its hue vector towards zero.
 const CHROMA_BIAS = 20;

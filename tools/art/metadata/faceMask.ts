@@ -1,7 +1,11 @@
 import {dilateMask, GRID_SIZE, isOpaque, type Pixel} from './pixelGrid';
 
 // Includes the rendered eye and mouth colours, and excludes dark blue, purple and green skins.
-const MAX_FEATURE_COLOR = {red: 80, green: 45, blue: 45};
+const MAX_FEATURE_COLOR = {red: 85, green: 55, blue: 45};
+// Eyes and mouths are glossy and reflect some white light; the shadow under a leaf has almost no blue.
+const MIN_FEATURE_BLUE = 14;
+// A larger spot is a dark skin or a mass of seeds.
+const MAX_FEATURE_PIXEL_COUNT = 95;
 const SEED_CLUSTER = {radius: 20, minSpotCount: 8};
 const FACE_MARGIN = 6;
 
@@ -9,7 +13,8 @@ const NEIGHBOR_OFFSETS = [-GRID_SIZE, 0, GRID_SIZE].flatMap(rowOffset => [rowOff
 
 function isDark(pixel: Pixel): boolean {
     const {red, green, blue} = MAX_FEATURE_COLOR;
-    return isOpaque(pixel) && pixel.red <= red && pixel.green <= green && pixel.blue <= blue;
+    const isBelowMaximum = pixel.red <= red && pixel.green <= green && pixel.blue <= blue;
+    return isOpaque(pixel) && isBelowMaximum && pixel.blue >= MIN_FEATURE_BLUE;
 }
 
 /** The connected components of dark pixels, each as a list of pixel indexes. */
@@ -43,7 +48,8 @@ function isSeed(spot: number[], spots: number[][]): boolean {
 /** Marks the area around a toy's eyes and mouth: its dark spots, except those that cluster as seeds do. */
 export function getFaceMask(pixels: Pixel[]): boolean[] {
     const spots = findDarkSpots(pixels);
-    const featureIndexes = new Set(spots.filter(spot => !isSeed(spot, spots)).flat());
+    const features = spots.filter(spot => spot.length <= MAX_FEATURE_PIXEL_COUNT && !isSeed(spot, spots));
+    const featureIndexes = new Set(features.flat());
     const featureMask = pixels.map((_, index) => featureIndexes.has(index));
     return dilateMask(featureMask, FACE_MARGIN);
 }
