@@ -5,23 +5,29 @@ import {type Mesh, type Shader, shadeMesh} from '../geometry/mesh';
 import {getStreakPosition, sampleCells} from '../geometry/noise';
 import {type SectorSample, sampleSectors} from '../geometry/sectors';
 import {transformGroup, transformMesh} from '../geometry/transform';
-import {type Body, createWhole} from '../parts/body';
+import {type Body, createCrosswiseHalf, createWedge, createWhole} from '../parts/body';
 import type {FaceVertex, Flesh} from '../parts/cutFace';
 import {createLeaf} from '../parts/leaf';
 import type {Style, Styled} from '../style';
 
-type CitrusColorName = 'peel' | 'peelPatch' | 'pore' | 'pith' | 'pulp' | 'lightPulp' | 'darkPulp';
+type PeelColorName = 'peel' | 'peelPatch' | 'pore';
+type FleshColorName = 'pith' | 'pulp' | 'lightPulp' | 'darkPulp';
 
-/** One species. The profile should have a radius of about 1; scale the pieces when they are posed. */
-export interface Citrus extends LatheOptions {
-    palette: Record<CitrusColorName, number | Styled<number>>;
-    segmentCount: number | Styled<number>;
-    /** Thickness of the peel and pith together. */
-    rindThickness: number | Styled<number>;
+/** The exterior of one species. The profile should have a radius of about 1; scale the pieces when they are posed. */
+export interface CitrusPeel extends LatheOptions {
+    palette: Record<PeelColorName, number | Styled<number>>;
     /** Height of the broad bumps of the peel. */
     lumpHeight: number;
     /** Depth of the hollow around the stem. */
     cavityDepth: number;
+}
+
+/** A species that is also shown cut. */
+export interface Citrus extends CitrusPeel {
+    palette: Record<PeelColorName | FleshColorName, number | Styled<number>>;
+    segmentCount: number | Styled<number>;
+    /** Thickness of the peel and pith together. */
+    rindThickness: number | Styled<number>;
 }
 
 const BLEMISH_COLOR = 0x8a5220;
@@ -47,7 +53,7 @@ const SECTION = {
     pulpHeight: {realistic: 0.008, toy: 0.04},
 };
 
-function createPeelShader(style: Style, citrus: Citrus): Shader {
+function createPeelShader(style: Style, citrus: CitrusPeel): Shader {
     const {sampleNoise, sampleSpots} = style;
     const palette = style.resolveValues(citrus.palette);
     return ({position, u, v}) => {
@@ -74,7 +80,7 @@ function createPeelShader(style: Style, citrus: Citrus): Shader {
 }
 
 /** Returns the body to pass, with createCitrusFlesh, to a cut of parts/body. */
-export function createCitrusBody(style: Style, citrus: Citrus): Body {
+export function createCitrusBody(style: Style, citrus: CitrusPeel): Body {
     const asymmetry = (citrus.asymmetry ?? 0.016) * style.realism;
     return {...citrus, asymmetry, material: 'peel', shadeSkin: createPeelShader(style, citrus)};
 }
@@ -88,7 +94,7 @@ function createButton(style: Style): Mesh {
 }
 
 /** Returns the upright fruit with its stem button and, optionally, one leaf. */
-export function createWholeCitrus(style: Style, citrus: Citrus, {hasLeaf}: {hasLeaf: boolean}): Mesh[] {
+export function createWholeCitrus(style: Style, citrus: CitrusPeel, {hasLeaf}: {hasLeaf: boolean}): Mesh[] {
     const [, topHeight] = citrus.profile[citrus.profile.length - 1];
     const stemParts = [createButton(style)];
     if (hasLeaf) {
@@ -159,4 +165,17 @@ export function createCitrusFlesh(style: Style, citrus: Citrus): Flesh {
             };
         },
     };
+}
+
+/** Returns a wedge whose faces each show half of the segments. */
+export function createCitrusWedge(style: Style, citrus: Citrus, {angle}: {angle: number}): Mesh[] {
+    const {shadeFace} = createCitrusFlesh(style, citrus);
+    return createWedge(style, createCitrusBody(style, citrus), {
+        angle,
+        shadeFace: vertex => shadeFace({...vertex, u: vertex.u / 2}),
+    });
+}
+
+export function createCitrusHalf(style: Style, citrus: Citrus): Mesh[] {
+    return createCrosswiseHalf(style, createCitrusBody(style, citrus), createCitrusFlesh(style, citrus));
 }
