@@ -23,14 +23,15 @@ export function selectClearedLevelCount(state: RootState): number {
     return state.levelProgress.filter(record => record.clearedAt !== null).length;
 }
 
-/** The first uncleared level of the last played track, or its last level when all are cleared. */
-export const selectContinueLevel = createSelector(
-    [(state: RootState) => selectTrackProgress(state, state.profile.lastPlayedTrack)],
-    (records): LevelKey => {
-        const {track, number} = records.find(record => record.clearedAt === null) ?? records[records.length - 1];
-        return {track, number};
-    },
-);
+/** The first uncleared level of a track, or its last level when all are cleared. */
+export const selectCurrentLevel = createSelector([selectTrackProgress], (records): LevelKey => {
+    const {track, number} = records.find(record => record.clearedAt === null) ?? records[records.length - 1];
+    return {track, number};
+});
+
+export function selectContinueLevel(state: RootState): LevelKey {
+    return selectCurrentLevel(state, state.profile.lastPlayedTrack);
+}
 
 /** One record per catalog food that was a target. Records of foods outside the catalog stay in storage only. */
 export const selectFoodStats = createSelector([(state: RootState) => state.foodStats], (foodStats): FoodStat[] =>

@@ -5,17 +5,14 @@ import {ButtonRow} from '../../../components/ButtonRow';
 import type {LevelKey} from '../../../entities/Level';
 import {useNavigator} from '../../../navigation/useNavigator';
 import {useAppDispatch} from '../../../store/hooks';
-import {restartSession, startSession} from '../../../store/sessionThunks';
+import {restartSession} from '../../../store/sessionThunks';
+import {useSwitchToLevel} from '../useSwitchToLevel';
 
 export function ResultActions({nextLevel}: {nextLevel?: LevelKey}): ReactElement {
     const {t} = useTranslation();
     const dispatch = useAppDispatch();
     const navigator = useNavigator();
-
-    function startLevel({track, number}: LevelKey): void {
-        dispatch(startSession({kind: 'level', track, number}));
-        navigator.replaceStack({name: 'Quiz/Play'});
-    }
+    const switchToLevel = useSwitchToLevel();
 
     function retrySession(): void {
         dispatch(restartSession());
@@ -29,7 +26,7 @@ export function ResultActions({nextLevel}: {nextLevel?: LevelKey}): ReactElement
                     label={t('result.nextLevel')}
                     icon="arrow-right"
                     hue="green"
-                    onPress={() => startLevel(nextLevel)}
+                    onPress={() => switchToLevel(nextLevel)}
                 />
             )}
             <ButtonRow>

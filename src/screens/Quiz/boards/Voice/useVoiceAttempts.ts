@@ -1,0 +1,32 @@
+import {type Dispatch, useEffect, useEffectEvent, useReducer} from 'react';
+import {getFood} from '../../../../data/foods';
+import type {VoiceQuestion} from '../../../../entities/Question';
+import {
+    INITIAL_VOICE_STATE,
+    reduceVoiceState,
+    type VoiceAction,
+    type VoiceState,
+} from '../../../../rules/voiceAttempts';
+import type {BoardProps} from '../BoardProps';
+import {useMicrophonePermission} from './useMicrophonePermission';
+import {useRecognition} from './useRecognition';
+
+/** Connects the attempts reducer to the permission and the recogniser, and reports its final status as the answer. */
+export function useVoiceAttempts(props: BoardProps<VoiceQuestion>): [VoiceState, Dispatch<VoiceAction>] {
+    const {question, isPaused, onAnswer} = props;
+    const [state, dispatchVoice] = useReducer(reduceVoiceState, INITIAL_VOICE_STATE);
+    const {status} = state;
+    const reportAnswer = useEffectEvent((isCorrect: boolean) => onAnswer(question.targetId, isCorrect));
+
+    useMicrophonePermission(status, dispatchVoice);
+    useRecognition(getFood(question.targetId), status === 'listening' && !isPaused, dispatchVoice);
+
+    // A paused session rejects answers, so a result that coincides with a pause is reported on resume.
+    useEffect(() => {
+        if (!isPaused && (status === 'correct' || status === 'revealed')) {
+            reportAnswer(status === 'correct');
+        }
+    }, [status, isPaused]);
+
+    return [state, dispatchVoice];
+}
