@@ -1,0 +1,154 @@
+import {type Sheath, createSheath} from '../../builders/sheath';
+import {blendColors} from '../../geometry/color';
+import {fract, mix, smoothstep, vec3} from '../../geometry/math';
+import type {Mesh, Shader} from '../../geometry/mesh';
+import {poseGroup} from '../../geometry/pose';
+import {mixSpines} from '../../geometry/spine';
+import {transformMesh} from '../../geometry/transform';
+import {createWhole} from '../../parts/body';
+import {GREEN_STEM, createStem} from '../../parts/stem';
+import {addToyFace} from '../../parts/toyFace';
+import type {Style} from '../../style';
+
+const PALETTE = {
+    kernel: {realistic: 0xf4c420, toy: 0xffc010},
+    paleKernel: 0xf8e070,
+    crevice: {realistic: 0xe0a010, toy: 0xf09a08},
+};
+const PROFILE = [
+    [0, 0.1],
+    [0.36, 0.2],
+    [0.47, 0.7],
+    [0.48, 1.6],
+    [0.44, 2.5],
+    [0.34, 3.15],
+    [0.18, 3.45],
+    [0, 3.5],
+] as const;
+const KERNELS = {
+    rowCount: {realistic: 18, toy: 12},
+    countPerRow: {realistic: 32, toy: 12},
+    height: {realistic: 0.042, toy: 0.05},
+};
+const HUSK: Sheath = {
+    colors: {
+        realistic: [
+            [0, 0xd0dc90],
+            [0.35, 0x9cc254],
+            [0.8, 0x74a83c],
+            [1, 0xa0b058],
+        ],
+        toy: [
+            [0, 0x7cd040],
+            [0.8, 0x34a838],
+        ],
+    },
+    streakColor: 0x568c2c,
+    marginColor: {realistic: 0xdce4a4, toy: 0x6ccc40},
+    outline: [
+        [0, 0.3],
+        [0.25, 0.95],
+        [0.5, 1],
+        [0.8, 0.55],
+        [1, 0.05],
+    ],
+    halfThickness: {realistic: 0, toy: 0.05},
+    fiberHeight: 0.004,
+    waviness: 0.06,
+    material: 'leaf',
+    resolution: [170, 150],
+};
+const HUSK_SPINES = {
+    closed: [
+        [0.1, -0.05],
+        [0.48, 0.25],
+        [0.58, 0.9],
+        [0.6, 1.6],
+        [0.62, 2.2],
+        [0.7, 2.75],
+    ],
+    peeled: [
+        [0.12, -0.1],
+        [0.55, 0.22],
+        [0.7, 0.85],
+        [0.92, 1.45],
+        [1.35, 1.75],
+        [1.8, 1.5],
+    ],
+} as const;
+const HUSKS = {
+    realistic: [
+        {azimuth: 170, peel: 0.05, lengthScale: 1},
+        {azimuth: -98, peel: 0.25, lengthScale: 1},
+        {azimuth: 100, peel: 0.32, lengthScale: 0.98},
+        {azimuth: -62, peel: 0.85, lengthScale: 0.95},
+        {azimuth: 66, peel: 1, lengthScale: 0.85},
+        {azimuth: 4, peel: 0.5, lengthScale: 0.52},
+    ],
+    toy: [
+        {azimuth: 180, peel: 0.05, lengthScale: 0.9},
+        {azimuth: -84, peel: 0.45, lengthScale: 1},
+        {azimuth: 84, peel: 0.45, lengthScale: 1},
+        {azimuth: -26, peel: 0.25, lengthScale: 0.5},
+        {azimuth: 28, peel: 0.35, lengthScale: 0.48},
+    ],
+};
+const SHANK = {
+    path: [
+        [0, 0, 0.2],
+        [0, 0, -0.1],
+        [0.02, 0, -0.36],
+    ],
+    radius: 0.12,
+} as const;
+
+const TOY_FACE_CENTER = vec3(0, -0.47, 2.05);
+const POSE = {
+    realistic: {scale: [1.08, 1.08, 1], rotation: [-22, 36, -8]},
+    toy: {scale: [1.45, 1.3, 0.92], rotation: [-8, 10, 0]},
+} as const;
+const FACE = {expression: 'laugh', size: 0.8, offset: [0.03, 0.2], roll: -10} as const;
+
+function createKernelShader(style: Style): Shader {
+    const palette = style.resolveValues(PALETTE);
+    const {rowCount, countPerRow, height} = style.resolveValues(KERNELS);
+    return ({position, u, v}) => {
+        const rowPhase = u * rowCount + 0.16 * style.sampleNoise(position, {frequency: 1.2, octaves: 3});
+        const rowIndex = (Math.floor(rowPhase) + rowCount) % rowCount;
+        const kernelPhase = v * countPerRow + 0.6 * style.sampleNoise(vec3(rowIndex, v), {frequency: 4});
+        const tone = style.sampleNoise(vec3(rowIndex, Math.floor(kernelPhase)), {frequency: 3.3});
+        const dome =
+            (1 - Math.abs(2 * fract(rowPhase) - 1) ** 3) * (1 - Math.abs(2 * fract(kernelPhase) - 1) ** 2.6 * 0.7);
+        const faceWeight = style.isToy ? smoothstep(0.56, 0.4, position.distanceTo(TOY_FACE_CENTER)) : 0;
+        const crown = mix(dome, 0.9, faceWeight);
+        return {
+            color: blendColors(
+                palette.crevice,
+                [palette.kernel, smoothstep(0.05, 0.6, crown)],
+                [palette.paleKernel, style.realism * crown ** 3 * (0.35 + 0.5 * tone + smoothstep(0.75, 1, v))],
+            ),
+            roughness: 0.26,
+            height: height * (crown * (1 + 0.15 * tone) - 0.5),
+        };
+    };
+}
+
+function createHusks(style: Style): Mesh[] {
+    return style.selectValue(HUSKS).map(({azimuth, peel, lengthScale}, seed) => {
+        const spine = mixSpines(HUSK_SPINES.closed, HUSK_SPINES.peeled, peel);
+        const husk = createSheath(style, HUSK, {spine, azimuth, seed, width: 1.05, cup: [1.9, 1.2]});
+        return transformMesh(husk, {scale: [1, 1, lengthScale]});
+    });
+}
+
+export default function buildCorn(style: Style): Mesh[] {
+    const cob = createWhole({
+        profile: PROFILE,
+        resolution: [480, 720],
+        material: 'peel',
+        shadeSkin: createKernelShader(style),
+    });
+    const shank = createStem(style, {...SHANK, ...GREEN_STEM});
+
+    return addToyFace(style, poseGroup([cob, ...createHusks(style), shank], style.selectValue(POSE)), FACE);
+}

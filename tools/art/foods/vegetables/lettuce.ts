@@ -1,0 +1,110 @@
+import {MathUtils} from 'three';
+import {type BroadLeaf, type BroadLeafPose, OBOVATE_OUTLINE, createBroadLeaf} from '../../builders/broadLeaf';
+import {GOLDEN_ANGLE, mix} from '../../geometry/math';
+import type {Mesh} from '../../geometry/mesh';
+import {poseGroup} from '../../geometry/pose';
+import {mixSpines} from '../../geometry/spine';
+import {transformMesh} from '../../geometry/transform';
+import {addToyFace} from '../../parts/toyFace';
+import type {Style} from '../../style';
+
+const LEAF: BroadLeaf = {
+    palette: {
+        young: {realistic: 0xf4f8a8, toy: 0xe2f67c},
+        mature: {realistic: 0x9cd03c, toy: 0x6cc81e},
+        patch: 0x7cbe30,
+        vein: {realistic: 0xf0f6cc, toy: 0xe6f8a8},
+    },
+    outline: OBOVATE_OUTLINE,
+    ruffles: {
+        realistic: [
+            {wavelength: 0.8, height: 0.12, extent: 0.9},
+            {wavelength: 0.24, height: 0.055, extent: 0.4},
+            {wavelength: 0.085, height: 0.017, extent: 0.14},
+        ],
+        toy: [{wavelength: 0.34, height: 0.07, extent: 0.45}],
+    },
+    midrib: {halfWidth: 0.08, height: 0.03, end: 0.85},
+    veins: {count: {realistic: 12, toy: 6}, angle: 0.5, width: {realistic: 0.02, toy: 0.04}, opacity: 0.5},
+    blisterHeight: 0.018,
+    resolution: [68, 420],
+    material: 'satin',
+};
+const SPINES = {
+    inner: [
+        [0.02, 0.1],
+        [0.2, 0.6],
+        [0.26, 1.25],
+        [0.26, 1.85],
+    ],
+    outer: [
+        [0.08, 0],
+        [0.65, 0.22],
+        [1.04, 0.8],
+        [1.45, 1.2],
+    ],
+} as const;
+const LEAF_COUNT = 24;
+const TOY_FACE_LEAF: BroadLeafPose = {
+    spine: [
+        [0.05, 0],
+        [0.62, 0.2],
+        [0.84, 0.75],
+        [0.8, 1.45],
+    ],
+    width: 1.9,
+    cup: [1.3, 0.8],
+    maturity: 0.25,
+    faceLevel: 0.62,
+    seed: 0,
+};
+/** Rings of leaves behind the face; `angles` are in degrees from the vertical. */
+const TOY_TIERS = [
+    {angles: [-68, -24, 24, 68], y: -0.2, scale: 0.86, maturity: 0.6},
+    {angles: [-92, -47, 0, 47, 92], y: 0.18, scale: 1.1, maturity: 1},
+];
+const TOY_RING_LEAF = {
+    spine: [
+        [0, 0],
+        [-0.1, 0.8],
+        [0.05, 1.6],
+    ],
+    width: 1.45,
+    cup: [-0.4, -0.1],
+    seed: 0,
+} as const;
+const POSE = {realistic: {rotation: [17, -8, 0]}, toy: {rotation: [0, 0, 0]}} as const;
+const FACE = {expression: 'laugh', size: 0.82, offset: [0, -0.04], blushColor: 0xff9a86} as const;
+
+function createRosette(style: Style): Mesh[] {
+    return Array.from({length: LEAF_COUNT}, (_, index) => {
+        const openness = index / (LEAF_COUNT - 1);
+        return createBroadLeaf(style, LEAF, {
+            spine: mixSpines(SPINES.inner, SPINES.outer, openness),
+            width: mix(1.05, 1.65, openness),
+            cup: [mix(3, 1.4, openness), mix(2, 0.4, openness)],
+            maturity: mix(0.3, 0.9, openness),
+            azimuth: MathUtils.radToDeg(index * GOLDEN_ANGLE),
+            seed: index,
+        });
+    });
+}
+
+function createToyRosette(style: Style): Mesh[] {
+    const leaves = TOY_TIERS.flatMap(({angles, y, scale, maturity}) => {
+        const leaf = createBroadLeaf(style, LEAF, {...TOY_RING_LEAF, maturity, azimuth: 12});
+        return angles.map(angle =>
+            transformMesh(leaf, {
+                scale: scale * (1 - 0.002 * Math.abs(angle)),
+                rotation: [0, angle, 0],
+                position: [0, y, 0.62],
+            }),
+        );
+    });
+    return [createBroadLeaf(style, LEAF, TOY_FACE_LEAF), ...leaves];
+}
+
+export default function buildLettuce(style: Style): Mesh[] {
+    const leaves = style.isToy ? createToyRosette(style) : createRosette(style);
+    return addToyFace(style, poseGroup(leaves, style.selectValue(POSE)), FACE);
+}
