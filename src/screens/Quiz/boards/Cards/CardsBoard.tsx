@@ -1,6 +1,70 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {FoodName} from '../../../../components/FoodName';
+import {PopIn, STAGGER_MS} from '../../../../components/motion/PopIn';
 import type {CardsQuestion} from '../../../../entities/Question';
+import {usePausableTimeout} from '../../../../hooks/usePausableTimeout';
+import {useScreenSize} from '../../../../hooks/useScreenSize';
+import {hasMismatch, INITIAL_CARDS_STATE, reduceCards} from '../../../../rules/puzzles/cards';
+import {findAnswer} from '../../../../rules/puzzles/PuzzleAnswer';
 import type {BoardProps} from '../BoardProps';
+import {getRectStyle, type Rect} from '../Puzzle/geometry';
+import {getGridRects} from '../Puzzle/getGridRects';
+import {PuzzleFrame} from '../Puzzle/PuzzleFrame';
+import {PuzzleTip} from '../Puzzle/PuzzleTip';
+import {usePuzzle} from '../Puzzle/usePuzzle';
+import {FlipCard} from './FlipCard';
 
-export function CardsBoard(_props: BoardProps<CardsQuestion>): null {
-    return null;
+const MISMATCH_DURATION_MS = 1300;
+const CARD_ASPECT_RATIO = {min: 0.75, max: 1.1};
+
+export function CardsBoard(props: BoardProps<CardsQuestion>): ReactElement {
+    const {question, phase, isPaused, imageStyle} = props;
+    const {cardFoodIds} = question;
+    const {t} = useTranslation();
+    const {gap} = useScreenSize();
+    const [state, dispatch] = usePuzzle(props, reduceCards, INITIAL_CARDS_STATE);
+    const lastMatchedId = state.answers.at(-1)?.foodId;
+
+    usePausableTimeout(
+        () => dispatch({type: 'clearMismatch'}),
+        hasMismatch(state) ? MISMATCH_DURATION_MS : null,
+        isPaused,
+    );
+
+    function renderCards(area: Rect): ReactElement[] {
+        const cardRects = getGridRects(area, {cellCount: cardFoodIds.length, gap, aspectRatio: CARD_ASPECT_RATIO});
+        return cardFoodIds.map((foodId, cardIndex) => (
+            <PopIn key={cardIndex} delayMs={cardIndex * STAGGER_MS} style={getRectStyle(cardRects[cardIndex])}>
+                <FlipCard
+                    cardIndex={cardIndex}
+                    foodId={foodId}
+                    imageStyle={imageStyle}
+                    width={cardRects[cardIndex].width}
+                    isFlipped={state.faceUpIndexes.includes(cardIndex)}
+                    isMatched={findAnswer(state.answers, foodId) !== undefined}
+                    onFlip={() => dispatch({type: 'flipCard', cardIndex})}
+                />
+            </PopIn>
+        ));
+    }
+
+    const footer = lastMatchedId ? (
+        <PopIn key={lastMatchedId} style={styles.matchedName}>
+            <FoodName foodId={lastMatchedId} variant="option" hasTranslation isCentered />
+        </PopIn>
+    ) : (
+        <PuzzleTip text={t('puzzle.cards.tip')} />
+    );
+
+    return (
+        <PuzzleFrame question={question} phase={phase} footer={footer}>
+            {renderCards}
+        </PuzzleFrame>
+    );
 }
+
+const styles = StyleSheet.create({
+    matchedName: {flex: 1},
+});

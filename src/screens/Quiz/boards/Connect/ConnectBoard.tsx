@@ -1,6 +1,69 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import type {ConnectQuestion} from '../../../../entities/Question';
+import {usePausableTimeout} from '../../../../hooks/usePausableTimeout';
+import {useScreenSize} from '../../../../hooks/useScreenSize';
+import {
+    type ConnectItem,
+    INITIAL_CONNECT_STATE,
+    isItemAvailable,
+    reduceConnect,
+} from '../../../../rules/puzzles/connect';
 import type {BoardProps} from '../BoardProps';
+import type {Rect} from '../Puzzle/geometry';
+import {PuzzleFrame} from '../Puzzle/PuzzleFrame';
+import {PuzzleTip} from '../Puzzle/PuzzleTip';
+import {MISTAKE_DURATION_MS, usePuzzle} from '../Puzzle/usePuzzle';
+import {useSpokenName} from '../Puzzle/useSpokenName';
+import {ConnectCard} from './ConnectCard';
+import {Connections} from './Connections';
+import {findDropTarget, getItemLayouts} from './connectLayout';
+import {getItemState} from './getItemState';
+import {LineSource} from './LineSource';
 
-export function ConnectBoard(_props: BoardProps<ConnectQuestion>): null {
-    return null;
+export function ConnectBoard(props: BoardProps<ConnectQuestion>): ReactElement {
+    const {question, phase, isPaused, imageStyle} = props;
+    const {t} = useTranslation();
+    const {gap} = useScreenSize();
+    const [state, dispatch] = usePuzzle(props, reduceConnect, INITIAL_CONNECT_STATE);
+    const {selectedItem, wrongConnection} = state;
+
+    usePausableTimeout(() => dispatch({type: 'clearMistake'}), wrongConnection ? MISTAKE_DURATION_MS : null, isPaused);
+    useSpokenName(selectedItem?.column === 'name' ? selectedItem.foodId : null);
+
+    function dropLine(source: ConnectItem, target: ConnectItem | undefined): void {
+        if (target) {
+            dispatch({type: 'connectItems', source, target});
+        }
+    }
+
+    function renderPuzzle(area: Rect): ReactElement {
+        const layouts = getItemLayouts(question, area, gap);
+        return (
+            <>
+                <Connections layouts={layouts} state={state} />
+                {layouts.map((layout, layoutIndex) => (
+                    <LineSource
+                        key={layoutIndex}
+                        layout={layout}
+                        isEnabled={!isPaused && isItemAvailable(state, layout.item)}
+                        onStart={() => dispatch({type: 'selectItem', item: layout.item})}
+                        onDrop={point => dropLine(layout.item, findDropTarget(layouts, point))}>
+                        <ConnectCard
+                            layout={layout}
+                            imageStyle={imageStyle}
+                            state={getItemState(state, layout.item)}
+                            onPress={() => dispatch({type: 'tapItem', item: layout.item})}
+                        />
+                    </LineSource>
+                ))}
+            </>
+        );
+    }
+
+    return (
+        <PuzzleFrame question={question} phase={phase} footer={<PuzzleTip text={t('puzzle.connect.tip')} />}>
+            {renderPuzzle}
+        </PuzzleFrame>
+    );
 }

@@ -1,6 +1,110 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {FoodName} from '../../../../components/FoodName';
+import {PopIn} from '../../../../components/motion/PopIn';
+import {Panel} from '../../../../components/Panel';
+import {PillButton} from '../../../../components/PillButton';
 import type {JigsawQuestion} from '../../../../entities/Question';
+import {useFoodLabels} from '../../../../hooks/useFoodLabels';
+import {usePausableTimeout} from '../../../../hooks/usePausableTimeout';
+import {useScreenSize} from '../../../../hooks/useScreenSize';
+import {INITIAL_JIGSAW_STATE, type JigsawState, reduceJigsaw} from '../../../../rules/puzzles/jigsaw';
+import {SPACING} from '../../../../styles/metrics';
+import {getHeadlineVariant} from '../../../../styles/typography';
 import type {BoardProps} from '../BoardProps';
+import {getRectStyle, type Rect} from '../Puzzle/geometry';
+import type {ItemState} from '../Puzzle/itemState';
+import {PuzzleFrame} from '../Puzzle/PuzzleFrame';
+import {useAnnouncement} from '../Puzzle/useAnnouncement';
+import {MISTAKE_DURATION_MS, usePuzzle} from '../Puzzle/usePuzzle';
+import {getJigsawLayout} from './getJigsawLayout';
+import {Piece} from './Piece';
+import {SlotGrid} from './SlotGrid';
 
-export function JigsawBoard(_props: BoardProps<JigsawQuestion>): null {
-    return null;
+function getPieceState(state: JigsawState, pieceIndex: number): ItemState {
+    if (state.placedIndexes.includes(pieceIndex)) {
+        return 'correct';
+    }
+    if (state.answers.length > 0) {
+        return 'revealed';
+    }
+    if (state.selectedIndex !== pieceIndex) {
+        return 'idle';
+    }
+    return state.wrongSlotIndex === null ? 'selected' : 'wrong';
 }
+
+export function JigsawBoard(props: BoardProps<JigsawQuestion>): ReactElement {
+    const {question, phase, isPaused, imageStyle} = props;
+    const {targetId, trayPieceIndexes} = question;
+    const {t} = useTranslation();
+    const {gap} = useScreenSize();
+    const getFoodLabels = useFoodLabels();
+    const [state, dispatch] = usePuzzle(props, reduceJigsaw, INITIAL_JIGSAW_STATE);
+    const hasMistake = state.wrongSlotIndex !== null;
+    const placedCount = state.placedIndexes.length;
+    const pieceCount = trayPieceIndexes.length;
+
+    usePausableTimeout(() => dispatch({type: 'clearMistake'}), hasMistake ? MISTAKE_DURATION_MS : null, isPaused);
+    useAnnouncement(hasMistake ? t('puzzle.jigsaw.wrongSlot') : null);
+    useAnnouncement(
+        placedCount > 0 && placedCount < pieceCount ? t('puzzle.jigsaw.progress', {placedCount, pieceCount}) : null,
+    );
+
+    function renderPuzzle(area: Rect): ReactElement {
+        const layout = getJigsawLayout(question, area, gap);
+        const picture = {foodId: targetId, imageStyle, size: layout.pictureRect.width};
+        return (
+            <>
+                <SlotGrid
+                    picture={picture}
+                    layout={layout}
+                    state={state}
+                    onTapSlot={slotIndex => dispatch({type: 'tapSlot', slotIndex})}
+                />
+                <Panel style={[getRectStyle(layout.trayRect), styles.tray]}>
+                    {phase === 'feedback' && (
+                        <PopIn>
+                            <FoodName
+                                foodId={targetId}
+                                variant={getHeadlineVariant(getFoodLabels(targetId).name.text)}
+                                isCentered
+                            />
+                        </PopIn>
+                    )}
+                </Panel>
+                {trayPieceIndexes.map(pieceIndex => (
+                    <Piece
+                        key={pieceIndex}
+                        pieceIndex={pieceIndex}
+                        picture={picture}
+                        layout={layout.pieces[pieceIndex]}
+                        state={getPieceState(state, pieceIndex)}
+                        isPaused={isPaused}
+                        onSelect={() => dispatch({type: 'selectPiece', pieceIndex})}
+                        onDrop={distanceToSlot => dispatch({type: 'dropPiece', pieceIndex, distanceToSlot})}
+                    />
+                ))}
+            </>
+        );
+    }
+
+    const skipButton = (
+        <PillButton
+            text={t('puzzle.jigsaw.skip')}
+            icon="forward-step"
+            onPress={() => dispatch({type: 'skipPicture'})}
+        />
+    );
+
+    return (
+        <PuzzleFrame question={question} phase={phase} footer={skipButton}>
+            {renderPuzzle}
+        </PuzzleFrame>
+    );
+}
+
+const styles = StyleSheet.create({
+    tray: {justifyContent: 'center', padding: SPACING.small},
+});

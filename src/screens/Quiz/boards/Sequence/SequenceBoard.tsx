@@ -1,6 +1,98 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {PillButton} from '../../../../components/PillButton';
 import type {SequenceQuestion} from '../../../../entities/Question';
+import {useIsScreenReaderEnabled} from '../../../../hooks/useAccessibility';
+import {usePausableTimeout} from '../../../../hooks/usePausableTimeout';
+import {useScreenSize} from '../../../../hooks/useScreenSize';
+import {INITIAL_SEQUENCE_STATE, isPreviewFinished, reduceSequence} from '../../../../rules/puzzles/sequence';
+import {HUES} from '../../../../styles/colors';
+import {RADII, SPACING} from '../../../../styles/metrics';
 import type {BoardProps} from '../BoardProps';
+import {getRectStyle, type Rect} from '../Puzzle/geometry';
+import {PuzzleFrame} from '../Puzzle/PuzzleFrame';
+import {PuzzleTip} from '../Puzzle/PuzzleTip';
+import {useAnnouncement} from '../Puzzle/useAnnouncement';
+import {MISTAKE_DURATION_MS, usePuzzle} from '../Puzzle/usePuzzle';
+import {getSequenceLayout} from './getSequenceLayout';
+import {NumberedSlots} from './NumberedSlots';
+import {PreviewStep} from './PreviewStep';
+import {RecallPictures} from './RecallPictures';
+import {SequenceSummary} from './SequenceSummary';
 
-export function SequenceBoard(_props: BoardProps<SequenceQuestion>): null {
-    return null;
+export function SequenceBoard(props: BoardProps<SequenceQuestion>): ReactElement {
+    const {question, phase, isPaused, imageStyle} = props;
+    const {targetIds, pictureIds} = question;
+    const {t} = useTranslation();
+    const {gap} = useScreenSize();
+    const isSelfPaced = useIsScreenReaderEnabled();
+    const [state, dispatch] = usePuzzle(props, reduceSequence, INITIAL_SEQUENCE_STATE);
+    const {answers, previewIndex, wrongFoodId} = state;
+    const isRecalling = isPreviewFinished(state, question);
+    const tip = t(isRecalling ? 'puzzle.sequence.recallTip' : 'puzzle.sequence.previewTip');
+
+    usePausableTimeout(() => dispatch({type: 'clearMistake'}), wrongFoodId ? MISTAKE_DURATION_MS : null, isPaused);
+    useAnnouncement(isRecalling ? tip : null);
+
+    function finishPreviewStep(): void {
+        dispatch({type: 'finishPreviewStep', previewIndex});
+    }
+
+    function renderPuzzle(area: Rect): ReactElement {
+        const layout = getSequenceLayout(targetIds.length, area, gap);
+        return (
+            <>
+                <NumberedSlots rects={layout.slotRects} currentIndex={isRecalling ? answers.length : previewIndex} />
+                {isRecalling ? (
+                    <>
+                        <View style={[getRectStyle(layout.panelRect), styles.tray]}>
+                            {phase === 'feedback' && <SequenceSummary foodIds={targetIds} />}
+                        </View>
+                        <RecallPictures
+                            pictureIds={pictureIds}
+                            imageStyle={imageStyle}
+                            layout={layout}
+                            state={state}
+                            onTap={foodId => dispatch({type: 'tapPicture', foodId})}
+                        />
+                    </>
+                ) : (
+                    <View testID="sequence-preview" style={getRectStyle(layout.panelRect)}>
+                        <PreviewStep
+                            key={previewIndex}
+                            foodId={targetIds[previewIndex] ?? null}
+                            previewIndex={previewIndex}
+                            imageStyle={imageStyle}
+                            isTimerPaused={isPaused || isSelfPaced}
+                            onTimeout={finishPreviewStep}
+                        />
+                    </View>
+                )}
+            </>
+        );
+    }
+
+    const footer =
+        isSelfPaced && !isRecalling ? (
+            <PillButton text={t('puzzle.sequence.next')} icon="arrow-right" hue="blue" onPress={finishPreviewStep} />
+        ) : (
+            <PuzzleTip text={tip} />
+        );
+
+    return (
+        <PuzzleFrame question={question} phase={phase} footer={footer}>
+            {renderPuzzle}
+        </PuzzleFrame>
+    );
 }
+
+const styles = StyleSheet.create({
+    tray: {
+        alignItems: 'center',
+        justifyContent: 'center',
+        padding: SPACING.medium,
+        borderRadius: RADII.panel,
+        backgroundColor: HUES.blue.tint,
+    },
+});

@@ -1,0 +1,26 @@
+import {memo, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import Svg, {Path} from 'react-native-svg';
+import {IconBadge} from '../../../../components/IconBadge';
+import {COLORS} from '../../../../styles/colors';
+
+const DOT_COORDINATES = [12, 31, 50, 69, 88];
+// One path for all dots, since every SVG element is a native view.
+const DOTS_PATH = DOT_COORDINATES.flatMap(y =>
+    DOT_COORDINATES.map(x => `M${x - 3} ${y}a3 3 0 1 0 6 0a3 3 0 1 0 -6 0`),
+).join('');
+
+/** Dots around a leaf. It fills its card. */
+export const CardBackPattern = memo(({cardWidth}: {cardWidth: number}): ReactElement => (
+    <View style={[StyleSheet.absoluteFill, styles.pattern]}>
+        <Svg width="100%" height="100%" viewBox="0 0 100 100" style={StyleSheet.absoluteFill}>
+            <Path d={DOTS_PATH} fill={COLORS.surface} fillOpacity={0.2} />
+        </Svg>
+        <IconBadge icon="leaf" hue="green" variant="tint" size={cardWidth * 0.5} style={styles.badge} />
+    </View>
+));
+
+const styles = StyleSheet.create({
+    pattern: {alignItems: 'center', justifyContent: 'center'},
+    badge: {backgroundColor: COLORS.surface},
+});

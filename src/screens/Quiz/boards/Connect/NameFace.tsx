@@ -1,0 +1,45 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../../../components/AppText';
+import type {Language} from '../../../../entities/Language';
+import {useFoodLabels} from '../../../../hooks/useFoodLabels';
+import type {Phrase} from '../../../../hooks/useSpeech';
+import {COLORS} from '../../../../styles/colors';
+import {type Size, SPACING} from '../../../../styles/metrics';
+
+const MAX_FONT_SIZE = 36;
+const MAX_FONT_SIZE_TO_HEIGHT_RATIO = 0.29;
+const TEXT_WIDTH_FRACTION = 0.84;
+const CHARACTER_WIDTHS_EM: Record<Language, number> = {en: 0.58, ja: 1, ko: 1, zh: 1, es: 0.58, fr: 0.58};
+
+/** The largest size at which the name fits `lineCount` lines without a break inside a word. */
+function getFontSize({text, language}: Phrase, lineCount: number, {width, height}: Size): number {
+    const lineLength = Math.max(Math.ceil(text.length / lineCount), ...text.split(' ').map(word => word.length));
+    const fittingSize = (width * TEXT_WIDTH_FRACTION) / (lineLength * CHARACTER_WIDTHS_EM[language]);
+    return Math.min(fittingSize, height * MAX_FONT_SIZE_TO_HEIGHT_RATIO, MAX_FONT_SIZE);
+}
+
+/** Two lines: a name and its romanisation, or a name that may wrap at a space. */
+export function NameFace({foodId, cardSize}: {foodId: string; cardSize: Size}): ReactElement {
+    const getFoodLabels = useFoodLabels();
+    const {name, romanization} = getFoodLabels(foodId);
+    const lineCount = romanization === undefined && name.text.includes(' ') ? 2 : 1;
+    const fontSize = getFontSize(name, lineCount, cardSize);
+
+    return (
+        <View style={styles.face}>
+            <AppText variant="option" language={name.language} numberOfLines={lineCount} isCentered style={{fontSize}}>
+                {name.text}
+            </AppText>
+            {romanization !== undefined && (
+                <AppText variant="caption" language="system" color={COLORS.secondaryText} numberOfLines={1} isCentered>
+                    {romanization}
+                </AppText>
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    face: {flexShrink: 1, alignSelf: 'stretch', paddingLeft: SPACING.tiny, paddingRight: SPACING.small},
+});

@@ -1,0 +1,101 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Animated, Pressable, StyleSheet, View} from 'react-native';
+import {GestureDetector} from 'react-native-gesture-handler';
+import {Reaction} from '../../../../components/motion/Reaction';
+import {useIsReduceMotionEnabled} from '../../../../hooks/useAccessibility';
+import {useTimedValue} from '../../../../hooks/useTimedValue';
+import {COLORS, HUES} from '../../../../styles/colors';
+import {RADII} from '../../../../styles/metrics';
+import {getCenterOffset, getRectStyle} from '../Puzzle/geometry';
+import {getItemOutcome, type ItemState} from '../Puzzle/itemState';
+import type {PieceLayout} from './getJigsawLayout';
+import {getOuterCornerStyle, type Picture, PictureCrop} from './PictureCrop';
+import {usePieceDrag} from './usePieceDrag';
+
+const SCALE_DURATION_MS = 160;
+const OUTLINE_WIDTH = 4;
+/** At scale 0. A piece straightens as it grows to its full size. */
+const TILT_ANGLES = ['-6deg', '5deg', '7deg', '-4deg'];
+
+type Props = {
+    pieceIndex: number;
+    picture: Picture;
+    layout: PieceLayout;
+    state: ItemState;
+    isPaused: boolean;
+    onSelect: () => void;
+    onDrop: (distanceToSlot: number) => void;
+};
+
+/**
+ * Two sibling views: a touch target that stays in the tray, and an image that moves and takes no touches. Fabric
+ * applies a zIndex change by re-inserting views, which must not happen to the view that holds the touch.
+ */
+export function Piece({pieceIndex, picture, layout, state, isPaused, onSelect, onDrop}: Props): ReactElement {
+    const {cropRect, slotRect, cellRect, trayScale} = layout;
+    const {t} = useTranslation();
+    const isPlaced = state === 'correct' || state === 'revealed';
+    const isSelected = state === 'selected' || state === 'wrong';
+    const {gesture, offset, isDragging} = usePieceDrag({
+        restOffset: getCenterOffset(slotRect, isPlaced ? slotRect : cellRect),
+        isEnabled: !isPlaced && !isPaused,
+        onStart: onSelect,
+        onDrop,
+    });
+    const targetScale = isPlaced || isDragging ? 1 : trayScale;
+    const scale = useTimedValue(targetScale, {durationMs: useIsReduceMotionEnabled() ? 0 : SCALE_DURATION_MS});
+    const rotate = scale.interpolate({
+        inputRange: [0, 1],
+        outputRange: [TILT_ANGLES[pieceIndex % TILT_ANGLES.length], '0deg'],
+    });
+    const outline = {
+        borderWidth: OUTLINE_WIDTH / targetScale,
+        borderColor: isDragging ? COLORS.surface : HUES.blue.fill,
+    };
+
+    return (
+        <>
+            <GestureDetector gesture={gesture.withTestId(`piece-${pieceIndex}`)}>
+                <View style={getRectStyle(cellRect)}>
+                    <Pressable
+                        testID={`piece-${pieceIndex}`}
+                        role="button"
+                        aria-label={t('puzzle.jigsaw.piece', {number: pieceIndex + 1})}
+                        aria-selected={isSelected}
+                        aria-hidden={isPlaced}
+                        disabled={isPlaced}
+                        onPressIn={onSelect}
+                        onPress={onSelect}
+                        style={styles.filled}
+                    />
+                </View>
+            </GestureDetector>
+            <Animated.View
+                testID={`piece-image-${pieceIndex}`}
+                style={[
+                    getRectStyle(slotRect),
+                    isPlaced ? styles.placed : styles.loose,
+                    isDragging && styles.dragged,
+                    {transform: [...offset.getTranslateTransform(), {scale}, {rotate}]},
+                ]}>
+                <Reaction outcome={getItemOutcome(state)} style={styles.filled}>
+                    <PictureCrop
+                        picture={picture}
+                        cropRect={cropRect}
+                        style={isPlaced ? getOuterCornerStyle(cropRect, picture.size) : styles.rounded}
+                    />
+                    {isSelected && <View style={[StyleSheet.absoluteFill, styles.rounded, outline]} />}
+                </Reaction>
+            </Animated.View>
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    filled: {flex: 1},
+    rounded: {borderRadius: RADII.card},
+    placed: {zIndex: 1, pointerEvents: 'none'},
+    loose: {zIndex: 2, pointerEvents: 'none'},
+    dragged: {zIndex: 3, borderRadius: RADII.card, boxShadow: '0 8px 18px rgba(59, 42, 36, 0.3)'},
+});

@@ -1,0 +1,45 @@
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import {Reaction} from '../../../../components/motion/Reaction';
+import {useOptionLabel} from '../../../../components/play/useOptionLabel';
+import {PressableCard} from '../../../../components/PressableCard';
+import {getItemOutcome, ITEM_HUES, type ItemState} from './itemState';
+
+type Props = {
+    /** What a screen reader calls the card. */
+    name: string;
+    state: ItemState;
+    radius?: number;
+    testID: string;
+    /** Called only while the card is idle or selected. */
+    onPress?: () => void;
+    children: ReactNode;
+};
+
+/** A tile, name or picture in the colour of its state, which bounces or shakes on its outcome. Fills its parent. */
+export function PuzzleCard({name, state, radius, testID, onPress, children}: Props): ReactElement {
+    const label = useOptionLabel(name, state === 'selected' ? 'idle' : state);
+
+    return (
+        <Reaction outcome={getItemOutcome(state)} style={styles.filled}>
+            <PressableCard
+                testID={testID}
+                label={label}
+                aria-selected={state === 'selected'}
+                variant={state === 'idle' ? 'plain' : 'outlined'}
+                hue={state === 'idle' ? undefined : ITEM_HUES[state]}
+                radius={radius}
+                isDisabled={state !== 'idle' && state !== 'selected'}
+                onPress={() => onPress?.()}
+                style={styles.filled}
+                faceStyle={styles.face}>
+                {children}
+            </PressableCard>
+        </Reaction>
+    );
+}
+
+const styles = StyleSheet.create({
+    filled: {flex: 1},
+    face: {alignItems: 'center', justifyContent: 'center'},
+});

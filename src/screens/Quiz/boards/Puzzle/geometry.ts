@@ -1,0 +1,33 @@
+import type {ViewStyle} from 'react-native';
+import type {Size} from '../../../../styles/metrics';
+
+export type Point = {x: number; y: number};
+
+export type Rect = Size & {left: number; top: number};
+
+export function getRectStyle(rect: Rect): ViewStyle {
+    return {position: 'absolute', ...rect};
+}
+
+/** The translation that moves the centre of `source` to the centre of `target`. */
+export function getCenterOffset(source: Rect, target: Rect): Point {
+    return {
+        x: target.left - source.left + (target.width - source.width) / 2,
+        y: target.top - source.top + (target.height - source.height) / 2,
+    };
+}
+
+/** 0 for a point inside the rectangle. */
+export function getDistanceToRect({x, y}: Point, {left, top, width, height}: Rect): number {
+    return Math.hypot(Math.max(left - x, 0, x - left - width), Math.max(top - y, 0, y - top - height));
+}
+
+/** A negative `inset` grows the rectangle. */
+export function insetRect({left, top, width, height}: Rect, inset: number): Rect {
+    return {left: left + inset, top: top + inset, width: width - 2 * inset, height: height - 2 * inset};
+}
+
+/** The length of each of `cellCount` cells that fill `totalLength` with `gap` between them. */
+export function getCellLength(totalLength: number, cellCount: number, gap: number): number {
+    return (totalLength + gap) / cellCount - gap;
+}
