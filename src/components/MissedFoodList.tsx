@@ -4,10 +4,15 @@ import {useNavigator} from '../navigation/useNavigator';
 import {FoodRow} from './FoodRow';
 import {Panel} from './Panel';
 
-type Props = {foodIds: string[]; imageStyle: ImageStyle};
+type Props = {
+    foodIds: string[];
+    imageStyle: ImageStyle;
+    /** One per food, in the order of `foodIds`. */
+    captions?: string[];
+};
 
 /** Each row opens the learning cards on just these foods. */
-export function MissedFoodList({foodIds, imageStyle}: Props): ReactElement {
+export function MissedFoodList({foodIds, imageStyle, captions}: Props): ReactElement {
     const navigator = useNavigator();
 
     return (
@@ -17,6 +22,7 @@ export function MissedFoodList({foodIds, imageStyle}: Props): ReactElement {
                     key={foodId}
                     foodId={foodId}
                     imageStyle={imageStyle}
+                    caption={captions?.[foodIndex]}
                     onPress={() =>
                         navigator.pushScreen({name: 'Learn/Cards', foodIds, initialIndex: foodIndex, categoryId: null})
                     }

@@ -1,0 +1,49 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {FoodImage} from '../../components/FoodImage';
+import {LearnedBadge} from '../../components/graphics/LearnedBadge';
+import {PressableCard} from '../../components/PressableCard';
+import {useScreenSize} from '../../hooks/useScreenSize';
+import {SPACING} from '../../styles/metrics';
+import {useAlbumEntry} from './useAlbumEntry';
+
+/** Such a name shrinks to fit one line, since a second line would break it mid-word. */
+const SINGLE_LATIN_WORD_PATTERN = /^[A-Za-zÀ-ſ]+$/;
+
+type Props = {foodId: string; onPress: () => void};
+
+export function AlbumTile({foodId, onPress}: Props): ReactElement {
+    const {scale} = useScreenSize();
+    const {name, label, imageStyle, isLearned} = useAlbumEntry(foodId);
+
+    return (
+        <PressableCard label={label} onPress={onPress} style={styles.tile} faceStyle={styles.face}>
+            <View style={styles.picture}>
+                <FoodImage foodId={foodId} variant={imageStyle} size="100%" />
+            </View>
+            <View style={styles.name}>
+                <AppText
+                    variant="caption"
+                    language={name.language}
+                    numberOfLines={SINGLE_LATIN_WORD_PATTERN.test(name.text) ? 1 : 2}
+                    isCentered>
+                    {name.text}
+                </AppText>
+            </View>
+            {isLearned && (
+                <View style={styles.badge}>
+                    <LearnedBadge size={34 * scale} />
+                </View>
+            )}
+        </PressableCard>
+    );
+}
+
+const styles = StyleSheet.create({
+    tile: {flexGrow: 1},
+    face: {paddingTop: SPACING.tiny, paddingBottom: SPACING.small},
+    picture: {alignSelf: 'center', width: '86%', aspectRatio: 1},
+    name: {flexGrow: 1, justifyContent: 'center'},
+    badge: {position: 'absolute', top: SPACING.tiny, right: 0},
+});

@@ -1,0 +1,41 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {useFoodLabels} from '../../hooks/useFoodLabels';
+import {useScreenSize} from '../../hooks/useScreenSize';
+import {COLORS} from '../../styles/colors';
+import {getHeadlineVariant} from '../../styles/typography';
+
+const MIN_HEIGHTS = {compact: 108, regular: 138, tablet: 190};
+
+export function CardCaption({foodId}: {foodId: string}): ReactElement {
+    const {sizeClass, gap} = useScreenSize();
+    const getFoodLabels = useFoodLabels();
+    const {name, romanization, translation} = getFoodLabels(foodId);
+
+    return (
+        <View style={[styles.caption, {minHeight: MIN_HEIGHTS[sizeClass], paddingTop: gap}]}>
+            {romanization !== undefined && (
+                <AppText variant="body" language="system" color={COLORS.secondaryText} isCentered>
+                    {romanization}
+                </AppText>
+            )}
+            <AppText
+                variant={sizeClass === 'tablet' ? 'display' : getHeadlineVariant(name.text)}
+                language={name.language}
+                numberOfLines={1}
+                isCentered>
+                {name.text}
+            </AppText>
+            {translation !== undefined && (
+                <AppText variant="body" color={COLORS.secondaryText} isCentered>
+                    {translation}
+                </AppText>
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    caption: {justifyContent: 'center'},
+});

@@ -1,0 +1,56 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Card} from '../../components/Card';
+import {FoodImage} from '../../components/FoodImage';
+import {LearnedBadge} from '../../components/graphics/LearnedBadge';
+import {IconButton} from '../../components/IconButton';
+import {PicturePanel} from '../../components/PicturePanel';
+import {getFood} from '../../data/foods';
+import {useScreenSize} from '../../hooks/useScreenSize';
+import {useTouchSize} from '../../hooks/useTouchSize';
+import {CATEGORY_HUES} from '../../styles/categoryHues';
+import {EDGE_HEIGHT, RADII} from '../../styles/metrics';
+import {CardCaption} from './CardCaption';
+import {TranslationList} from './TranslationList';
+import {useAlbumEntry} from './useAlbumEntry';
+
+type Props = {foodId: string; showsAllLanguages: boolean; onToggleLanguages: () => void};
+
+export function FoodCard({foodId, showsAllLanguages, onToggleLanguages}: Props): ReactElement {
+    const {t} = useTranslation();
+    const {gap} = useScreenSize();
+    const touchSize = useTouchSize();
+    const {label, imageStyle, isLearned} = useAlbumEntry(foodId);
+    const cornerInset = gap * 2;
+
+    return (
+        <Card radius={RADII.panel} style={styles.card} faceStyle={{padding: gap}}>
+            <PicturePanel
+                hue={CATEGORY_HUES[getFood(foodId).categoryId]}
+                label={label}
+                style={[styles.picture, {minHeight: touchSize + EDGE_HEIGHT + cornerInset}]}>
+                {pictureSize => <FoodImage foodId={foodId} variant={imageStyle} size={pictureSize} />}
+            </PicturePanel>
+            {isLearned && (
+                <View style={[styles.corner, {top: cornerInset, left: cornerInset}]}>
+                    <LearnedBadge size={touchSize} />
+                </View>
+            )}
+            <View style={[styles.corner, {top: cornerInset, right: cornerInset}]}>
+                <IconButton
+                    icon={showsAllLanguages ? 'xmark' : 'language'}
+                    label={t(showsAllLanguages ? 'learn.hideLanguages' : 'learn.showLanguages')}
+                    onPress={onToggleLanguages}
+                />
+            </View>
+            {showsAllLanguages ? <TranslationList foodId={foodId} /> : <CardCaption foodId={foodId} />}
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: {flex: 1},
+    picture: {borderRadius: RADII.button},
+    corner: {position: 'absolute'},
+});
