@@ -10,4 +10,9 @@ export const THEME = createTheme({
         divider: COLORS.emptySlot,
         error: HUES.red.text,
     },
+    components: {
+        Divider: {width: 1, color: COLORS.emptySlot},
+        // A row's pressed colour is drawn behind this container.
+        ListItem: {containerStyle: {backgroundColor: 'transparent'}},
+    },
 });
