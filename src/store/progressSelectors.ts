@@ -33,6 +33,14 @@ export function selectContinueLevel(state: RootState): LevelKey {
     return selectCurrentLevel(state, state.profile.lastPlayedTrack);
 }
 
+/** True when the latest session of this launch is the one that unlocked `level`. */
+export function selectIsNewlyUnlocked(state: RootState, level: LevelKey): boolean {
+    const clearedAt = selectTrackProgress(state, level.track).find(
+        ({number}) => number === level.number - 1,
+    )?.clearedAt;
+    return Boolean(clearedAt) && clearedAt === state.liveSession?.session.endedAt;
+}
+
 /** One record per catalog food that was a target. Records of foods outside the catalog stay in storage only. */
 export const selectFoodStats = createSelector([(state: RootState) => state.foodStats], (foodStats): FoodStat[] =>
     foodStats.filter(stat => CATALOG_FOOD_IDS.has(stat.foodId)),

@@ -1,19 +1,22 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
+import {IconButton} from '../../../components/IconButton';
 import {MissedFoodList} from '../../../components/MissedFoodList';
 import {ResultBackdrop} from '../../../components/result/ResultBackdrop';
 import {ScoreSummary} from '../../../components/result/ScoreSummary';
 import {Screen} from '../../../components/Screen';
 import {ScrollArea} from '../../../components/ScrollArea';
 import {Section} from '../../../components/Section';
-import {findNextLevel} from '../../../data/levels';
 import {useResultAnnouncement} from '../../../hooks/useResultAnnouncement';
 import {useScreenPadding} from '../../../hooks/useScreenPadding';
 import {useScreenSize} from '../../../hooks/useScreenSize';
 import {useSelectorSnapshot} from '../../../hooks/useSelectorSnapshot';
+import {useNavigator} from '../../../navigation/useNavigator';
 import {selectLiveSession, selectSessionResult} from '../../../store/sessionSelectors';
 import {COLORS} from '../../../styles/colors';
+import {getLevelOutcome} from './levelOutcome';
 import {ResultActions} from './ResultActions';
 import {ResultHero} from './ResultHero';
 import {useResultMessage} from './useResultMessage';
@@ -24,12 +27,15 @@ const HERO_HEIGHT_RATIOS = [0.48, 0.4, 0.33, 0.26];
 
 export function QuizResultScreen(): ReactElement {
     const {t} = useTranslation();
+    const navigator = useNavigator();
     const {height} = useScreenSize();
     const {paddingTop} = useScreenPadding();
     const {config, imageStyle} = useSelectorSnapshot(selectLiveSession);
     const result = useSelectorSnapshot(selectSessionResult);
-    const {correctCount, totalCount, coinsEarned, starCount, missedFoodIds, isLevelCleared} = result;
-    const {headline, detail} = useResultMessage(config, result);
+    const {correctCount, totalCount, coinsEarned, starCount, missedFoodIds} = result;
+    const levelOutcome = getLevelOutcome(config, result);
+    const completedTrack = levelOutcome?.kind === 'trackComplete' ? levelOutcome.level.track : undefined;
+    const {headline, detail} = useResultMessage(result, levelOutcome);
     const hasMisses = missedFoodIds.length > 0;
     const heroHeight = height * HERO_HEIGHT_RATIOS[Math.min(missedFoodIds.length, HERO_HEIGHT_RATIOS.length - 1)];
     const hasConfetti = starCount >= CONFETTI_MIN_STAR_COUNT;
@@ -39,7 +45,12 @@ export function QuizResultScreen(): ReactElement {
     return (
         <Screen backdrop={<ResultBackdrop height={paddingTop + heroHeight} hue="yellow" hasConfetti={hasConfetti} />}>
             <ScrollArea>
-                <ResultHero starCount={starCount} height={heroHeight} />
+                <ResultHero starCount={starCount} height={heroHeight} completedTrack={completedTrack} />
+                {levelOutcome && (
+                    <View style={styles.closeButton}>
+                        <IconButton icon="xmark" label={t('common.close')} onPress={navigator.dismissModal} />
+                    </View>
+                )}
                 <AppText variant="title" role="heading" isCentered>
                     {headline}
                 </AppText>
@@ -55,7 +66,11 @@ export function QuizResultScreen(): ReactElement {
                     </Section>
                 )}
             </ScrollArea>
-            <ResultActions nextLevel={config.kind === 'level' && isLevelCleared ? findNextLevel(config) : undefined} />
+            <ResultActions nextLevel={levelOutcome?.kind === 'cleared' ? levelOutcome.nextLevel : undefined} />
         </Screen>
     );
 }
+
+const styles = StyleSheet.create({
+    closeButton: {position: 'absolute', top: 0, left: 0},
+});

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import type {SessionConfig} from '../../../entities/SessionConfig';
 import type {SessionResult} from '../../../entities/SessionResult';
+import type {LevelOutcome} from './levelOutcome';
 
 const HEADLINE_KEYS_BY_STAR_COUNT = [
     'result.headline.noStar',
@@ -9,12 +9,22 @@ const HEADLINE_KEYS_BY_STAR_COUNT = [
     'result.headline.threeStars',
 ] as const;
 
-export function useResultMessage(config: SessionConfig, result: SessionResult): {headline: string; detail?: string} {
+type ResultMessage = {headline: string; detail?: string};
+
+export function useResultMessage(result: SessionResult, levelOutcome: LevelOutcome | null): ResultMessage {
     const {t} = useTranslation();
     const headline = t(HEADLINE_KEYS_BY_STAR_COUNT[result.starCount]);
 
-    if (config.kind === 'level' && result.isLevelCleared) {
-        return {headline: t('result.levelCleared', {number: config.number})};
+    switch (levelOutcome?.kind) {
+        case 'failed':
+            return {headline, detail: t('levels.passHint', {passCount: levelOutcome.passCount})};
+        case 'cleared':
+            return {headline: t('result.levelCleared', {number: levelOutcome.level.number})};
+        case 'trackComplete':
+            return {
+                headline: t(`levels.trackComplete.${levelOutcome.level.track}`),
+                detail: t('levels.allCleared', {levelCount: levelOutcome.level.number}),
+            };
     }
     if (result.starCount === 0) {
         return {headline, detail: t('result.keepPractising')};
