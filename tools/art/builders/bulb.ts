@@ -1,0 +1,152 @@
+import {MathUtils} from 'three';
+import {blendColors} from '../geometry/color';
+import {createGrid} from '../geometry/grid';
+import {type LatheOptions, createLatheSurface} from '../geometry/lathe';
+import {GOLDEN_ANGLE, type Tuple2, evaluateGaussian, mix, smoothstep, vec3} from '../geometry/math';
+import {type Mesh, type Shader, mergeMeshes, shadeMesh} from '../geometry/mesh';
+import {getStreakPosition, sampleNoise} from '../geometry/noise';
+import {sampleSectors} from '../geometry/sectors';
+import {deformMesh, transformMesh} from '../geometry/transform';
+import type {MaterialName} from '../materials';
+import {type Body, createWhole} from '../parts/body';
+import {createTube} from '../parts/stem';
+import type {Style} from '../style';
+
+export interface BulbOptions extends Pick<LatheOptions, 'profile' | 'resolution' | 'getSectionScale'> {
+    color: number;
+    veinColor: number;
+    /** The patches of the realistic tunic, and its dry ends. */
+    palette: {light: number; dark: number; dry: number};
+    veinCount: number;
+    material: MaterialName;
+    roughness: number;
+}
+
+/** A torn piece of the outermost tunic, over a part of the body's (u, v) domain. */
+export interface TunicFlap {
+    uRange: Tuple2;
+    vRange: Tuple2;
+}
+
+export interface WholeBulbOptions {
+    flaps: readonly TunicFlap[];
+    flapColor: number;
+    /** The z above which the neck twists and frays. */
+    neckZ: number;
+    rootLength: number;
+}
+
+const ROOTS = {
+    count: {realistic: 70, toy: 7},
+    radius: {realistic: 0.009, toy: 0.05},
+    color: {realistic: 0x9c7c50, toy: 0xe8cc98},
+    tipColor: 0xe0cca0,
+};
+const ROOT_PLATE_RADIUS = 0.14;
+const Z_AXIS = vec3(0, 0, 1);
+
+function createTunicShader(style: Style, {color, veinColor, palette, veinCount, roughness}: BulbOptions): Shader {
+    const sectors = {count: veinCount, irregularity: 0.5 * style.realism};
+    return ({position, u, v}) => {
+        const patch = style.sampleNoise(position, {frequency: 1.4, octaves: 4});
+        const waveredU = u + 0.0015 * patch;
+        const streakPosition = getStreakPosition(waveredU, v, {axialScale: 0.3});
+        const streak = style.sampleNoise(streakPosition, {frequency: 3.5, octaves: 3});
+        const fiber = style.sampleNoise(streakPosition, {frequency: 24, octaves: 2});
+        const crinkle = style.sampleNoise(getStreakPosition(u, v, {axialScale: 1.4}), {frequency: 5, octaves: 3});
+        const vein = evaluateGaussian(0.5 - Math.abs(sampleSectors(waveredU, 1, sectors).offset), 0.09) * (1 + crinkle);
+        const dryness = style.realism * (smoothstep(0.74, 0.98, v) + smoothstep(0.14, 0.03, v));
+        return {
+            color: blendColors(
+                color,
+                [palette.light, 0.5 * patch + 0.4 * streak + 0.2 * fiber],
+                [palette.dark, -0.5 * patch - 0.4 * streak - 0.2 * fiber],
+                [veinColor, 0.5 * vein],
+                [
+                    palette.dry,
+                    dryness * (0.6 - 0.7 * streak) + 0.6 * style.sampleSpots(position, {frequency: 8, radius: 0.13}),
+                ],
+            ),
+            roughness: roughness + 0.08 * patch + 0.3 * dryness,
+            height:
+                0.0011 * fiber +
+                0.005 * Math.abs(crinkle) +
+                (0.003 + 0.02 * dryness) * streak +
+                (style.isToy ? -0.008 : 0.0012) * vein,
+        };
+    };
+}
+
+/** Returns a bulb in a dry, veined tunic. Its root plate is at v = 0 and its neck at v = 1. */
+export function createBulbBody(style: Style, options: BulbOptions): Body {
+    const {profile, resolution = [720, 260], getSectionScale, material} = options;
+    return {
+        profile,
+        resolution,
+        getSectionScale,
+        material,
+        asymmetry: 0.035 * style.realism,
+        shadeSkin: createTunicShader(style, options),
+    };
+}
+
+function createFlap(body: Body, {uRange, vRange}: TunicFlap, flapColor: number): Mesh {
+    const getRing = createLatheSurface(body);
+    const getBodyCoordinates = (u: number, v: number): Tuple2 => {
+        const tear = sampleNoise(vec3(u, v, uRange[0] * 9), {frequency: 2.2, octaves: 4});
+        return [mix(...uRange, u) + 0.012 * tear * (2 * u - 1) ** 2, mix(...vRange, v) + 0.06 * tear * (1 - v) ** 4];
+    };
+    const sheet = createGrid({resolution: [130, 160]}, (u, v) => {
+        const [bodyU, bodyV] = getBodyCoordinates(u, v);
+        return getRing(bodyV)(bodyU);
+    });
+    return shadeMesh(sheet, body.material, vertex => {
+        const [u, v] = getBodyCoordinates(vertex.u, vertex.v);
+        const {color, roughness, height = 0} = body.shadeSkin({...vertex, u, v});
+        const curl = vertex.u ** 4 + (1 - vertex.v) ** 8 * vertex.u;
+        return {
+            color: blendColors(color, [flapColor, 0.15 * vertex.u + 0.3 * curl]),
+            roughness,
+            height: height + 0.002 + 0.003 * vertex.u + 0.012 * curl,
+        };
+    });
+}
+
+function createRootTuft(style: Style, baseZ: number, length: number): Mesh {
+    const {count, ...tube} = style.resolveValues(ROOTS);
+    const getJitter = style.createJitter(4);
+    const roots = Array.from({length: count}, (_, index) => {
+        const spread = Math.sqrt((index + 0.5) / count);
+        const startX = ROOT_PLATE_RADIUS * spread;
+        const path = [
+            [startX, 0, 0.05],
+            [startX + 0.3 * length * spread, 0.15 * length * getJitter(), -0.45 * length],
+            [
+                startX + length * (spread + 0.3 * getJitter()),
+                0.5 * length * getJitter(),
+                -length * (0.75 + 0.3 * getJitter()),
+            ],
+        ] as const;
+        return transformMesh(createTube({...tube, path, capLength: 0.15, resolution: [10, 24]}), {
+            rotation: [0, 0, MathUtils.radToDeg(index * GOLDEN_ANGLE)],
+            position: [0, 0, baseZ],
+        });
+    });
+    return mergeMeshes(roots);
+}
+
+function frayNeck(style: Style, mesh: Mesh, neckZ: number): Mesh {
+    return deformMesh(mesh, point => {
+        const rise = Math.max(0, point.z - neckZ);
+        const fray = style.sampleNoise(vec3(point.x, point.y), {frequency: 11, octaves: 2});
+        return point.applyAxisAngle(Z_AXIS, 1.4 * rise).add(vec3(0.35, 0, 0.3 * fray).multiplyScalar(rise ** 2));
+    });
+}
+
+/** Returns the bulb, its loose tunic in the realistic style, and its roots. */
+export function createWholeBulb(style: Style, body: Body, options: WholeBulbOptions): Mesh[] {
+    const flaps = style.isToy ? [] : options.flaps.map(flap => createFlap(body, flap, options.flapColor));
+    const layers = [createWhole(body), ...flaps].map(mesh => frayNeck(style, mesh, options.neckZ));
+    const [, baseZ] = body.profile[0];
+    return [...layers, createRootTuft(style, baseZ, options.rootLength)];
+}
