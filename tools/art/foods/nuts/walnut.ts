@@ -1,11 +1,11 @@
 import type {Vector3} from 'three';
+import {type LobedKernel, createLobedKernel} from '../../builders/lobedKernel';
 import {blendColors} from '../../geometry/color';
-import {type Metaball, createBranch, createSmoothUnion} from '../../geometry/implicit';
 import {TAU, evaluateGaussian, smoothstep, vec3} from '../../geometry/math';
-import {type Mesh, type Shader, shadeMesh} from '../../geometry/mesh';
+import type {Mesh, Shader} from '../../geometry/mesh';
 import {sampleNoise, warpPosition} from '../../geometry/noise';
 import {poseAccessory, poseGroup} from '../../geometry/pose';
-import {deformMesh, transformMesh} from '../../geometry/transform';
+import {transformMesh} from '../../geometry/transform';
 import {createVeinMap} from '../../geometry/veins';
 import {createWhole} from '../../parts/body';
 import {addToyFace} from '../../parts/toyFace';
@@ -17,9 +17,6 @@ const PALETTE = {
     highlight: 0xe2c79c,
     furrow: {realistic: 0x80542c, toy: 0x74401a},
     seam: 0x4a2c16,
-    kernelCrease: {realistic: 0x6e3a16, toy: 0x9a5622},
-    kernel: {realistic: 0xb57c3e, toy: 0xe4ac60},
-    kernelCrest: {realistic: 0xdcb676, toy: 0xf4cc88},
 };
 const PROFILE = [
     [0, -1.05],
@@ -37,19 +34,107 @@ const WRINKLE = {
     depth: {realistic: 0.034, toy: 0.04},
     shade: {realistic: 0.3, toy: 0.55},
 };
-/** The [x, y] tips of the lobes of one wing of the kernel. */
-const KERNEL_LOBE_TIPS = [
-    [0.24, 0.7],
-    [0.46, 0.56],
-    [0.58, 0.26],
-    [0.6, -0.08],
-    [0.54, -0.42],
-    [0.3, -0.74],
-] as const;
+const KERNEL: LobedKernel = {
+    folds: [
+        // Central ridge.
+        {
+            path: [
+                [0, -0.6, 0.02],
+                [0.07, -0.15, 0.08],
+                [0.06, 0.25, 0.09],
+                [0, 0.8, 0.04],
+            ],
+            radius: 0.06,
+        },
+        // Inner crest of the wing.
+        {
+            path: [
+                [0.22, 0.86, 0.06],
+                [0.25, 0.62, 0.13],
+                [0.33, 0.42, 0.15],
+                [0.29, 0.2, 0.17],
+                [0.35, -0.02, 0.17],
+                [0.27, -0.25, 0.17],
+                [0.28, -0.5, 0.14],
+                [0.15, -0.72, 0.1],
+                [0.15, -0.9, 0.04],
+            ],
+            radius: 0.07,
+        },
+        // Scalloped margin.
+        {
+            path: [
+                [0.22, 0.86, 0.04],
+                [0.42, 0.82, 0.08],
+                [0.56, 0.66, 0.1],
+                [0.48, 0.5, 0.13],
+                [0.68, 0.42, 0.08],
+                [0.75, 0.25, 0.1],
+                [0.56, 0.1, 0.15],
+                [0.75, -0.06, 0.08],
+                [0.75, -0.24, 0.12],
+                [0.56, -0.33, 0.13],
+                [0.66, -0.54, 0.08],
+                [0.54, -0.76, 0.1],
+                [0.36, -0.88, 0.06],
+                [0.15, -0.9, 0.04],
+            ],
+            radius: 0.068,
+        },
+        // Cross folds.
+        {
+            path: [
+                [0.33, 0.42, 0.15],
+                [0.5, 0.5, 0.12],
+            ],
+            radius: 0.06,
+        },
+        {
+            path: [
+                [0.35, -0.02, 0.16],
+                [0.56, 0.1, 0.14],
+            ],
+            radius: 0.06,
+        },
+        {
+            path: [
+                [0.28, -0.5, 0.13],
+                [0.5, -0.64, 0.1],
+            ],
+            radius: 0.06,
+        },
+        // Body of the wing, and the web that joins it to the central ridge.
+        {
+            path: [
+                [0.34, 0.68, -0.03],
+                [0.48, 0.28, -0.02],
+                [0.49, -0.18, -0.02],
+                [0.36, -0.7, -0.03],
+            ],
+            radius: 0.165,
+        },
+        {
+            path: [
+                [0.12, 0.64, -0.09],
+                [0.17, 0.1, -0.08],
+                [0.14, -0.5, -0.09],
+            ],
+            radius: 0.14,
+        },
+    ],
+    palette: {
+        skin: {realistic: 0xc68640, toy: 0xe0a458},
+        crest: {realistic: 0xe8c080, toy: 0xf4cc88},
+        crease: {realistic: 0x8c4a1a, toy: 0xa8642a},
+        vein: 0x6a3210,
+    },
+    irregularity: 0.035,
+    wrinkleScale: [1, 0.6, 1],
+};
 const SEAM_AZIMUTH = {realistic: 42, toy: 0};
 const SHELL_POSE = {realistic: {rotation: [0, -66, 14]}, toy: {scale: [1.08, 1, 0.96], rotation: [0, -5, 0]}} as const;
 const KERNEL_POSE = {
-    realistic: {scale: 0.95, rotation: [44, 8, -20], position: [1.2, -1.35, 0]},
+    realistic: {scale: 0.95, rotation: [44, 8, -20], position: [1.0, -1.6, 0]},
     toy: {scale: 0.7, rotation: [56, 10, -6], position: [1.2, -0.9, 0]},
 } as const;
 const FACE = {expression: 'smile', size: 0.92, roll: 5, offset: [0, -0.13], blushColor: 0xff8670} as const;
@@ -106,51 +191,10 @@ function createShell(style: Style): Mesh {
     return transformMesh(shell, {rotation: [0, 0, style.selectValue(SEAM_AZIMUTH)]});
 }
 
-function createKernelWing(side: number): Metaball[] {
-    return KERNEL_LOBE_TIPS.flatMap(([x, y]) =>
-        createBranch({
-            start: vec3(0.25 * side, 0.65 * y, 0.08),
-            end: vec3(x * side, y),
-            startRadius: 0.16,
-            endRadius: 0.145,
-        }),
-    );
-}
-
-/** Returns a domed half kernel in the XY plane: two folded wings that a low bridge joins. */
-function createKernel(style: Style): Mesh {
-    const palette = style.resolveValues(PALETTE);
-    const bridge = createBranch({start: vec3(0, -0.35), end: vec3(0, 0.6), startRadius: 0.13, endRadius: 0.08});
-    const union = createSmoothUnion([...bridge, ...[-1, 1].flatMap(createKernelWing)], {
-        blendRadius: 0.018,
-        cellSize: 0.007,
-    });
-    const kernel = shadeMesh(union, 'satin', ({position, normal}) => {
-        const {x, y, z} = position;
-        const wingTop = smoothstep(0.08, 0.18, Math.abs(x)) * smoothstep(-0.3, 0.9, normal.z);
-        const crease = wingTop * sampleWrinkle(vec3(Math.abs(x), 0.75 * y, 0.3 * z), 2.6);
-        const crinkle = style.sampleNoise(position, {frequency: 6, octaves: 4});
-        const vein = style.realism * evaluateGaussian(crinkle, 0.07);
-        return {
-            color: blendColors(
-                palette.kernel,
-                [
-                    palette.kernelCrest,
-                    0.6 * (1 - crease) + 0.4 * style.sampleNoise(position, {frequency: 2.5, octaves: 3}),
-                ],
-                [palette.kernelCrease, 0.5 * crease ** 2 + 0.22 * vein + 0.45 * evaluateGaussian(x, 0.1)],
-            ),
-            roughness: 0.44,
-            height: 0.03 - 0.08 * crease + 0.007 * crinkle,
-        };
-    });
-    return deformMesh(kernel, point => {
-        point.z -= 0.25 * (point.x ** 2 + point.y ** 2);
-        return warpPosition(point, {frequency: 1.8, amplitude: 0.035 * style.realism});
-    });
-}
-
 export default function buildWalnut(style: Style): Mesh[] {
     const shell = poseGroup([createShell(style)], style.selectValue(SHELL_POSE));
-    return [...addToyFace(style, shell, FACE), ...poseAccessory([createKernel(style)], style.selectValue(KERNEL_POSE))];
+    return [
+        ...addToyFace(style, shell, FACE),
+        ...poseAccessory([createLobedKernel(style, KERNEL)], style.selectValue(KERNEL_POSE)),
+    ];
 }
