@@ -42,13 +42,11 @@ const FRUITS = [
         pose: {rotation: [0, 12, -55], position: [-1.02, -0.3, 0]},
         stemBase: [-0.95, -0.4, 1.45],
         stemBow: -0.2,
-        face: {expression: 'laugh', roll: -6},
     },
     {
         pose: {scale: 0.96, rotation: [10, 6, 110], position: [1.02, 0.25, 0]},
         stemBase: [1.1, 0.22, 1.4],
         stemBow: 0.22,
-        face: {expression: 'wink', roll: 6},
     },
 ] as const;
 const SPUR = {
@@ -67,7 +65,7 @@ const LEAF = {
     toothCount: 36,
 };
 const LEAF_POSE = {rotation: [-62, 6, 184]} as const;
-const BLUSH_COLOR = 0xff8f9a;
+const FACE = {expression: 'wink', size: 1.15, roll: -6, blushColor: 0xff8f9a} as const;
 
 function createPedicel(style: Style, base: Tuple3, bow: number): Mesh {
     const joint = style.selectValue(JOINT);
@@ -82,9 +80,9 @@ function createSpur(style: Style): Mesh[] {
 
 export default function buildCherry(style: Style): Mesh[] {
     const fruit = createWhole(createStoneFruitBody(style, CHERRY));
-    const cherries = FRUITS.flatMap(({pose, stemBase, stemBow, face}) => [
-        ...addToyFace(style, poseGroup([fruit], pose), {...face, size: 1.08, blushColor: BLUSH_COLOR}),
+    const cherries = FRUITS.flatMap(({pose, stemBase, stemBow}) => [
+        ...poseGroup([fruit], pose),
         createPedicel(style, stemBase, stemBow),
     ]);
-    return [...cherries, ...createSpur(style)];
+    return [...addToyFace(style, cherries, FACE), ...createSpur(style)];
 }
