@@ -18,7 +18,7 @@ export function ProgressBar({value, maxValue, label, hue = 'green', style}: Prop
     const isReduceMotionEnabled = useIsReduceMotionEnabled();
     const fraction = useTimedValue(value / maxValue, {durationMs: isReduceMotionEnabled ? 0 : EASE_DURATION_MS});
     // The fill is as wide as the track and slides in, since the native driver cannot animate a width.
-    const translateX = fraction.interpolate({inputRange: [0, 1], outputRange: [-(trackSize?.width ?? 0), 0]});
+    const translateX = fraction.interpolate({inputRange: [0, 1], outputRange: [-(trackSize?.width ?? 0) - 1, 0]});
 
     return (
         <View

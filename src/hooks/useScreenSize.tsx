@@ -12,6 +12,7 @@ export type SizeClass = keyof typeof SCALES;
 
 type ScreenSize = Size & {
     sizeClass: SizeClass;
+    isLandscape: boolean;
     /** The factor for text, icon and control sizes in this size class. */
     scale: number;
     /** The space between neighbouring controls. */
@@ -27,7 +28,7 @@ function getSizeClass({width, height}: Size): SizeClass {
 
 function getScreenSize(size: Size): ScreenSize {
     const sizeClass = getSizeClass(size);
-    return {...size, sizeClass, scale: SCALES[sizeClass], gap: GAPS[sizeClass]};
+    return {...size, sizeClass, isLandscape: size.width > size.height, scale: SCALES[sizeClass], gap: GAPS[sizeClass]};
 }
 
 const ScreenSizeContext = createContext(getScreenSize({width: 0, height: 0}));

@@ -24,3 +24,9 @@ export function getUnansweredTargetIds(liveSession: LiveSession): string[] {
 export function getShownTargetIds({excludedFoodIds, questions, questionIndex}: LiveSession): string[] {
     return [...excludedFoodIds, ...questions.slice(0, questionIndex + 1).flatMap(getTargetIds)];
 }
+
+/** Counts the answered targets. Quiz Master records no answers, so there it counts the revealed and skipped ones. */
+export function getCompletedTargetCount(live: LiveSession): number {
+    const openTargetCount = live.phase === 'feedback' ? 0 : getUnansweredTargetIds(live).length;
+    return getShownTargetIds(live).length - live.excludedFoodIds.length - openTargetCount;
+}

@@ -1,8 +1,7 @@
 import type {DuelSide} from '../entities/DuelResult';
-import {getTargetIds} from '../rules/questions';
 import type {AppThunk} from './createStore';
 import {addDuelAnswer} from './liveSessionSlice';
-import {selectActivePhase, selectCurrentQuestion, selectSessionMode} from './sessionSelectors';
+import {selectActivePhase, selectCurrentTargetId, selectSessionMode} from './sessionSelectors';
 
 /**
  * Gives the current question's point to `side`. Returns false when the point is taken or the duel is not active.
@@ -14,7 +13,7 @@ export function recordDuelPoint(side: DuelSide, isFirstTap: boolean): AppThunk<b
         if (selectActivePhase(state) !== 'answering' || selectSessionMode(state).kind !== 'multiplayer') {
             return false;
         }
-        const [foodId] = getTargetIds(selectCurrentQuestion(state));
+        const foodId = selectCurrentTargetId(state);
         dispatch(addDuelAnswer({side, foodId, isCorrect: isFirstTap, timeMs: getTime()}));
         return true;
     };

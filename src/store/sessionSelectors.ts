@@ -11,7 +11,7 @@ import type {SessionPlan} from '../entities/SessionPlan';
 import type {SessionResult} from '../entities/SessionResult';
 import {getEligibleFoods} from '../rules/eligibility';
 import {isSoloMode} from '../rules/modes';
-import {getRemovableOptionIds} from '../rules/questions';
+import {getRemovableOptionIds, getTargetIds} from '../rules/questions';
 import {getDuelWinner, getSessionResult, HINT_COST} from '../rules/scoring';
 import {planContinuation} from '../rules/sessionPlan';
 import {getCurrentQuestion, getShownTargetIds} from '../rules/sessionState';
@@ -29,6 +29,11 @@ export function selectLiveSession(state: RootState): LiveSession {
 
 export function selectCurrentQuestion(state: RootState): Question {
     return getCurrentQuestion(selectLiveSession(state));
+}
+
+/** For a board with several targets, the first of them. */
+export function selectCurrentTargetId(state: RootState): string {
+    return getTargetIds(selectCurrentQuestion(state))[0];
 }
 
 /** For a level, the first of its modes. */

@@ -1,8 +1,8 @@
+import type {Locator} from '@playwright/test';
 import {getFood} from '../../src/data/foods';
 import type {PreviewPage} from './PreviewPage';
 
-async function isOptionCorrect(app: PreviewPage, optionIndex: number) {
-    const option = app.screen.getByTestId(`option-${optionIndex}`);
+async function isOptionCorrect(app: PreviewPage, option: Locator) {
     const label = await option.getAttribute('aria-label');
     const target = getFood(await app.getTargetId());
     const [image] = await option.getByTestId(/^food-/).all();
@@ -14,12 +14,17 @@ async function isOptionCorrect(app: PreviewPage, optionIndex: number) {
     return modeId === 'findSame' ? food.group === target.group : food.id === target.id;
 }
 
-/** Taps every correct option of the current four-option question, or one wrong option. */
+/** The correct options of the current four-option question, or the wrong ones. */
+export async function findOptions(app: PreviewPage, isCorrect: boolean, container = app.screen) {
+    const options = [0, 1, 2, 3].map(optionIndex => container.getByTestId(`option-${optionIndex}`));
+    const outcomes = await Promise.all(options.map(option => isOptionCorrect(app, option)));
+    return options.filter((_, optionIndex) => outcomes[optionIndex] === isCorrect);
+}
+
+/** Taps every correct option, or one wrong option. */
 export async function answerOptionQuestion(app: PreviewPage, isCorrect: boolean) {
-    const optionIndexes = [0, 1, 2, 3];
-    const outcomes = await Promise.all(optionIndexes.map(optionIndex => isOptionCorrect(app, optionIndex)));
-    const matchingIndexes = optionIndexes.filter(optionIndex => outcomes[optionIndex] === isCorrect);
-    for (const optionIndex of isCorrect ? matchingIndexes : matchingIndexes.slice(0, 1)) {
-        await app.screen.getByTestId(`option-${optionIndex}`).tap();
+    const options = await findOptions(app, isCorrect);
+    for (const option of isCorrect ? options : options.slice(0, 1)) {
+        await option.tap();
     }
 }

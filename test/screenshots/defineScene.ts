@@ -1,3 +1,4 @@
+import {rotateToLandscape} from '../browser/playTogether';
 import {PreviewPage, type Records} from '../browser/PreviewPage';
 import {test} from '../browser/test';
 
@@ -28,7 +29,7 @@ type SaveScreenshot = (stateName: string, delayMs?: number) => Promise<void>;
 export function defineScene(
     sceneName: string,
     {records, isLandscape}: SceneOptions,
-    playScene: (app: PreviewPage, saveScreenshot: SaveScreenshot) => Promise<void>,
+    playScene: (app: PreviewPage, saveScreenshot: SaveScreenshot, rotateDevice: () => Promise<void>) => Promise<void>,
 ) {
     for (const {name, width, height, portraitInsets, landscapeInsets} of DEVICES) {
         for (const language of LANGUAGES) {
@@ -41,13 +42,20 @@ export function defineScene(
                 const profile = {uiLanguage: language, targetLanguage: language, ...records?.profile};
                 const app = await PreviewPage.launchApp(page, {...records, profile});
 
-                await playScene(app, async (stateName, delayMs = ENTRANCE_DURATION_MS) => {
+                async function rotateDevice() {
+                    await rotateToLandscape(app);
+                    await devTools.send('Emulation.setSafeAreaInsetsOverride', {insets: landscapeInsets});
+                }
+
+                async function saveScreenshot(stateName: string, delayMs = ENTRANCE_DURATION_MS) {
                     await page.waitForTimeout(delayMs);
                     await page.screenshot({
                         path: `build/screenshots/${name}-${language}/${stateName}.png`,
                         style: '.controls, .transcript {opacity: 0}',
                     });
-                });
+                }
+
+                await playScene(app, saveScreenshot, rotateDevice);
             });
         }
     }

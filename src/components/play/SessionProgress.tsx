@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {getCompletedTargetCount} from '../../rules/sessionState';
 import {useAppSelector} from '../../store/hooks';
 import {selectLiveSession} from '../../store/sessionSelectors';
 import {SPACING} from '../../styles/metrics';
@@ -14,15 +15,15 @@ type Props = {
 
 export function SessionProgress({isStacked}: Props): ReactElement {
     const {t} = useTranslation();
-    const {session, phase} = useAppSelector(selectLiveSession);
-    const answerCount = session.answers.length;
-    const totalCount = session.questionIds.length;
-    const questionNumber = Math.min(phase === 'feedback' ? answerCount : answerCount + 1, totalCount);
+    const completedCount = useAppSelector(state => getCompletedTargetCount(selectLiveSession(state)));
+    const totalCount = useAppSelector(state => selectLiveSession(state).session.questionIds.length);
+    const phase = useAppSelector(state => selectLiveSession(state).phase);
+    const questionNumber = phase === 'feedback' ? completedCount : completedCount + 1;
 
     return (
         <View style={isStacked ? styles.column : styles.row}>
             <ProgressBar
-                value={answerCount}
+                value={completedCount}
                 maxValue={totalCount}
                 label={t('play.progress', {questionNumber, totalCount})}
                 style={!isStacked && styles.flexibleBar}

@@ -1,9 +1,20 @@
 import {useTranslation} from 'react-i18next';
+import {useFoodLabels} from '../../hooks/useFoodLabels';
 import {getOptionOutcome, type OptionState} from './optionState';
 
+type Options = {
+    foodId: string;
+    optionIndex: number;
+    state: OptionState;
+    /** In Find the Photo, a label with the food's name would give the answer away. */
+    isNameHidden?: boolean;
+};
+
 /** An option's accessibility label: its name, followed by its outcome once it has one. */
-export function useOptionLabel(name: string, state: OptionState): string {
+export function useOptionLabel({foodId, optionIndex, state, isNameHidden}: Options): string {
     const {t} = useTranslation();
+    const getFoodLabels = useFoodLabels();
+    const name = isNameHidden ? t('play.pictureNumber', {number: optionIndex + 1}) : getFoodLabels(foodId).name.text;
     const outcome = getOptionOutcome(state);
     return outcome ? t(`play.option.${outcome}`, {name}) : name;
 }

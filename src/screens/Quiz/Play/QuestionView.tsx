@@ -26,7 +26,8 @@ export function QuestionView({isPaused}: {isPaused: boolean}): ReactElement {
     function handleAnswer(foodId: string, isCorrect: boolean): void {
         const isAccepted = dispatch(recordAnswer(foodId, isCorrect));
         if (isAccepted) {
-            playFeedback(foodId, isCorrect);
+            // A matched pair is a success for the child even when earlier misses cost its point.
+            playFeedback(foodId, isCorrect || question.kind === 'cards');
         }
     }
 

@@ -10,12 +10,11 @@ import type {Option} from './useOptions';
 
 type Props = Option & {
     imageStyle: ImageStyle;
-    /** What a screen reader calls the picture. */
-    name: string;
+    isNameHidden: boolean;
 };
 
-export function PictureOption({foodId, optionIndex, state, onSelect, imageStyle, name}: Props): ReactElement {
-    const label = useOptionLabel(name, state);
+export function PictureOption({foodId, optionIndex, state, onSelect, imageStyle, isNameHidden}: Props): ReactElement {
+    const label = useOptionLabel({foodId, optionIndex, state, isNameHidden});
 
     return (
         <OptionMotion optionIndex={optionIndex} state={state}>

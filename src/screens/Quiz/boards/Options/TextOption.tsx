@@ -20,7 +20,7 @@ export function TextOption({foodId, optionIndex, state, onSelect}: Option): Reac
     const accessoryWidth = useTouchSize() + SPACING.large;
     const getFoodLabels = useFoodLabels();
     const {name} = getFoodLabels(foodId);
-    const label = useOptionLabel(name.text, state);
+    const label = useOptionLabel({foodId, optionIndex, state});
     const outcome = getOptionOutcome(state);
 
     // The speaker is the card's sibling: iOS hides a button that is nested in another from screen readers.

@@ -1,0 +1,48 @@
+import {memo, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {FoodImage} from '../../components/FoodImage';
+import {FoodName} from '../../components/FoodName';
+import {PicturePanel} from '../../components/PicturePanel';
+import {SpeakerButton} from '../../components/SpeakerButton';
+import type {ImageStyle} from '../../entities/ImageStyle';
+import {useFoodLabels} from '../../hooks/useFoodLabels';
+import {useScreenSize} from '../../hooks/useScreenSize';
+import {COLORS} from '../../styles/colors';
+import {getHeadlineVariant} from '../../styles/typography';
+import {useInstruction} from '../Quiz/boards/useInstruction';
+import type {DuelQuestion} from './duelQuestion';
+
+type Props = {question: DuelQuestion; imageStyle: ImageStyle};
+
+export const DuelPrompt = memo(({question, imageStyle}: Props): ReactElement => {
+    const {t} = useTranslation();
+    const {sizeClass} = useScreenSize();
+    const instruction = useInstruction(question);
+    const getFoodLabels = useFoodLabels();
+    const {name} = getFoodLabels(question.targetId);
+    const nameVariants = {compact: 'option', regular: 'title', tablet: getHeadlineVariant(name.text)} as const;
+
+    return (
+        <>
+            <AppText variant="body" color={COLORS.secondaryText} isCentered>
+                {instruction.text}
+            </AppText>
+            {question.kind === 'name' ? (
+                <PicturePanel hue="yellow" label={t('play.promptLabel.picture')} style={styles.panel}>
+                    {size => <FoodImage foodId={question.targetId} variant={imageStyle} size={size} />}
+                </PicturePanel>
+            ) : (
+                <>
+                    <FoodName foodId={question.targetId} variant={nameVariants[sizeClass]} isCentered />
+                    <SpeakerButton phrase={name} />
+                </>
+            )}
+        </>
+    );
+});
+
+const styles = StyleSheet.create({
+    panel: {alignSelf: 'stretch', maxHeight: 440},
+});

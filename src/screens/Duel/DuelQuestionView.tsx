@@ -1,0 +1,60 @@
+import {type ReactElement, useState} from 'react';
+import type {DuelSide} from '../../entities/DuelResult';
+import {useAnswerFeedback} from '../../hooks/useAnswerFeedback';
+import {useAutoAdvance} from '../../hooks/useAutoAdvance';
+import {usePausableTimeout} from '../../hooks/usePausableTimeout';
+import {recordDuelPoint} from '../../store/duelThunks';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {selectLiveSession} from '../../store/sessionSelectors';
+import {useSpokenPrompt} from '../Quiz/Play/useSpokenPrompt';
+import {DuelLayout} from './DuelLayout';
+import {DuelPrompt} from './DuelPrompt';
+import {selectDuelQuestion} from './duelQuestion';
+import {EmptyOptions} from './EmptyOptions';
+import {SideOptions} from './SideOptions';
+
+/** Showing the prompt first takes most of the gain out of tapping at random. */
+const OPTIONS_DELAY_MS = 1500;
+
+export function DuelQuestionView({isPaused}: {isPaused: boolean}): ReactElement {
+    const dispatch = useAppDispatch();
+    const question = useAppSelector(selectDuelQuestion);
+    const imageStyle = useAppSelector(state => selectLiveSession(state).imageStyle);
+    const {playFeedback, isSpeaking} = useAnswerFeedback();
+    const [areOptionsShown, setAreOptionsShown] = useState(false);
+    const [scorer, setScorer] = useState<DuelSide | null>(null);
+
+    useSpokenPrompt(question);
+    usePausableTimeout(() => setAreOptionsShown(true), OPTIONS_DELAY_MS, isPaused);
+    useAutoAdvance({outcome: scorer ? 'correct' : null, isPaused, isSpeaking});
+
+    function scorePoint(side: DuelSide, isFirstTap: boolean): void {
+        const isAccepted = dispatch(recordDuelPoint(side, isFirstTap));
+        if (isAccepted) {
+            setScorer(side);
+            playFeedback(question.targetId, true);
+        }
+    }
+
+    function renderOptions(side: DuelSide): ReactElement {
+        if (!areOptionsShown) {
+            return <EmptyOptions />;
+        }
+        return (
+            <SideOptions
+                side={side}
+                question={question}
+                imageStyle={imageStyle}
+                scorer={scorer}
+                isPaused={isPaused}
+                onCorrectTap={isFirstTap => scorePoint(side, isFirstTap)}
+            />
+        );
+    }
+
+    return (
+        <DuelLayout renderOptions={renderOptions}>
+            <DuelPrompt question={question} imageStyle={imageStyle} />
+        </DuelLayout>
+    );
+}

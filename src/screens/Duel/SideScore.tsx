@@ -1,0 +1,48 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {PopIn} from '../../components/motion/PopIn';
+import type {DuelSide} from '../../entities/DuelResult';
+import {useScreenSize} from '../../hooks/useScreenSize';
+import {COLORS, HUES} from '../../styles/colors';
+import {RADII, SPACING} from '../../styles/metrics';
+import {SIDE_HUES} from './sideHues';
+
+const BADGE_HEIGHTS = {compact: 34, regular: 42, tablet: 76};
+
+type Props = {side: DuelSide; score: number; isMirrored: boolean};
+
+export function SideScore({side, score, isMirrored}: Props): ReactElement {
+    const {t} = useTranslation();
+    const {sizeClass} = useScreenSize();
+    const isTablet = sizeClass === 'tablet';
+    const minHeight = BADGE_HEIGHTS[sizeClass];
+    const name = t(`duel.side.${side}`);
+
+    return (
+        <View
+            accessible
+            aria-label={`${name}, ${t('together.pointCount', {count: score})}`}
+            style={[styles.row, isMirrored && styles.mirrored]}>
+            <View
+                style={[
+                    styles.badge,
+                    {minHeight, minWidth: minHeight * 1.25, backgroundColor: HUES[SIDE_HUES[side]].fill},
+                ]}>
+                <PopIn key={score} initialScale={0.5}>
+                    <AppText variant={isTablet ? 'display' : 'title'} color={COLORS.textOnFill}>
+                        {score}
+                    </AppText>
+                </PopIn>
+            </View>
+            <AppText variant={isTablet ? 'title' : 'section'}>{name}</AppText>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.small},
+    mirrored: {flexDirection: 'row-reverse'},
+    badge: {alignItems: 'center', justifyContent: 'center', borderRadius: RADII.small},
+});

@@ -1,0 +1,36 @@
+import {act, within} from '@testing-library/react-native';
+import {GestureDetector} from 'react-native-gesture-handler';
+import {fireGestureHandler} from 'react-native-gesture-handler/jest-utils';
+import type {DuelSide} from '../../src/entities/DuelResult';
+import type {FakeServices} from '../fakes/createFakeServices';
+import {advanceTime, getScreen} from './renderApp';
+import {getTargetFood, startQuiz} from './userActions';
+
+export function getSide(side: DuelSide) {
+    return within(getScreen().getByTestId(`side-${side}`));
+}
+
+export async function waitForCountdown() {
+    await advanceTime(800);
+    await advanceTime(800);
+    await advanceTime(800);
+}
+
+/** Starts 1:1 Find the Photo and waits for its first options. */
+export async function startDuel() {
+    await startQuiz('1:1 Find the Photo');
+    await waitForCountdown();
+    await advanceTime(1500);
+}
+
+/** Fires the tap gesture of one option per entry of `taps`, all before the next render. */
+export async function tapDuelOptions(services: FakeServices, ...taps: {side: DuelSide; isCorrect: boolean}[]) {
+    const testID = `food-${getTargetFood(services).id}`;
+    const gestures = taps.map(({side, isCorrect}) => {
+        const detectors = getSide(side).UNSAFE_getAllByType(GestureDetector);
+        const [detector] = detectors.filter(candidate => candidate.findAllByProps({testID}).length > 0 === isCorrect);
+        return detector.props.gesture;
+    });
+    await advanceTime(0);
+    await act(async () => gestures.forEach(gesture => fireGestureHandler(gesture)));
+}

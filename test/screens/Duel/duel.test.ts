@@ -1,0 +1,88 @@
+import {advanceTime, getScreen, renderApp} from '../../app/renderApp';
+import {getSide, startDuel, tapDuelOptions, waitForCountdown} from '../../app/duelActions';
+import {getStoredSession, pressControl, startQuiz} from '../../app/userActions';
+
+const LEFT_WRONG = {side: 'left', isCorrect: false};
+const LEFT_CORRECT = {side: 'left', isCorrect: true};
+const RIGHT_CORRECT = {side: 'right', isCorrect: true};
+
+async function finishDuel(leftPointCount) {
+    const services = await renderApp();
+    await startDuel();
+    for (let questionIndex = 0; questionIndex < 10; questionIndex++) {
+        await tapDuelOptions(services, questionIndex < leftPointCount ? LEFT_CORRECT : RIGHT_CORRECT);
+        await advanceTime(1200);
+        await advanceTime(1500);
+    }
+    return services;
+}
+
+it('shows the options 1.5 s after the prompt', async () => {
+    await renderApp();
+    await startQuiz('1:1 What is this?');
+
+    await waitForCountdown();
+
+    await advanceTime(1499);
+    expect(getScreen().queryAllByTestId(/^option-/)).toHaveLength(0);
+    await advanceTime(1);
+    expect(getScreen().queryAllByTestId(/^option-/)).toHaveLength(8);
+});
+
+it('gives one point when both sides tap the correct option in the same frame', async () => {
+    const services = await renderApp();
+    await startDuel();
+
+    await tapDuelOptions(services, LEFT_CORRECT, RIGHT_CORRECT);
+
+    expect(getScreen().getByLabelText('Red, 1 point')).toBeOnTheScreen();
+    expect(getScreen().getByLabelText('Blue, 0 points')).toBeOnTheScreen();
+});
+
+it('ignores a correct tap in the same frame as that side’s wrong tap', async () => {
+    const services = await renderApp();
+    await startDuel();
+
+    await tapDuelOptions(services, LEFT_WRONG, LEFT_CORRECT);
+
+    expect(getStoredSession(services).answers).toEqual([]);
+});
+
+it('counts a question as missed when its scorer tapped wrong first', async () => {
+    const services = await renderApp();
+    await startDuel();
+    await tapDuelOptions(services, LEFT_WRONG);
+    await advanceTime(1500);
+
+    await tapDuelOptions(services, LEFT_CORRECT);
+
+    expect(getStoredSession(services).answers).toMatchObject([{correct: false}]);
+});
+
+it('suspends a lock while paused', async () => {
+    const services = await renderApp();
+    await startDuel();
+    await tapDuelOptions(services, LEFT_WRONG);
+
+    await pressControl('Pause');
+    await advanceTime(5000);
+    await pressControl('Resume');
+
+    expect(getSide('left').getByLabelText('Locked for a moment')).toBeOnTheScreen();
+});
+
+it('celebrates and stores a tie', async () => {
+    const services = await finishDuel(5);
+
+    expect(getScreen().getByRole('heading', {name: 'It’s a tie!'})).toBeOnTheScreen();
+    expect(services.storage.getRecord('duelResults')).toMatchObject([{scoreLeft: 5, scoreRight: 5, winner: 'tie'}]);
+});
+
+it('starts a rematch with a countdown and no points', async () => {
+    await finishDuel(10);
+
+    await pressControl('Rematch');
+
+    expect(getScreen().getByRole('heading', {name: 'Get ready!'})).toBeOnTheScreen();
+    expect(getScreen().getByLabelText('Red, 0 points')).toBeOnTheScreen();
+});
