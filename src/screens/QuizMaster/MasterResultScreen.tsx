@@ -1,3 +1,63 @@
-export function MasterResultScreen(): null {
-    return null;
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button';
+import {ButtonRow} from '../../components/ButtonRow';
+import {Notice} from '../../components/Notice';
+import {CelebrationPanel} from '../../components/result/CelebrationPanel';
+import {Screen} from '../../components/Screen';
+import {useSelectorSnapshot} from '../../hooks/useSelectorSnapshot';
+import {useNavigator} from '../../navigation/useNavigator';
+import {getRanks} from '../../rules/teams';
+import type {AppThunk} from '../../store/createStore';
+import {useAppDispatch} from '../../store/hooks';
+import {continueMasterSession} from '../../store/masterThunks';
+import {selectHasUnshownFoods, selectTeams} from '../../store/sessionSelectors';
+import {restartSession} from '../../store/sessionThunks';
+import {Podium} from './Podium';
+import {SplitLayout} from './SplitLayout';
+
+export function MasterResultScreen(): ReactElement {
+    const {t} = useTranslation();
+    const dispatch = useAppDispatch();
+    const navigator = useNavigator();
+    const teams = useSelectorSnapshot(selectTeams);
+    const hasUnshownFoods = useSelectorSnapshot(selectHasUnshownFoods);
+    const ranks = getRanks(teams.map(team => team.score));
+    const isTie = ranks.filter(rank => rank === 1).length > 1;
+
+    function openSession(startThunk: AppThunk): void {
+        dispatch(startThunk);
+        navigator.replaceStack({name: 'QuizMaster/Play'});
+    }
+
+    const podiumPanel = (
+        <CelebrationPanel hue="yellow" headline={t(isTie ? 'together.tie' : 'master.winner')}>
+            <Podium teams={teams} ranks={ranks} />
+        </CelebrationPanel>
+    );
+
+    return (
+        <Screen isFullWidth>
+            <SplitLayout main={podiumPanel} sidebarWidth="34%">
+                {hasUnshownFoods ? (
+                    <Button
+                        label={t('master.keepPlaying')}
+                        icon="play"
+                        hue="green"
+                        onPress={() => openSession(continueMasterSession())}
+                    />
+                ) : (
+                    <Notice hue="green" text={t('master.allFoodsShown')} />
+                )}
+                <ButtonRow>
+                    <Button
+                        label={t('result.retry')}
+                        icon="rotate-left"
+                        onPress={() => openSession(restartSession())}
+                    />
+                    <Button label={t('result.home')} icon="house" onPress={navigator.returnToHome} />
+                </ButtonRow>
+            </SplitLayout>
+        </Screen>
+    );
 }

@@ -1,0 +1,71 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {FoodImage} from '../../components/FoodImage';
+import {Icon} from '../../components/Icon';
+import {PopIn} from '../../components/motion/PopIn';
+import {useScreenSize} from '../../hooks/useScreenSize';
+import {COLORS, HUES} from '../../styles/colors';
+import {RADII, type Size, SPACING} from '../../styles/metrics';
+import {TEXT_VARIANTS} from '../../styles/typography';
+import {TEAM_STYLES} from './teamStyles';
+
+/** A step's share of the podium's height, for ranks 1 to 4. */
+const HEIGHT_RATIOS = [0.56, 0.45, 0.36, 0.28];
+const ENTRANCE_INTERVAL_MS = 200;
+/** A name's font size as a fraction of the step's width, which fits a word of eight letters on one line. */
+const NAME_SIZE_RATIO = 0.165;
+
+type Props = {
+    teamIndex: number;
+    name: string;
+    score: number;
+    rank: number;
+    /** The space for the step and its toy. */
+    size: Size;
+};
+
+export function PodiumStep({teamIndex, name, score, rank, size}: Props): ReactElement {
+    const {t} = useTranslation();
+    const {sizeClass, scale} = useScreenSize();
+    const {hue, toyFoodId} = TEAM_STYLES[teamIndex];
+    const toySize = Math.min(size.width, size.height * 0.32);
+    const nameFontSize = Math.min(size.width * NAME_SIZE_RATIO, TEXT_VARIANTS.button.fontSize * scale);
+    const minHeight = size.height * HEIGHT_RATIOS[rank - 1];
+
+    return (
+        <View accessible aria-label={`${name}, ${t('together.pointCount', {count: score})}`} style={styles.column}>
+            <PopIn delayMs={(HEIGHT_RATIOS.length - rank) * ENTRANCE_INTERVAL_MS} initialScale={0.2} style={styles.toy}>
+                {rank === 1 && <Icon name="crown" size={toySize * 0.34} color={HUES.yellow.edge} />}
+                <FoodImage foodId={toyFoodId} variant="toy" size={toySize} style={{marginBottom: -toySize * 0.1}} />
+            </PopIn>
+            <View style={[styles.step, {minHeight, backgroundColor: HUES[hue].fill}]}>
+                <AppText
+                    variant={sizeClass === 'compact' ? 'title' : 'display'}
+                    language="en"
+                    color={COLORS.textOnFill}
+                    isCentered>
+                    {score}
+                </AppText>
+                <View style={styles.namePlate}>
+                    <AppText
+                        variant="option"
+                        style={{fontSize: nameFontSize}}
+                        language="system"
+                        numberOfLines={2}
+                        isCentered>
+                        {name}
+                    </AppText>
+                </View>
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    column: {flex: 1},
+    toy: {alignItems: 'center', zIndex: 1},
+    step: {padding: SPACING.tiny, borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card},
+    namePlate: {padding: 2, borderRadius: 10, backgroundColor: COLORS.surface},
+});

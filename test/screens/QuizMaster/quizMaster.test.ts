@@ -1,0 +1,97 @@
+import {fireEvent} from '@testing-library/react-native';
+import {advanceTime, getScreen, renderApp} from '../../app/renderApp';
+import {getTargetFood, pressControl, startQuiz} from '../../app/userActions';
+
+async function openTeams(secondTeamName = 'B') {
+    const services = await renderApp();
+    await startQuiz('Quiz Master');
+    fireEvent.changeText(getScreen().getByLabelText('Team 2'), secondTeamName);
+    return services;
+}
+
+async function startGame(secondTeamName) {
+    const services = await openTeams(secondTeamName);
+    await pressControl('Start');
+    return services;
+}
+
+it.each([
+    [' ', 'Give this team a name.'],
+    ['a', 'Another team has this name.'],
+    ['The Strawberries', 'Use 12 characters or fewer.'],
+])('refuses the team name "%s"', async (name, expectedMessage) => {
+    await openTeams(name);
+
+    expect(getScreen().getByText(expectedMessage)).toBeOnTheScreen();
+    expect(getScreen().getByLabelText('Start')).toBeDisabled();
+});
+
+it('allows at most four teams', async () => {
+    await openTeams();
+
+    await pressControl('Add a Team');
+    await pressControl('Add a Team');
+
+    expect(getScreen().getByLabelText('Team 4')).toHaveDisplayValue('D');
+    expect(getScreen().queryByLabelText('Add a Team')).toBeNull();
+});
+
+it.each(['{{count}}', '<b>&$t(a)', '🐼 熊猫'])('shows the team name "%s" as typed', async name => {
+    await startGame(name);
+
+    expect(getScreen().getByText(name)).toBeOnTheScreen();
+    expect(getScreen().getByLabelText(`${name}, 0 points`)).toBeOnTheScreen();
+});
+
+it('stores the teams with their scores after an undo', async () => {
+    const services = await startGame(' Owls ');
+
+    await pressControl('Add a point, Owls');
+    await pressControl('Add a point, Owls');
+    await pressControl('Undo a point, Owls');
+
+    expect(services.storage.getRecord('masterTeams')).toMatchObject([
+        {name: 'A', score: 0},
+        {name: 'Owls', score: 1},
+    ]);
+});
+
+it('shows and speaks the name on Reveal', async () => {
+    const services = await startGame();
+    const targetName = getTargetFood(services).names.en;
+
+    await pressControl('Reveal');
+
+    expect(getScreen().getByText(targetName)).toBeOnTheScreen();
+    expect(services.speechSynthesizer.spokenTexts).toEqual([targetName]);
+});
+
+it('advances once after a double tap on Next', async () => {
+    await startGame();
+
+    fireEvent.press(getScreen().getByLabelText('Next'));
+    await advanceTime(150);
+    await pressControl('Next');
+
+    expect(getScreen().getByLabelText('Question 2 of 10')).toBeOnTheScreen();
+});
+
+it('keeps the screen awake only during play', async () => {
+    const services = await startGame();
+    expect(services.wakeLock.isAcquired).toBe(true);
+
+    await pressControl('Finish');
+
+    expect(services.wakeLock.isAcquired).toBe(false);
+});
+
+it('keeps the scores on Keep Playing', async () => {
+    await startGame();
+    await pressControl('Add a point, B');
+    await pressControl('Finish');
+
+    await pressControl('Keep Playing');
+
+    expect(getScreen().getByLabelText('Question 1 of 10')).toBeOnTheScreen();
+    expect(getScreen().getByLabelText('B, 1 point')).toBeOnTheScreen();
+});
