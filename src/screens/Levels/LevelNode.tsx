@@ -53,7 +53,7 @@ export function LevelNode({progress, size, isCurrent}: Props): ReactElement {
                 </PressableCard>
                 <PadlockCover progress={progress} size={diameter} />
                 {bestStars > 0 && (
-                    <PopIn style={[styles.stars, {bottom: -size * 0.2}]}>
+                    <PopIn style={[styles.stars, {bottom: -size * 0.2, width: size * 1.16}]}>
                         <StarRow starCount={bestStars} size={size * 0.33} />
                     </PopIn>
                 )}
@@ -68,7 +68,6 @@ const styles = StyleSheet.create({
     stars: {
         position: 'absolute',
         alignSelf: 'center',
-        paddingHorizontal: SPACING.tiny,
         paddingVertical: 1,
         borderRadius: RADII.round,
         backgroundColor: COLORS.surface,

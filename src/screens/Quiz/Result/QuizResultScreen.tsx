@@ -22,13 +22,13 @@ import {ResultHero} from './ResultHero';
 import {useResultMessage} from './useResultMessage';
 
 const CONFETTI_MIN_STAR_COUNT = 2;
-/** The hero's share of the screen height for 0, 1, 2 and more missed foods: it takes the space that they leave. */
+/** The hero's share of the screen height for 0, 1, 2 and more list rows: it takes the space that they leave. */
 const HERO_HEIGHT_RATIOS = [0.48, 0.4, 0.33, 0.26];
 
 export function QuizResultScreen(): ReactElement {
     const {t} = useTranslation();
     const navigator = useNavigator();
-    const {height} = useScreenSize();
+    const {height, sizeClass} = useScreenSize();
     const {paddingTop} = useScreenPadding();
     const {config, imageStyle} = useSelectorSnapshot(selectLiveSession);
     const result = useSelectorSnapshot(selectSessionResult);
@@ -37,7 +37,9 @@ export function QuizResultScreen(): ReactElement {
     const completedTrack = levelOutcome?.kind === 'trackComplete' ? levelOutcome.level.track : undefined;
     const {headline, detail} = useResultMessage(result, levelOutcome);
     const hasMisses = missedFoodIds.length > 0;
-    const heroHeight = height * HERO_HEIGHT_RATIOS[Math.min(missedFoodIds.length, HERO_HEIGHT_RATIOS.length - 1)];
+    // On a phone, a level's Next Level button or pass hint takes the space of one more row.
+    const rowCount = missedFoodIds.length + (levelOutcome && !completedTrack && sizeClass !== 'tablet' ? 1 : 0);
+    const heroHeight = height * HERO_HEIGHT_RATIOS[Math.min(rowCount, HERO_HEIGHT_RATIOS.length - 1)];
     const hasConfetti = starCount >= CONFETTI_MIN_STAR_COUNT;
 
     useResultAnnouncement(headline);
@@ -66,7 +68,7 @@ export function QuizResultScreen(): ReactElement {
                     </Section>
                 )}
             </ScrollArea>
-            <ResultActions nextLevel={levelOutcome?.kind === 'cleared' ? levelOutcome.nextLevel : undefined} />
+            <ResultActions levelOutcome={levelOutcome} />
         </Screen>
     );
 }

@@ -2,17 +2,18 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import {ButtonRow} from '../../../components/ButtonRow';
-import type {LevelKey} from '../../../entities/Level';
 import {useNavigator} from '../../../navigation/useNavigator';
 import {useAppDispatch} from '../../../store/hooks';
 import {restartSession} from '../../../store/sessionThunks';
 import {useSwitchToLevel} from '../useSwitchToLevel';
+import type {LevelOutcome} from './levelOutcome';
 
-export function ResultActions({nextLevel}: {nextLevel?: LevelKey}): ReactElement {
+export function ResultActions({levelOutcome}: {levelOutcome: LevelOutcome | null}): ReactElement {
     const {t} = useTranslation();
     const dispatch = useAppDispatch();
     const navigator = useNavigator();
     const switchToLevel = useSwitchToLevel();
+    const isRetryPrimary = levelOutcome === null || levelOutcome.kind === 'failed';
 
     function retrySession(): void {
         dispatch(restartSession());
@@ -21,22 +22,27 @@ export function ResultActions({nextLevel}: {nextLevel?: LevelKey}): ReactElement
 
     return (
         <>
-            {nextLevel && (
+            {levelOutcome?.kind === 'cleared' && (
                 <Button
                     label={t('result.nextLevel')}
                     icon="arrow-right"
                     hue="green"
-                    onPress={() => switchToLevel(nextLevel)}
+                    onPress={() => switchToLevel(levelOutcome.nextLevel)}
                 />
             )}
             <ButtonRow>
                 <Button
                     label={t('result.retry')}
                     icon="rotate-left"
-                    hue={nextLevel ? undefined : 'green'}
+                    hue={isRetryPrimary ? 'green' : undefined}
                     onPress={retrySession}
                 />
-                <Button label={t('result.home')} icon="house" onPress={navigator.returnToHome} />
+                <Button
+                    label={t('result.home')}
+                    icon="house"
+                    hue={levelOutcome?.kind === 'trackComplete' ? 'green' : undefined}
+                    onPress={navigator.returnToHome}
+                />
             </ButtonRow>
         </>
     );
