@@ -18,9 +18,7 @@ export function CategoryProgressBar({categoryId, title, titleVariant}: Props): R
     return (
         <View aria-hidden style={styles.container}>
             <View style={styles.titleRow}>
-                <AppText variant={titleVariant} style={styles.title}>
-                    {title}
-                </AppText>
+                <AppText variant={titleVariant}>{title}</AppText>
                 <AppText variant="label" color={COLORS.secondaryText}>
                     {`${learnedCount} / ${foodCount}`}
                 </AppText>
@@ -34,7 +32,13 @@ export function CategoryProgressBar({categoryId, title, titleVariant}: Props): R
 
 const styles = StyleSheet.create({
     container: {flex: 1, gap: SPACING.tiny},
-    titleRow: {flexDirection: 'row', alignItems: 'center', gap: SPACING.small, paddingHorizontal: SPACING.tiny},
-    title: {flex: 1},
+    titleRow: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+        columnGap: SPACING.tiny,
+        paddingHorizontal: SPACING.tiny,
+    },
     outline: {padding: 3, borderRadius: RADII.round, backgroundColor: COLORS.surface},
 });

@@ -1,3 +1,4 @@
+import {DIFFICULTIES, type Food} from '../entities/Food';
 import type {FoodStat} from '../entities/FoodStat';
 import {getScorePercent} from './scoring';
 
@@ -31,4 +32,9 @@ export function getMostMissedStats(stats: FoodStat[]): FoodStat[] {
         .filter(stat => getMissCount(stat) > 0 && !isFoodLearned(stat))
         .sort((first, second) => getMissCount(second) - getMissCount(first) || first.correct - second.correct)
         .slice(0, MOST_MISSED_MAX_COUNT);
+}
+
+/** Easiest first; foods of one difficulty keep their order. */
+export function sortAlbumFoods(foods: Food[]): Food[] {
+    return DIFFICULTIES.flatMap(difficulty => foods.filter(food => food.difficulty === difficulty));
 }

@@ -7,7 +7,6 @@ export const THEME = createTheme({
         primary: HUES.green.fill,
         background: COLORS.surface,
         black: COLORS.text,
-        divider: COLORS.emptySlot,
         error: HUES.red.text,
     },
     components: {

@@ -3,6 +3,7 @@ import {advanceTime, getScreen, relaunchApp, renderApp} from '../app/renderApp';
 import {openSettings, selectSetting} from '../app/settingsActions';
 import {getStoredSession, getTargetFood, pressControl, startQuiz, waitForAdvance} from '../app/userActions';
 import {speakTranscript} from '../app/voiceActions';
+import {createClearedLevels} from '../fixtures/createClearedLevels';
 
 it('check 7: "manzana" is correct for an apple once the target language is Spanish', async () => {
     const services = await renderApp();
@@ -25,9 +26,7 @@ it('check 7: "manzana" is correct for an apple once the target language is Spani
 it('check 12: Reset Progress relocks levels, restores 10 coins and keeps the language', async () => {
     const services = await renderApp({
         profile: {coins: 37, targetLanguage: 'es'},
-        levelProgress: [
-            {track: 'image', number: 1, unlocked: true, bestStars: 3, clearedAt: '2027-01-01T00:00:00.000Z'},
-        ],
+        levelProgress: createClearedLevels('image', [3, 2]),
     });
     await openSettings();
 

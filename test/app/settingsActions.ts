@@ -1,7 +1,6 @@
 import {fireEvent} from '@testing-library/react-native';
 import {MIN_TRANSITION_MS} from '../../src/navigation/TransitionTracker';
 import {solveGateChallenge} from '../fixtures/solveGateChallenge';
-import {linkMockStacks} from './linkMockStacks';
 import {advanceTime, getScreen} from './renderApp';
 import {pressControl} from './userActions';
 
@@ -11,7 +10,6 @@ export function getGateSum() {
 
 /** Activates keypad keys as a screen reader does; the end-to-end tests touch them. */
 export function pressKeys(...keyLabels: string[]) {
-    linkMockStacks();
     for (const keyLabel of keyLabels) {
         fireEvent(getScreen().getByLabelText(keyLabel), 'accessibilityAction', {nativeEvent: {actionName: 'activate'}});
     }

@@ -1,4 +1,5 @@
-import {getAccuracyPercent, getMostMissedStats, isFoodLearned} from '../../src/rules/learning';
+import {getAccuracyPercent, getMostMissedStats, isFoodLearned, sortAlbumFoods} from '../../src/rules/learning';
+import {createFood} from '../fixtures/createFood';
 import {createFoodStat} from '../fixtures/createFoodStat';
 
 it.each([
@@ -18,6 +19,16 @@ it('weights the accuracy by answer, not by food', () => {
     const stats = [createFoodStat('apple', {correct: 1, seen: 1}), createFoodStat('kiwi', {correct: 3, seen: 5})];
 
     expect(getAccuracyPercent(stats)).toBe(67);
+});
+
+it('sorts an album easiest first and otherwise keeps the catalog order', () => {
+    const foods = [
+        createFood('quince', {difficulty: 3}),
+        createFood('pear', {difficulty: 1}),
+        createFood('apple', {difficulty: 1}),
+    ];
+
+    expect(sortAlbumFoods(foods).map(food => food.id)).toEqual(['pear', 'apple', 'quince']);
 });
 
 describe('getMostMissedStats', () => {

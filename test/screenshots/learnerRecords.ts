@@ -1,4 +1,5 @@
 import {FOODS} from '../../src/data/foods';
+import {createClearedLevels} from '../fixtures/createClearedLevels';
 import {createFoodStat} from '../fixtures/createFoodStat';
 
 const CORRECT_COUNTS = [6, 3, 5, 1, 4];
@@ -8,5 +9,5 @@ export const LEARNER_RECORDS = {
     foodStats: FOODS.map((food, foodIndex) =>
         createFoodStat(food.id, {correct: CORRECT_COUNTS[foodIndex % CORRECT_COUNTS.length], seen: 6}),
     ),
-    levelProgress: [1, 2, 3].map(number => ({track: 'image', number, clearedAt: '2027-01-01T00:00:00.000Z'})),
+    levelProgress: createClearedLevels('image', [3, 2, 2]),
 };

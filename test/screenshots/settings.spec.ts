@@ -27,7 +27,7 @@ defineScene('settings', {}, async (app, saveScreenshot) => {
     await app.screen.getByRole('switch').tap();
     await saveScreenshot('settings-end');
     await app.tapButton(app.t('reset.open'));
-    await saveScreenshot('reset');
+    await saveScreenshot('reset', 1000);
     await app.tapButton(app.t('reset.confirm'));
     await saveScreenshot('reset-done');
 });

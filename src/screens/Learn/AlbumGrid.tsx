@@ -4,6 +4,7 @@ import {getCategoryFoods} from '../../data/foods';
 import type {CategoryId} from '../../entities/Category';
 import {useScreenSize} from '../../hooks/useScreenSize';
 import {useNavigator} from '../../navigation/useNavigator';
+import {sortAlbumFoods} from '../../rules/learning';
 import {AlbumProgress} from './AlbumProgress';
 import {AlbumTile} from './AlbumTile';
 
@@ -15,7 +16,7 @@ export function AlbumGrid({categoryId}: {categoryId: CategoryId}): ReactElement 
     const navigator = useNavigator();
     const {sizeClass, gap} = useScreenSize();
     const columnCount = COLUMN_COUNTS[sizeClass];
-    const foodIds = getCategoryFoods(categoryId).map(food => food.id);
+    const foodIds = sortAlbumFoods(getCategoryFoods(categoryId)).map(food => food.id);
 
     function openCards(initialIndex: number): void {
         navigator.pushScreen({name: 'Learn/Cards', foodIds, initialIndex, categoryId});

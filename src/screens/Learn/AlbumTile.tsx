@@ -1,15 +1,12 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '../../components/AppText';
 import {FoodImage} from '../../components/FoodImage';
 import {LearnedBadge} from '../../components/graphics/LearnedBadge';
 import {PressableCard} from '../../components/PressableCard';
 import {useScreenSize} from '../../hooks/useScreenSize';
 import {SPACING} from '../../styles/metrics';
+import {AlbumTileName} from './AlbumTileName';
 import {useAlbumEntry} from './useAlbumEntry';
-
-/** Such a name shrinks to fit one line, since a second line would break it mid-word. */
-const SINGLE_LATIN_WORD_PATTERN = /^[A-Za-zÀ-ſ]+$/;
 
 type Props = {foodId: string; onPress: () => void};
 
@@ -23,13 +20,7 @@ export function AlbumTile({foodId, onPress}: Props): ReactElement {
                 <FoodImage foodId={foodId} variant={imageStyle} size="100%" />
             </View>
             <View style={styles.name}>
-                <AppText
-                    variant="caption"
-                    language={name.language}
-                    numberOfLines={SINGLE_LATIN_WORD_PATTERN.test(name.text) ? 1 : 2}
-                    isCentered>
-                    {name.text}
-                </AppText>
+                <AlbumTileName {...name} />
             </View>
             {isLearned && (
                 <View style={styles.badge}>

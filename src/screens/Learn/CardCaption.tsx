@@ -9,9 +9,10 @@ import {getHeadlineVariant} from '../../styles/typography';
 const MIN_HEIGHTS = {compact: 108, regular: 138, tablet: 190};
 
 export function CardCaption({foodId}: {foodId: string}): ReactElement {
-    const {sizeClass, gap} = useScreenSize();
+    const {width, height, sizeClass, gap} = useScreenSize();
     const getFoodLabels = useFoodLabels();
     const {name, romanization, translation} = getFoodLabels(foodId);
+    const isPortraitTablet = sizeClass === 'tablet' && height > width;
 
     return (
         <View style={[styles.caption, {minHeight: MIN_HEIGHTS[sizeClass], paddingTop: gap}]}>
@@ -21,7 +22,7 @@ export function CardCaption({foodId}: {foodId: string}): ReactElement {
                 </AppText>
             )}
             <AppText
-                variant={sizeClass === 'tablet' ? 'display' : getHeadlineVariant(name.text)}
+                variant={isPortraitTablet ? 'display' : getHeadlineVariant(name.text)}
                 language={name.language}
                 numberOfLines={1}
                 isCentered>

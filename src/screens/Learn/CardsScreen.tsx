@@ -27,7 +27,7 @@ export function CardsScreen({foodIds, initialIndex, categoryId}: ScreenProps<'Le
     }
 
     return (
-        <Screen>
+        <Screen isFullWidth>
             <ScreenHeader title={categoryId === null ? t('learn.review') : getCategory(categoryId).names[uiLanguage]}>
                 <AppText variant="section" aria-label={t('learn.cardPosition', {cardNumber, cardCount})}>
                     {`${cardNumber} / ${cardCount}`}

@@ -19,38 +19,44 @@ type Props = {foodId: string; showsAllLanguages: boolean; onToggleLanguages: () 
 
 export function FoodCard({foodId, showsAllLanguages, onToggleLanguages}: Props): ReactElement {
     const {t} = useTranslation();
-    const {gap} = useScreenSize();
+    const {width, height, gap} = useScreenSize();
     const touchSize = useTouchSize();
     const {label, imageStyle, isLearned} = useAlbumEntry(foodId);
-    const cornerInset = gap * 2;
+    const isLandscape = width > height;
 
     return (
-        <Card radius={RADII.panel} style={styles.card} faceStyle={{padding: gap}}>
-            <PicturePanel
-                hue={CATEGORY_HUES[getFood(foodId).categoryId]}
-                label={label}
-                style={[styles.picture, {minHeight: touchSize + EDGE_HEIGHT + cornerInset}]}>
-                {pictureSize => <FoodImage foodId={foodId} variant={imageStyle} size={pictureSize} />}
-            </PicturePanel>
-            {isLearned && (
-                <View style={[styles.corner, {top: cornerInset, left: cornerInset}]}>
-                    <LearnedBadge size={touchSize} />
+        <Card
+            radius={RADII.panel}
+            style={styles.flexible}
+            faceStyle={[{padding: gap, columnGap: gap}, isLandscape && styles.row]}>
+            <View style={[styles.flexible, {minHeight: touchSize + EDGE_HEIGHT + gap * 2}]}>
+                <PicturePanel hue={CATEGORY_HUES[getFood(foodId).categoryId]} label={label} style={styles.picture}>
+                    {pictureSize => <FoodImage foodId={foodId} variant={imageStyle} size={pictureSize} />}
+                </PicturePanel>
+                {isLearned && (
+                    <View style={[styles.corner, {top: gap, left: gap}]}>
+                        <LearnedBadge size={touchSize} />
+                    </View>
+                )}
+                <View style={[styles.corner, {top: gap, right: gap}]}>
+                    <IconButton
+                        icon={showsAllLanguages ? 'xmark' : 'language'}
+                        label={t(showsAllLanguages ? 'learn.hideLanguages' : 'learn.showLanguages')}
+                        onPress={onToggleLanguages}
+                    />
                 </View>
-            )}
-            <View style={[styles.corner, {top: cornerInset, right: cornerInset}]}>
-                <IconButton
-                    icon={showsAllLanguages ? 'xmark' : 'language'}
-                    label={t(showsAllLanguages ? 'learn.hideLanguages' : 'learn.showLanguages')}
-                    onPress={onToggleLanguages}
-                />
             </View>
-            {showsAllLanguages ? <TranslationList foodId={foodId} /> : <CardCaption foodId={foodId} />}
+            <View style={[styles.names, isLandscape && styles.flexible]}>
+                {showsAllLanguages ? <TranslationList foodId={foodId} /> : <CardCaption foodId={foodId} />}
+            </View>
         </Card>
     );
 }
 
 const styles = StyleSheet.create({
-    card: {flex: 1},
+    flexible: {flex: 1},
+    row: {flexDirection: 'row'},
     picture: {borderRadius: RADII.button},
     corner: {position: 'absolute'},
+    names: {flexShrink: 1, justifyContent: 'center'},
 });

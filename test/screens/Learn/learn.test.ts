@@ -1,4 +1,3 @@
-import {linkMockStacks} from '../../app/linkMockStacks';
 import {getScreen, renderApp} from '../../app/renderApp';
 import {answerQuestions, getTargetFood, pressControl, startQuiz} from '../../app/userActions';
 import {createFoodStat} from '../../fixtures/createFoodStat';
@@ -90,7 +89,6 @@ describe('a card', () => {
 it('reviews only the missed foods of a result', async () => {
     const services = await renderApp();
     await startQuiz('What is this?', '5 questions');
-    linkMockStacks();
     await answerQuestions(services, {correctCount: 3});
     const missedName = getTargetFood(services).names.en;
     await answerQuestions(services, {wrongCount: 2});

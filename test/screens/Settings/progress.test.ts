@@ -1,6 +1,7 @@
 import {getScreen, renderApp} from '../../app/renderApp';
 import {openSettings} from '../../app/settingsActions';
 import {pressControl} from '../../app/userActions';
+import {createClearedLevels} from '../../fixtures/createClearedLevels';
 import {createFoodStat} from '../../fixtures/createFoodStat';
 
 const learnedApple = createFoodStat('apple', {correct: 4, seen: 4});
@@ -25,7 +26,7 @@ it('leads from the empty state to the Quiz List', async () => {
 });
 
 it('summarises the stored statistics', async () => {
-    await renderProgress({foodStats, levelProgress: [{track: 'voice', number: 1, clearedAt: learnedApple.lastSeen}]});
+    await renderProgress({foodStats, levelProgress: createClearedLevels('voice', [2])});
 
     expect(getScreen().getByLabelText(/^Foods learned, 1 of/)).toBeOnTheScreen();
     expect(getScreen().getByLabelText('Accuracy, 60%')).toBeOnTheScreen();

@@ -34,6 +34,6 @@ export function GateEquation({challenge, answer, shakesOnMount}: Props): ReactEl
 }
 
 const styles = StyleSheet.create({
-    row: {flexDirection: 'row', alignItems: 'center'},
+    row: {flexDirection: 'row', alignItems: 'center', justifyContent: 'center'},
     answerFace: {alignItems: 'center', justifyContent: 'center'},
 });
