@@ -38,6 +38,7 @@ const BLOOM_COLOR = 0x8f96bc;
 const FURROW_COLOR = 0x4a220e;
 const CREASE = {turns: 0.75, width: 0.085, rounding: 0.018};
 const SKIN_THICKNESS = {realistic: 0.012, toy: 0.09};
+const STONE_CAVITY_DEPTH = 0.06;
 const STONE_TAPER = 0.22;
 const FURROW_FREQUENCY = {realistic: 11, toy: 5};
 
@@ -104,7 +105,7 @@ function createStone(style: Style, section: StoneFruitHalf): Mesh {
 }
 
 /** Returns the flesh of a lengthwise cut, with fibers that radiate from the cavity of the stone. */
-export function createStoneFruitFlesh(style: Style, section: StoneFruitSection): Flesh {
+export function createStoneFruitFlesh(style: Style, section: StoneFruitSection, cavityDepth = 0): Flesh {
     const {realism, sampleNoise} = style;
     const palette = style.resolveValues(section.palette);
     const skinThickness = style.selectValue(SKIN_THICKNESS);
@@ -124,7 +125,7 @@ export function createStoneFruitFlesh(style: Style, section: StoneFruitSection):
                     [palette.skin, smoothstep(skinThickness + 0.014, skinThickness, depth)],
                 ),
                 roughness: 0.22,
-                height: 0.0014 * fiber + 0.004 * patch - 0.06 * cavity,
+                height: 0.0014 * fiber + 0.004 * patch - cavityDepth * cavity,
             };
         },
     };
@@ -132,5 +133,6 @@ export function createStoneFruitFlesh(style: Style, section: StoneFruitSection):
 
 /** Returns a lengthwise half that holds its stone. */
 export function createStoneFruitHalf(style: Style, body: Body, half: StoneFruitHalf): Mesh[] {
-    return [...createLengthwiseHalf(style, body, createStoneFruitFlesh(style, half)), createStone(style, half)];
+    const flesh = createStoneFruitFlesh(style, half, STONE_CAVITY_DEPTH);
+    return [...createLengthwiseHalf(style, body, flesh), createStone(style, half)];
 }
