@@ -15,7 +15,7 @@ import {getHeadlineVariant} from '../../../../styles/typography';
 import {useFooterHeight} from '../useFooterHeight';
 import {MicrophoneButton} from './MicrophoneButton';
 
-const MICROPHONE_SIZES = {compact: 124, regular: 168, tablet: 208};
+const MICROPHONE_SCREEN_HEIGHT_RATIO = 0.2;
 /** Fits both text lines at MAX_FONT_SCALE, so that the picture keeps its size in every status. */
 const TEXT_AREA_HEIGHT = 84;
 
@@ -24,12 +24,12 @@ type Props = {foodId: string; status: AttemptStatus; attemptNumber: number; onSp
 /** The microphone and its status; the food's name replaces them once the question is answered. */
 export function AttemptControls({foodId, status, attemptNumber, onSpeak}: Props): ReactElement {
     const {t} = useTranslation();
-    const {sizeClass, scale} = useScreenSize();
+    const {height, scale} = useScreenSize();
     const footerHeight = useFooterHeight();
     const getFoodLabels = useFoodLabels();
     const {name, translation} = getFoodLabels(foodId);
     const isForeignLanguage = translation !== undefined;
-    const microphoneSize = MICROPHONE_SIZES[sizeClass];
+    const microphoneSize = height * MICROPHONE_SCREEN_HEIGHT_RATIO;
     const minHeight = microphoneSize + TEXT_AREA_HEIGHT * scale;
 
     if (status === 'correct' || status === 'revealed') {
