@@ -1,6 +1,5 @@
 import {fireEvent} from '@testing-library/react-native';
 import {advanceTime, getScreen} from './renderApp';
-import './setStackRootSetup';
 
 export async function selectTab(title: string) {
     fireEvent.press(getScreen().getByText(title));

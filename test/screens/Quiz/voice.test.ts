@@ -63,6 +63,19 @@ describe('attempts', () => {
         expect(services.speechSynthesizer.spokenTexts.at(-1)).toBe(names.en);
     });
 
+    it("never ends the next attempt with a cancelled attempt's late result", async () => {
+        const services = await startVoiceLevel();
+        services.speechRecognizer.scriptLateTranscripts(3000, 'tractor');
+        await pressControl('Speak');
+        await pressControl('Pause');
+        await pressControl('Resume');
+        await pressControl('Speak');
+
+        await advanceTime(3000);
+
+        expect(getScreen().getByText('I’m listening...')).toBeOnTheScreen();
+    });
+
     it('never answers a later question with a late result', async () => {
         const services = await startVoiceLevel();
         const [firstName, secondName] = getStoredSession(services).questionIds.map(id => getFood(id).names.en);
