@@ -2,12 +2,13 @@ import type {Vector3} from 'three';
 import {blendColors} from '../geometry/color';
 import {type LatheOptions, createLathe} from '../geometry/lathe';
 import {evaluateGaussian, smoothstep, vec3} from '../geometry/math';
-import type {Shader, Vertex} from '../geometry/mesh';
+import type {Shader} from '../geometry/mesh';
 import {type SpotOptions, getStreakPosition, sampleNoise, sampleSpots} from '../geometry/noise';
 import {scatterEvenly} from '../geometry/scatter';
 import {createSiteSampler} from '../geometry/sites';
 import type {Body} from '../parts/body';
 import type {Flesh} from '../parts/cutFace';
+import {getReliefWeight} from '../parts/faceArea';
 import type {Style} from '../style';
 
 export interface TuberOptions extends Pick<LatheOptions, 'profile' | 'resolution'> {
@@ -39,11 +40,8 @@ interface EyeSample {
     scar: number;
 }
 
+const FACE_AREA = {radii: [0.62, 0.46], centerZ: 0.35} as const;
 const WRINKLE_SCALE = vec3(0.16, 0.16, 1);
-
-function isInFaceRegion({position, normal}: Vertex): boolean {
-    return normal.y < -0.7 && position.z > -0.45 && position.z < 0.8;
-}
 
 function createShape({profile, resolution = [440, 420], lumpiness, seed = 0}: TuberOptions): LatheOptions {
     const getSectionScale = (u: number, v: number): number =>
@@ -53,7 +51,8 @@ function createShape({profile, resolution = [440, 420], lumpiness, seed = 0}: Tu
 
 function createEyeSampler(style: Style, shape: LatheOptions, {eyes}: TuberOptions): (position: Vector3) => EyeSample {
     const candidates = scatterEvenly(createLathe({...shape, resolution: [32, 32]}, {vRange: [0.1, 0.9]}), eyes);
-    const sites = candidates.filter(site => !(style.isToy && isInFaceRegion(site)));
+    const sites = candidates.filter(site => getReliefWeight(style, site.position, FACE_AREA) === 1);
+    const budRatio = style.selectValue({realistic: 0.4, toy: 0.62});
     const sampleSites = createSiteSampler(sites, {range: eyes.radius * 3});
     return position => {
         const {index, distance} = sampleSites(position);
@@ -64,7 +63,7 @@ function createEyeSampler(style: Style, shape: LatheOptions, {eyes}: TuberOption
         const axialRatio = (position.z - sites[index].position.z) / eyes.radius;
         return {
             pit: evaluateGaussian(ratio, 1.1),
-            bud: smoothstep(0.4, 0.2, ratio),
+            bud: smoothstep(budRatio, budRatio - 0.2, ratio),
             scar: evaluateGaussian(axialRatio + 0.5 - 0.4 * ratio ** 2, 0.13) * smoothstep(1.5, 0.6, ratio),
         };
     };
@@ -93,7 +92,7 @@ function createSkinShader(style: Style, shape: LatheOptions, options: TuberOptio
                 [palette.dark, -0.55 * patch + 0.55 * pit],
                 [palette.cork, 0.55 * cork],
                 [palette.speck, 0.7 * speck],
-                [eyes.color, bud * (0.9 + grain) + 0.55 * scar],
+                [eyes.color, bud * (0.9 + grain) + 0.55 * style.realism * scar],
             ),
             roughness: 0.55 + 0.25 * cork,
             height:

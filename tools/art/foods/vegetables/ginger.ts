@@ -1,0 +1,135 @@
+import {Line3, type Vector3} from 'three';
+import {createTuberFlesh} from '../../builders/tuber';
+import {blendColors} from '../../geometry/color';
+import {type Metaball, createSmoothUnion} from '../../geometry/implicit';
+import {createOvalProfile} from '../../geometry/lathe';
+import {evaluateGaussian, fract, smoothstep, vec3} from '../../geometry/math';
+import {type Mesh, type Shader, shadeMesh} from '../../geometry/mesh';
+import {poseAccessory, poseGroup} from '../../geometry/pose';
+import {type Body, createSlice} from '../../parts/body';
+import {getReliefWeight} from '../../parts/faceArea';
+import {addToyFace} from '../../parts/toyFace';
+import type {Style} from '../../style';
+
+interface SegmentSample {
+    /** Distance from the surface of the segment. */
+    distance: number;
+    /** Distance along the segment, from its start. */
+    axialDistance: number;
+    /** Coverage of the bud at the end of the segment. */
+    bud: number;
+}
+
+const SKIN_COLOR = {realistic: 0xd4b078, toy: 0xd8a45c};
+const SKIN_PALETTE = {light: 0xe8cc98, dark: 0xa87848, node: 0x845830, bud: 0xe8cc8c};
+const FLESH = {
+    color: {realistic: 0xecd060, toy: 0xf8d848},
+    skinColor: SKIN_COLOR,
+    ringColor: 0xccac3c,
+    speckColor: {realistic: 0xf8e8a0, toy: 0xe0b028},
+    specks: {realistic: {frequency: 30, radius: 0.42}, toy: {frequency: 8, radius: 0.4}},
+};
+const SEGMENTS = [
+    {axis: new Line3(vec3(-0.85, 0, -0.25), vec3(-1.35, -0.1, -0.4)), radius: 0.37},
+    {axis: new Line3(vec3(-0.45, 0, -0.2), vec3(0.45, 0, -0.05)), radius: 0.58},
+    {axis: new Line3(vec3(-1.25, -0.12, -0.1), vec3(-1.45, -0.2, 0.12)), radius: 0.2},
+    {axis: new Line3(vec3(0.8, 0, 0), vec3(1.3, -0.05, 0.2)), radius: 0.42},
+    {axis: new Line3(vec3(1.35, 0, 0.45), vec3(1.5, 0, 0.72)), radius: 0.23},
+    {axis: new Line3(vec3(-0.55, 0, 0.25), vec3(-0.88, -0.05, 0.78)), radius: 0.33},
+    {axis: new Line3(vec3(-1.08, -0.05, 0.78), vec3(-1.32, -0.1, 0.9)), radius: 0.19},
+    {axis: new Line3(vec3(0.15, 0.05, 0.45), vec3(0.25, 0.05, 1.08)), radius: 0.37},
+    {axis: new Line3(vec3(0.08, 0, 1.3), vec3(-0.1, 0, 1.6)), radius: 0.24},
+    {axis: new Line3(vec3(0.5, 0, 1.15), vec3(0.76, -0.05, 1.38)), radius: 0.23},
+];
+const METABALLS_PER_SEGMENT = 5;
+const NODES = {frequency: {realistic: 4, toy: 2.6}, width: {realistic: 0.07, toy: 0.06}};
+const SLICE_PROFILE = createOvalProfile({radius: 0.45, halfHeight: 1});
+const HAND_POSE = {
+    realistic: {scale: [1, 0.85, 1], rotation: [-36, 4, 6]},
+    toy: {scale: [0.92, 1, 1.08], rotation: [-8, 4, 0]},
+} as const;
+const SLICE_POSES = [
+    {scale: [1.15, 0.92, 1], rotation: [52, 0, -14], position: [1.3, -0.8, 0]},
+    {scale: [1.15, 0.92, 1], rotation: [40, 0, 6], position: [0.72, -1.3, 0]},
+] as const;
+const FACE = {expression: 'wink', offset: [-0.04, -0.42], size: 0.82, roll: 3} as const;
+const FACE_AREA = {radii: [0.7, 0.5], centerZ: 0} as const;
+
+/** Returns metaballs that swell at the middle of each segment, which leaves a waist at each joint. */
+function createMetaballs(): Metaball[] {
+    return SEGMENTS.flatMap(({axis, radius}) =>
+        Array.from({length: METABALLS_PER_SEGMENT}, (_, index) => {
+            const progress = index / (METABALLS_PER_SEGMENT - 1);
+            return {center: axis.at(progress, vec3()), radius: radius * (0.68 + 0.28 * Math.sin(progress * 2.6))};
+        }),
+    );
+}
+
+/** Returns one sample per segment, nearest first. */
+function sampleSegments(position: Vector3): SegmentSample[] {
+    const samples = SEGMENTS.map(({axis, radius}) => {
+        const axialDistance = axis.closestPointToPointParameter(position, false) * axis.distance();
+        return {
+            distance: axis.closestPointToPoint(position, true, vec3()).distanceTo(position) - radius,
+            axialDistance,
+            bud: smoothstep(0.6 * radius, radius, axialDistance - axis.distance()),
+        };
+    });
+    return samples.sort((left, right) => left.distance - right.distance);
+}
+
+function createSkinShader(style: Style): Shader {
+    const skinColor = style.selectValue(SKIN_COLOR);
+    const nodes = style.resolveValues(NODES);
+    return ({position}) => {
+        const [nearest, second] = sampleSegments(position);
+        const patch = style.sampleNoise(position, {frequency: 2, octaves: 4});
+        const grain = style.sampleNoise(position, {frequency: 24, octaves: 3});
+        const phase =
+            fract(
+                (nearest.axialDistance + 0.02 * patch + 0.09 * style.sampleNoise(position, {frequency: 1.1})) *
+                    nodes.frequency,
+            ) - 0.5;
+        const reliefWeight = getReliefWeight(style, position, FACE_AREA);
+        const nodeWeight = smoothstep(0, 0.06, second.distance - nearest.distance) * reliefWeight;
+        const node = nodeWeight * evaluateGaussian(phase, nodes.width);
+        const sheath = style.realism * nodeWeight * evaluateGaussian(phase + 0.15, 0.15);
+        return {
+            color: blendColors(
+                skinColor,
+                [SKIN_PALETTE.light, 0.5 * patch + 0.3 * grain + 0.4 * sheath],
+                [SKIN_PALETTE.dark, -0.55 * patch - 0.35 * grain],
+                [SKIN_PALETTE.bud, 0.7 * nearest.bud],
+                [
+                    SKIN_PALETTE.node,
+                    node * (0.55 + 0.5 * grain + 0.4 * patch) +
+                        0.6 * style.sampleSpots(position, {frequency: 12, radius: 0.2}),
+                ],
+            ),
+            roughness: 0.46 + 0.3 * node,
+            height:
+                0.011 * sheath - 0.004 * node + 0.0016 * grain + 0.025 * style.sampleNoise(position, {frequency: 1.9}),
+        };
+    };
+}
+
+export default function buildGinger(style: Style): Mesh[] {
+    const shadeSkin = createSkinShader(style);
+    const blendRadius = style.selectValue({realistic: 0.035, toy: 0.06});
+    const hand = shadeMesh(createSmoothUnion(createMetaballs(), {blendRadius, cellSize: 0.009}), 'satin', shadeSkin);
+    const sliceBody: Body = {
+        profile: SLICE_PROFILE,
+        resolution: [300, 200],
+        asymmetry: 0.14 * style.realism,
+        material: 'matte',
+        shadeSkin,
+    };
+    const slice = createSlice(style, sliceBody, {
+        ...createTuberFlesh(style, style.resolveValues(FLESH)),
+        thickness: 0.11,
+    });
+    return [
+        ...addToyFace(style, poseGroup([hand], style.selectValue(HAND_POSE)), FACE),
+        ...SLICE_POSES.flatMap(pose => poseAccessory(slice, pose)),
+    ];
+}

@@ -1,0 +1,147 @@
+import {addWarts, createGourdBody, createGourdStem} from '../../builders/gourd';
+import {bendAxis} from '../../geometry/axisBend';
+import {blendColors} from '../../geometry/color';
+import {createGrid} from '../../geometry/grid';
+import {TAU, createRamp, evaluateGaussian, fract, mix, smoothstep, vec3} from '../../geometry/math';
+import {type Mesh, shadeMesh} from '../../geometry/mesh';
+import {getStreakPosition, sampleNoise, warpPosition} from '../../geometry/noise';
+import {poseGroup} from '../../geometry/pose';
+import {transformGroup} from '../../geometry/transform';
+import {createWhole} from '../../parts/body';
+import {createCalyx} from '../../parts/calyx';
+import {addToyFace} from '../../parts/toyFace';
+import type {Style} from '../../style';
+
+const COROLLA_PALETTE = {base: 0x98b038, yellow: 0xfcc81c, tip: 0xfca010, vein: 0x98a828};
+const GOURD = {
+    profile: {
+        realistic: [
+            [0, -1.9],
+            [0.28, -1.82],
+            [0.52, -1.45],
+            [0.58, -0.7],
+            [0.52, 0.4],
+            [0.46, 1.3],
+            [0.4, 1.72],
+            [0.24, 1.9],
+            [0, 1.92],
+        ],
+        toy: [
+            [0, -1.9],
+            [0.42, -1.76],
+            [0.72, -1.25],
+            [0.78, -0.5],
+            [0.7, 0.5],
+            [0.6, 1.35],
+            [0.38, 1.82],
+            [0, 1.92],
+        ],
+    },
+    resolution: [420, 640],
+    color: {realistic: 0x2a5218, toy: 0x1c682c},
+    stripeColor: {realistic: 0x6c9038, toy: 0x64b848},
+    palette: {dark: 0x122c10, light: 0x386420, fleck: 0xa8c070},
+    ribs: {count: 8, depth: -0.04},
+    stripes: {
+        width: 0.12,
+        opacity: [
+            [0, 0.4],
+            [1, 0.55],
+        ],
+    },
+    flecks: {frequency: 26, radius: 0.52},
+    roughness: 0.3,
+} as const;
+const TOY_SPECKLES = {count: 260, radius: 0.034, height: 0, tipColor: 0x64b450};
+const STEM = {
+    path: [
+        [0, 0, 1.8],
+        [0, 0, 2.15],
+        [0.08, 0, 2.48],
+    ],
+    radius: [
+        [0, 0.34],
+        [0.35, 0.23],
+        [1, 0.2],
+    ],
+    palette: {
+        realistic: {ridge: 0x8ca848, furrow: 0x30541c, cut: 0xd0cc94},
+        toy: {ridge: 0x90cc50, furrow: 0x4c9c34, cut: 0xc8e488},
+    },
+} as const;
+const PETAL_COUNT = 5;
+const COROLLA = {
+    length: 1.5,
+    radius: [
+        [0, 0.14],
+        [0.25, 0.27],
+        [0.55, 0.36],
+        [0.8, 0.56],
+        [1, 0.8],
+    ],
+} as const;
+const TOY_COROLLA = {
+    count: PETAL_COUNT,
+    length: 1.3,
+    width: 0.7,
+    widestAt: 0.6,
+    lift: 78,
+    bend: 1.1,
+    toyPalette: {dark: 0xffd020, light: 0xffb414, vein: 0xf49010},
+};
+const SEPALS = {
+    count: PETAL_COUNT,
+    length: 0.55,
+    width: {realistic: 0.09, toy: 0.22},
+    lift: 45,
+    bend: -0.4,
+    irregularity: 0.4,
+};
+const BLOSSOM_POSE = {rotation: [160, 0, 0], position: [0, 0, -1.82]} as const;
+const BEND = {curvature: 0.08};
+const POSE = {
+    realistic: {scale: [1.1, 1.1, 1], rotation: [0, -118, 38]},
+    toy: {scale: [0.9, 0.9, 0.95], rotation: [0, -142, 0]},
+} as const;
+const FACE = {expression: 'laugh', offset: [0.1, 0.2], size: 0.8, roll: -22} as const;
+
+/** Returns a crumpled trumpet of fused, pointed petals that opens toward +Z. */
+function createCorolla(): Mesh {
+    const getRadius = createRamp(COROLLA.radius);
+    const getPetalOffset = (u: number): number => Math.abs(fract(u * PETAL_COUNT) - 0.5);
+    const trumpet = createGrid({resolution: [400, 140], isPeriodic: true}, (u, v) => {
+        const progress = v * mix(1, 0.62, (2 * getPetalOffset(u)) ** 1.2);
+        const radius = getRadius(progress) * (1 - 0.5 * progress * getPetalOffset(u));
+        const angle = u * TAU + 0.5 * progress ** 2;
+        const position = vec3(radius * Math.cos(angle), radius * Math.sin(angle), progress * COROLLA.length);
+        return warpPosition(position, {frequency: 1.8, octaves: 3, amplitude: 0.07 * progress ** 2});
+    });
+    return shadeMesh(trumpet, 'papery', ({u, v}) => {
+        const crease = sampleNoise(getStreakPosition(u, v, {axialScale: 0.7}), {frequency: 7, octaves: 3});
+        const vein =
+            evaluateGaussian(getPetalOffset(u), 0.035) + 0.6 * evaluateGaussian(getPetalOffset(u) - 0.2, 0.025);
+        return {
+            color: blendColors(
+                COROLLA_PALETTE.base,
+                [COROLLA_PALETTE.yellow, smoothstep(0.08, 0.45, v)],
+                [COROLLA_PALETTE.tip, smoothstep(0.45, 1, v + 0.2 * crease)],
+                [COROLLA_PALETTE.vein, vein * (1 - 0.75 * v)],
+            ),
+            roughness: 0.6,
+            height: 0.014 * vein + 0.01 * crease * v,
+        };
+    });
+}
+
+function createBlossom(style: Style): Mesh[] {
+    const corolla = style.isToy ? createCalyx(style, TOY_COROLLA) : createCorolla();
+    return transformGroup([corolla, createCalyx(style, style.resolveValues(SEPALS))], BLOSSOM_POSE);
+}
+
+export default function buildZucchini(style: Style): Mesh[] {
+    const body = createGourdBody(style, style.resolveValues(GOURD));
+    const fruit = createWhole(style.isToy ? addWarts(style, body, TOY_SPECKLES) : body);
+    const stem = createGourdStem(style, style.resolveValues(STEM));
+    const whole = [fruit, stem, ...createBlossom(style)].map(mesh => bendAxis(mesh, BEND));
+    return addToyFace(style, poseGroup(whole, style.selectValue(POSE)), FACE);
+}
