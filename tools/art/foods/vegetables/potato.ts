@@ -10,7 +10,7 @@ const TUBER = {
     color: {realistic: 0xd4a864, toy: 0xcc964e},
     palette: {light: 0xdebc7c, dark: 0xa87a42, cork: 0x9c7648, speck: 0x6a4624},
     lumpiness: {realistic: 0.1, toy: 0.075},
-    eyes: {realistic: {count: 17, radius: 0.125, color: 0x54361c}, toy: {count: 15, radius: 0.14, color: 0x8c5426}},
+    eyes: {realistic: {count: 17, radius: 0.125, color: 0x54361c}, toy: {count: 28, radius: 0.1, color: 0x8c5426}},
 };
 const OVAL = {radius: 0.98, halfHeight: {realistic: 1.42, toy: 1.3}, exponent: 2.3};
 const LARGE_POSE = {realistic: {rotation: [0, 70, 24]}, toy: {rotation: [0, -12, 0]}} as const;

@@ -1,0 +1,149 @@
+import {bendAxis} from '../../geometry/axisBend';
+import {blendColors} from '../../geometry/color';
+import {createLathe} from '../../geometry/lathe';
+import {evaluateGaussian, mix, smoothstep, vec3} from '../../geometry/math';
+import type {Mesh} from '../../geometry/mesh';
+import {getStreakPosition} from '../../geometry/noise';
+import {poseAccessory, poseGroup} from '../../geometry/pose';
+import {scatterEvenly} from '../../geometry/scatter';
+import {sampleSectors} from '../../geometry/sectors';
+import {createSiteSampler} from '../../geometry/sites';
+import {deformMesh} from '../../geometry/transform';
+import {type Body, createSlice, createWhole} from '../../parts/body';
+import {getReliefWeight} from '../../parts/faceArea';
+import {GREEN_STEM, createStem} from '../../parts/stem';
+import {addToyFace} from '../../parts/toyFace';
+import type {Style} from '../../style';
+
+const PALETTE = {
+    furrow: {realistic: 0x2c6410, toy: 0x3ca42c},
+    skin: {realistic: 0x5c9424, toy: 0x64c030},
+    crest: {realistic: 0x98bc4c, toy: 0x94dc48},
+    flesh: {realistic: 0xc4dc88, toy: 0xc8ec88},
+    pith: 0xf0f0d0,
+};
+const PROFILE = {
+    realistic: [
+        [0, -2.45],
+        [0.05, -2.36],
+        [0.2, -1.9],
+        [0.48, -1.15],
+        [0.62, -0.1],
+        [0.58, 0.9],
+        [0.38, 1.65],
+        [0.14, 2.02],
+        [0, 2.06],
+    ],
+    toy: [
+        [0, -1.8],
+        [0.1, -1.7],
+        [0.36, -1.2],
+        [0.7, -0.5],
+        [0.8, 0.3],
+        [0.7, 1.1],
+        [0.42, 1.72],
+        [0.16, 2.02],
+        [0, 2.06],
+    ],
+} as const;
+const WARTS = {
+    count: {realistic: 520, toy: 130},
+    range: {realistic: 0.2, toy: 0.4},
+    height: {realistic: 0.085, toy: 0.1},
+};
+/** Warts are scattered on a body that is compressed by this scale, which elongates them along the axis. */
+const WART_SCALE = vec3(1, 1, 0.5);
+const RIDGES = {count: 9, irregularity: 0.12};
+const STEM = {
+    ...GREEN_STEM,
+    path: [
+        [0, 0, 1.98],
+        [0, 0, 2.35],
+        [-0.2, 0, 2.65],
+    ],
+    radius: {realistic: 0.045, toy: 0.08},
+} as const;
+const SCALLOPS = {count: {realistic: 15, toy: 11}, irregularity: {realistic: 0.25, toy: 0}};
+const SLICE = {level: 0.54, thickness: 0.18, hollow: 0.5};
+const BEND = {curvature: -0.13};
+const WHOLE_POSE = {realistic: {rotation: [0, 58, 22]}, toy: {rotation: [0, 24, 0]}} as const;
+const SLICE_POSE = {
+    realistic: {scale: 1.1, rotation: [52, 0, -8], position: [1.1, -1.05, 0]},
+    toy: {scale: 0.8, rotation: [62, 0, 4], position: [1.15, -0.9, 0]},
+} as const;
+const FACE = {expression: 'wink', offset: [0.17, 0.03], size: 0.85, roll: -16} as const;
+const FACE_AREA = {radii: [0.6, 0.46], centerZ: 0.32} as const;
+
+function createFruit(style: Style): Mesh {
+    const palette = style.resolveValues(PALETTE);
+    const warts = style.resolveValues(WARTS);
+    const profile = style.selectValue(PROFILE);
+    const compressedBody = deformMesh(createLathe({profile, resolution: [200, 300]}), point =>
+        point.multiply(WART_SCALE),
+    );
+    const sites = scatterEvenly(compressedBody, {
+        count: warts.count,
+        getSpacing: ({position}) => 1 + 0.45 * style.sampleNoise(position, {frequency: 6}),
+    });
+    const sampleWarts = createSiteSampler(sites, warts);
+    return createWhole({
+        profile,
+        resolution: [520, 700],
+        material: 'peel',
+        shadeSkin: ({position, u, v}) => {
+            const {distance, secondDistance} = sampleWarts(position.clone().multiply(WART_SCALE));
+            const patch = style.sampleNoise(position, {frequency: 1.6, octaves: 3});
+            const wart = (1 - ((2 * distance) / (distance + secondDistance)) ** 2) * (0.85 + 0.3 * patch);
+            const ridge = style.realism * evaluateGaussian(sampleSectors(u + 0.008 * patch, 1, RIDGES).offset, 0.15);
+            const reliefWeight = getReliefWeight(style, position, FACE_AREA);
+            const relief = mix(0.5, mix(wart, 1.25, 0.75 * ridge), reliefWeight);
+            return {
+                color: blendColors(
+                    palette.furrow,
+                    [palette.skin, smoothstep(0, 0.5, relief)],
+                    [palette.crest, smoothstep(0.5, 1.2, relief) + 0.2 * patch],
+                ),
+                roughness: 0.3,
+                height: warts.height * relief * Math.sqrt(Math.sin(v * Math.PI)),
+            };
+        },
+    });
+}
+
+function createRing(style: Style): Mesh[] {
+    const palette = style.resolveValues(PALETTE);
+    const scallops = style.resolveValues(SCALLOPS);
+    const getCrest = (u: number): number => Math.cos(Math.PI * sampleSectors(u, 1, scallops).offset);
+    const body: Body = {
+        profile: style.selectValue(PROFILE),
+        resolution: [420, 400],
+        getSectionScale: (u, v) =>
+            1 +
+            getCrest(u) * (0.16 + 0.07 * style.sampleNoise(getStreakPosition(u, v, {axialScale: 9}), {frequency: 2})),
+        material: 'peel',
+        shadeSkin: ({u}) => ({color: blendColors(palette.furrow, [palette.skin, getCrest(u)]), roughness: 0.3}),
+    };
+    return createSlice(style, body, {
+        ...SLICE,
+        shadeFace: ({position, v, depth}) => {
+            const grain = style.sampleNoise(position, {frequency: 18, octaves: 3});
+            return {
+                color: blendColors(
+                    palette.flesh,
+                    [palette.pith, smoothstep(0.68, 0.56, v + 0.04 * grain)],
+                    [palette.skin, smoothstep(0.12, 0.01, depth + 0.015 * grain)],
+                ),
+                roughness: 0.3,
+                height: 0.0015 * grain,
+            };
+        },
+    });
+}
+
+export default function buildBitterMelon(style: Style): Mesh[] {
+    const whole = [createFruit(style), createStem(style, style.resolveValues(STEM))].map(mesh => bendAxis(mesh, BEND));
+    return [
+        ...addToyFace(style, poseGroup(whole, style.selectValue(WHOLE_POSE)), FACE),
+        ...poseAccessory(createRing(style), style.selectValue(SLICE_POSE)),
+    ];
+}
