@@ -7,7 +7,6 @@ import {OptionPicture} from '../../../../components/play/OptionPicture';
 import {OPTION_APPEARANCES} from '../../../../components/play/optionState';
 import {useOptionLabel} from '../../../../components/play/useOptionLabel';
 import type {ImageStyle} from '../../../../entities/ImageStyle';
-import {useFoodLabels} from '../../../../hooks/useFoodLabels';
 import {useGuardedPress} from '../../../../hooks/useGuardedPress';
 import {useAnnouncement} from '../Puzzle/useAnnouncement';
 import {CardBackPattern} from './CardBackPattern';
@@ -26,10 +25,9 @@ type Props = {
 
 export function FlipCard({cardIndex, foodId, imageStyle, width, isFlipped, isMatched, onFlip}: Props): ReactElement {
     const {t} = useTranslation();
-    const getFoodLabels = useFoodLabels();
     const isFaceUp = isFlipped || isMatched;
     const faceState = isMatched ? 'correct' : 'idle';
-    const faceLabel = useOptionLabel(getFoodLabels(foodId).name.text, faceState);
+    const faceLabel = useOptionLabel({foodId, optionIndex: cardIndex, state: faceState});
     const {backStyle, faceStyle} = useFlipStyles(isFaceUp);
     const handlePress = useGuardedPress(onFlip);
 

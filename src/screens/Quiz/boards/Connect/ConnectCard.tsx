@@ -1,10 +1,11 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {FoodImage} from '../../../../components/FoodImage';
 import {PopIn, STAGGER_MS} from '../../../../components/motion/PopIn';
-import {OptionPicture} from '../../../../components/play/OptionPicture';
 import type {ImageStyle} from '../../../../entities/ImageStyle';
 import {useFoodLabels} from '../../../../hooks/useFoodLabels';
+import {BORDER_WIDTH, EDGE_HEIGHT} from '../../../../styles/metrics';
 import type {ItemState} from '../Puzzle/itemState';
 import {PuzzleCard} from '../Puzzle/PuzzleCard';
 import type {ItemLayout} from './connectLayout';
@@ -18,6 +19,7 @@ export function ConnectCard({layout: {item, rowIndex, rect}, imageStyle, state, 
     const getFoodLabels = useFoodLabels();
     // A picture's label must not give its name away.
     const name = column === 'name' ? getFoodLabels(foodId).name.text : t('play.pictureNumber', {number: rowIndex + 1});
+    const pictureSize = Math.min(rect.width, rect.height) - EDGE_HEIGHT - 2 * BORDER_WIDTH;
 
     return (
         <PopIn delayMs={rowIndex * STAGGER_MS} style={styles.filled}>
@@ -25,7 +27,7 @@ export function ConnectCard({layout: {item, rowIndex, rect}, imageStyle, state, 
                 {column === 'name' ? (
                     <NameFace foodId={foodId} cardSize={rect} />
                 ) : (
-                    <OptionPicture foodId={foodId} imageStyle={imageStyle} state="idle" />
+                    <FoodImage foodId={foodId} variant={imageStyle} size={pictureSize} />
                 )}
             </PuzzleCard>
         </PopIn>

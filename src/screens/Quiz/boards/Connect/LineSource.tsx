@@ -1,7 +1,6 @@
 import {type ReactElement, type ReactNode, useRef} from 'react';
-import {View} from 'react-native';
-import {Gesture, GestureDetector} from 'react-native-gesture-handler';
-import {getRectStyle, type Point} from '../Puzzle/geometry';
+import {DragSource} from '../Puzzle/DragSource';
+import type {Point} from '../Puzzle/geometry';
 import type {ItemLayout} from './connectLayout';
 import {DragLine, type DragLineHandle} from './DragLine';
 
@@ -9,8 +8,8 @@ type Props = {
     layout: ItemLayout;
     isEnabled: boolean;
     onStart: () => void;
-    /** Receives the release point within the board. Not called for a cancelled drag. */
-    onDrop: (point: Point) => void;
+    /** Not called for a cancelled drag. */
+    onDrop: (releasePoint: Point) => void;
     children: ReactNode;
 };
 
@@ -18,29 +17,24 @@ type Props = {
 export function LineSource({layout: {item, rect, anchor}, isEnabled, onStart, onDrop, children}: Props): ReactElement {
     const lineRef = useRef<DragLineHandle>(null);
 
-    // A gesture's x and y stay relative to its view after the finger has left that view.
-    function getBoardPoint({x, y}: Point): Point {
-        return {x: rect.left + x, y: rect.top + y};
+    function endDrag(releasePoint: Point | null): void {
+        lineRef.current?.setEnd(null);
+        if (releasePoint) {
+            onDrop(releasePoint);
+        }
     }
-
-    const gesture = Gesture.Pan()
-        .withTestId(`${item.column}-${item.foodId}`)
-        .runOnJS(true)
-        .enabled(isEnabled)
-        .onStart(onStart)
-        .onUpdate(event => lineRef.current?.setEnd(getBoardPoint(event)))
-        .onEnd((event, isReleased) => {
-            lineRef.current?.setEnd(null);
-            if (isReleased) {
-                onDrop(getBoardPoint(event));
-            }
-        });
 
     return (
         <>
-            <GestureDetector gesture={gesture}>
-                <View style={getRectStyle(rect)}>{children}</View>
-            </GestureDetector>
+            <DragSource
+                rect={rect}
+                isEnabled={isEnabled}
+                gestureTestId={`${item.column}-${item.foodId}`}
+                onStart={onStart}
+                onMove={point => lineRef.current?.setEnd(point)}
+                onEnd={endDrag}>
+                {children}
+            </DragSource>
             <DragLine ref={lineRef} start={anchor} />
         </>
     );

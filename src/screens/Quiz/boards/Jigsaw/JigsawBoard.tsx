@@ -1,19 +1,12 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
-import {FoodName} from '../../../../components/FoodName';
-import {PopIn} from '../../../../components/motion/PopIn';
-import {Panel} from '../../../../components/Panel';
 import {PillButton} from '../../../../components/PillButton';
 import type {JigsawQuestion} from '../../../../entities/Question';
-import {useFoodLabels} from '../../../../hooks/useFoodLabels';
 import {usePausableTimeout} from '../../../../hooks/usePausableTimeout';
 import {useScreenSize} from '../../../../hooks/useScreenSize';
 import {INITIAL_JIGSAW_STATE, type JigsawState, reduceJigsaw} from '../../../../rules/puzzles/jigsaw';
-import {SPACING} from '../../../../styles/metrics';
-import {getHeadlineVariant} from '../../../../styles/typography';
 import type {BoardProps} from '../BoardProps';
-import {getRectStyle, type Rect} from '../Puzzle/geometry';
+import type {Rect} from '../Puzzle/geometry';
 import type {ItemState} from '../Puzzle/itemState';
 import {PuzzleFrame} from '../Puzzle/PuzzleFrame';
 import {useAnnouncement} from '../Puzzle/useAnnouncement';
@@ -21,6 +14,7 @@ import {MISTAKE_DURATION_MS, usePuzzle} from '../Puzzle/usePuzzle';
 import {getJigsawLayout} from './getJigsawLayout';
 import {Piece} from './Piece';
 import {SlotGrid} from './SlotGrid';
+import {Tray} from './Tray';
 
 function getPieceState(state: JigsawState, pieceIndex: number): ItemState {
     if (state.placedIndexes.includes(pieceIndex)) {
@@ -40,7 +34,6 @@ export function JigsawBoard(props: BoardProps<JigsawQuestion>): ReactElement {
     const {targetId, trayPieceIndexes} = question;
     const {t} = useTranslation();
     const {gap} = useScreenSize();
-    const getFoodLabels = useFoodLabels();
     const [state, dispatch] = usePuzzle(props, reduceJigsaw, INITIAL_JIGSAW_STATE);
     const hasMistake = state.wrongSlotIndex !== null;
     const placedCount = state.placedIndexes.length;
@@ -63,17 +56,7 @@ export function JigsawBoard(props: BoardProps<JigsawQuestion>): ReactElement {
                     state={state}
                     onTapSlot={slotIndex => dispatch({type: 'tapSlot', slotIndex})}
                 />
-                <Panel style={[getRectStyle(layout.trayRect), styles.tray]}>
-                    {phase === 'feedback' && (
-                        <PopIn>
-                            <FoodName
-                                foodId={targetId}
-                                variant={getHeadlineVariant(getFoodLabels(targetId).name.text)}
-                                isCentered
-                            />
-                        </PopIn>
-                    )}
-                </Panel>
+                <Tray rect={layout.trayRect} foodId={targetId} isEmpty={phase === 'feedback'} />
                 {trayPieceIndexes.map(pieceIndex => (
                     <Piece
                         key={pieceIndex}
@@ -81,6 +64,7 @@ export function JigsawBoard(props: BoardProps<JigsawQuestion>): ReactElement {
                         picture={picture}
                         layout={layout.pieces[pieceIndex]}
                         state={getPieceState(state, pieceIndex)}
+                        isLastPlaced={state.placedIndexes.at(-1) === pieceIndex}
                         isPaused={isPaused}
                         onSelect={() => dispatch({type: 'selectPiece', pieceIndex})}
                         onDrop={distanceToSlot => dispatch({type: 'dropPiece', pieceIndex, distanceToSlot})}
@@ -104,7 +88,3 @@ export function JigsawBoard(props: BoardProps<JigsawQuestion>): ReactElement {
         </PuzzleFrame>
     );
 }
-
-const styles = StyleSheet.create({
-    tray: {justifyContent: 'center', padding: SPACING.small},
-});

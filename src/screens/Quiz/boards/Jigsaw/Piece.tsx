@@ -1,13 +1,13 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Animated, Pressable, StyleSheet, View} from 'react-native';
-import {GestureDetector} from 'react-native-gesture-handler';
 import {Reaction} from '../../../../components/motion/Reaction';
 import {useIsReduceMotionEnabled} from '../../../../hooks/useAccessibility';
 import {useTimedValue} from '../../../../hooks/useTimedValue';
 import {COLORS, HUES} from '../../../../styles/colors';
 import {RADII} from '../../../../styles/metrics';
-import {getCenterOffset, getRectStyle} from '../Puzzle/geometry';
+import {DragSource} from '../Puzzle/DragSource';
+import {getRectStyle} from '../Puzzle/geometry';
 import {getItemOutcome, type ItemState} from '../Puzzle/itemState';
 import type {PieceLayout} from './getJigsawLayout';
 import {getOuterCornerStyle, type Picture, PictureCrop} from './PictureCrop';
@@ -23,6 +23,8 @@ type Props = {
     picture: Picture;
     layout: PieceLayout;
     state: ItemState;
+    /** Keeps the piece's bounce and sparkles above its placed neighbours. */
+    isLastPlaced: boolean;
     isPaused: boolean;
     onSelect: () => void;
     onDrop: (distanceToSlot: number) => void;
@@ -32,14 +34,15 @@ type Props = {
  * Two sibling views: a touch target that stays in the tray, and an image that moves and takes no touches. Fabric
  * applies a zIndex change by re-inserting views, which must not happen to the view that holds the touch.
  */
-export function Piece({pieceIndex, picture, layout, state, isPaused, onSelect, onDrop}: Props): ReactElement {
+export function Piece(props: Props): ReactElement {
+    const {pieceIndex, picture, layout, state, isLastPlaced, isPaused, onSelect, onDrop} = props;
     const {cropRect, slotRect, cellRect, trayScale} = layout;
     const {t} = useTranslation();
     const isPlaced = state === 'correct' || state === 'revealed';
     const isSelected = state === 'selected' || state === 'wrong';
-    const {gesture, offset, isDragging} = usePieceDrag({
-        restOffset: getCenterOffset(slotRect, isPlaced ? slotRect : cellRect),
-        isEnabled: !isPlaced && !isPaused,
+    const {dragHandlers, offset, isDragging} = usePieceDrag({
+        slotRect,
+        restRect: isPlaced ? slotRect : cellRect,
         onStart: onSelect,
         onDrop,
     });
@@ -56,26 +59,29 @@ export function Piece({pieceIndex, picture, layout, state, isPaused, onSelect, o
 
     return (
         <>
-            <GestureDetector gesture={gesture.withTestId(`piece-${pieceIndex}`)}>
-                <View style={getRectStyle(cellRect)}>
-                    <Pressable
-                        testID={`piece-${pieceIndex}`}
-                        role="button"
-                        aria-label={t('puzzle.jigsaw.piece', {number: pieceIndex + 1})}
-                        aria-selected={isSelected}
-                        aria-hidden={isPlaced}
-                        disabled={isPlaced}
-                        onPressIn={onSelect}
-                        onPress={onSelect}
-                        style={styles.filled}
-                    />
-                </View>
-            </GestureDetector>
+            <DragSource
+                rect={cellRect}
+                isEnabled={!isPlaced && !isPaused}
+                gestureTestId={`piece-${pieceIndex}`}
+                {...dragHandlers}>
+                <Pressable
+                    testID={`piece-${pieceIndex}`}
+                    role="button"
+                    aria-label={t('puzzle.jigsaw.piece', {number: pieceIndex + 1})}
+                    aria-selected={isSelected}
+                    aria-hidden={isPlaced}
+                    disabled={isPlaced}
+                    onPressIn={onSelect}
+                    onPress={onSelect}
+                    style={styles.filled}
+                />
+            </DragSource>
             <Animated.View
                 testID={`piece-image-${pieceIndex}`}
                 style={[
                     getRectStyle(slotRect),
-                    isPlaced ? styles.placed : styles.loose,
+                    styles.image,
+                    (!isPlaced || isLastPlaced) && styles.raised,
                     isDragging && styles.dragged,
                     {transform: [...offset.getTranslateTransform(), {scale}, {rotate}]},
                 ]}>
@@ -95,7 +101,7 @@ export function Piece({pieceIndex, picture, layout, state, isPaused, onSelect, o
 const styles = StyleSheet.create({
     filled: {flex: 1},
     rounded: {borderRadius: RADII.card},
-    placed: {zIndex: 1, pointerEvents: 'none'},
-    loose: {zIndex: 2, pointerEvents: 'none'},
+    image: {zIndex: 1, pointerEvents: 'none'},
+    raised: {zIndex: 2},
     dragged: {zIndex: 3, borderRadius: RADII.card, boxShadow: '0 8px 18px rgba(59, 42, 36, 0.3)'},
 });

@@ -1,50 +1,54 @@
 import {useEffect, useState} from 'react';
 import {Animated, Easing} from 'react-native';
-import {Gesture, type PanGesture} from 'react-native-gesture-handler';
 import {useIsReduceMotionEnabled} from '../../../../hooks/useAccessibility';
-import type {Point} from '../Puzzle/geometry';
+import type {DragHandlers} from '../Puzzle/DragSource';
+import {getCenter, getOffsetFromCenter, type Rect} from '../Puzzle/geometry';
 
 const SETTLE_DURATION_MS = 240;
 
 type Options = {
-    /** Where the piece rests, relative to its slot. */
-    restOffset: Point;
-    isEnabled: boolean;
+    slotRect: Rect;
+    /** The piece is centred in it while it is not held. */
+    restRect: Rect;
     onStart: () => void;
     /** Not called for a cancelled drag. */
     onDrop: (distanceToSlot: number) => void;
 };
 
-type PieceDrag = {gesture: PanGesture; offset: Animated.ValueXY; isDragging: boolean};
+type PieceDrag = {dragHandlers: DragHandlers; offset: Animated.ValueXY; isDragging: boolean};
 
-/** `offset` follows the finger without a render, and eases to `restOffset` whenever the piece is not held. */
-export function usePieceDrag({restOffset: {x, y}, isEnabled, onStart, onDrop}: Options): PieceDrag {
+/** `offset` is the piece's translation from its slot. It follows the finger without a render. */
+export function usePieceDrag({slotRect, restRect, onStart, onDrop}: Options): PieceDrag {
     const duration = useIsReduceMotionEnabled() ? 0 : SETTLE_DURATION_MS;
-    const [offset] = useState(() => new Animated.ValueXY({x, y}));
+    const {x: restX, y: restY} = getOffsetFromCenter(slotRect, getCenter(restRect));
+    const [offset] = useState(() => new Animated.ValueXY({x: restX, y: restY}));
     // An object, so that a drag that starts and ends between two renders still runs the effect.
     const [drag, setDrag] = useState({isActive: false});
 
+    // The run on mount moves `offset` to the native driver, where `setValue` bypasses React.
     useEffect(() => {
         if (!drag.isActive) {
             const easing = Easing.out(Easing.cubic);
-            Animated.timing(offset, {toValue: {x, y}, duration, easing, useNativeDriver: true}).start();
+            Animated.timing(offset, {toValue: {x: restX, y: restY}, duration, easing, useNativeDriver: true}).start();
         }
-    }, [drag, offset, x, y, duration]);
+    }, [drag, offset, restX, restY, duration]);
 
-    const gesture = Gesture.Pan()
-        .runOnJS(true)
-        .enabled(isEnabled)
-        .onStart(() => {
+    const dragHandlers: DragHandlers = {
+        onStart() {
             setDrag({isActive: true});
             onStart();
-        })
-        .onUpdate(({translationX, translationY}) => offset.setValue({x: x + translationX, y: y + translationY}))
-        .onEnd(({translationX, translationY}, isReleased) => {
+        },
+        onMove(point) {
+            offset.setValue(getOffsetFromCenter(slotRect, point));
+        },
+        onEnd(releasePoint) {
             setDrag({isActive: false});
-            if (isReleased) {
-                onDrop(Math.hypot(x + translationX, y + translationY));
+            if (releasePoint) {
+                const {x, y} = getOffsetFromCenter(slotRect, releasePoint);
+                onDrop(Math.hypot(x, y));
             }
-        });
+        },
+    };
 
-    return {gesture, offset, isDragging: drag.isActive};
+    return {dragHandlers, offset, isDragging: drag.isActive};
 }

@@ -2,7 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {Animated} from 'react-native';
 import {useIsReduceMotionEnabled} from '../../../../hooks/useAccessibility';
 import {useTimedValue} from '../../../../hooks/useTimedValue';
-import {getCenterOffset, getRectStyle, type Rect} from './geometry';
+import {getCenter, getOffsetFromCenter, getRectStyle, type Rect} from './geometry';
 
 const DURATION_MS = 240;
 
@@ -12,7 +12,7 @@ type Props = {sourceRect: Rect; rect: Rect; children: ReactNode};
 export function MoveIn({sourceRect, rect, children}: Props): ReactElement {
     const isReduceMotionEnabled = useIsReduceMotionEnabled();
     const progress = useTimedValue(1, {initialValue: 0, durationMs: DURATION_MS});
-    const offset = getCenterOffset(rect, sourceRect);
+    const offset = getOffsetFromCenter(rect, getCenter(sourceRect));
     const transform = [
         {translateX: progress.interpolate({inputRange: [0, 1], outputRange: [offset.x, 0]})},
         {translateY: progress.interpolate({inputRange: [0, 1], outputRange: [offset.y, 0]})},

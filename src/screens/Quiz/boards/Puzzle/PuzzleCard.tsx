@@ -1,7 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Reaction} from '../../../../components/motion/Reaction';
-import {useOptionLabel} from '../../../../components/play/useOptionLabel';
 import {PressableCard} from '../../../../components/PressableCard';
 import {getItemOutcome, ITEM_HUES, type ItemState} from './itemState';
 
@@ -18,13 +18,14 @@ type Props = {
 
 /** A tile, name or picture in the colour of its state, which bounces or shakes on its outcome. Fills its parent. */
 export function PuzzleCard({name, state, radius, testID, onPress, children}: Props): ReactElement {
-    const label = useOptionLabel(name, state === 'selected' ? 'idle' : state);
+    const {t} = useTranslation();
+    const outcome = getItemOutcome(state);
 
     return (
-        <Reaction outcome={getItemOutcome(state)} style={styles.filled}>
+        <Reaction outcome={outcome} style={styles.filled}>
             <PressableCard
                 testID={testID}
-                label={label}
+                label={outcome ? t(`play.option.${outcome}`, {name}) : name}
                 aria-selected={state === 'selected'}
                 variant={state === 'idle' ? 'plain' : 'outlined'}
                 hue={state === 'idle' ? undefined : ITEM_HUES[state]}

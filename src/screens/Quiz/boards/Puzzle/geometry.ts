@@ -9,12 +9,13 @@ export function getRectStyle(rect: Rect): ViewStyle {
     return {position: 'absolute', ...rect};
 }
 
-/** The translation that moves the centre of `source` to the centre of `target`. */
-export function getCenterOffset(source: Rect, target: Rect): Point {
-    return {
-        x: target.left - source.left + (target.width - source.width) / 2,
-        y: target.top - source.top + (target.height - source.height) / 2,
-    };
+export function getCenter({left, top, width, height}: Rect): Point {
+    return {x: left + width / 2, y: top + height / 2};
+}
+
+export function getOffsetFromCenter(rect: Rect, point: Point): Point {
+    const center = getCenter(rect);
+    return {x: point.x - center.x, y: point.y - center.y};
 }
 
 /** 0 for a point inside the rectangle. */

@@ -47,7 +47,7 @@ export function SequenceBoard(props: BoardProps<SequenceQuestion>): ReactElement
                 {isRecalling ? (
                     <>
                         <View style={[getRectStyle(layout.panelRect), styles.tray]}>
-                            {phase === 'feedback' && <SequenceSummary foodIds={targetIds} />}
+                            {phase === 'feedback' && <SequenceSummary foodIds={targetIds} imageStyle={imageStyle} />}
                         </View>
                         <RecallPictures
                             pictureIds={pictureIds}

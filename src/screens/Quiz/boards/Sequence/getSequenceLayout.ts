@@ -3,7 +3,7 @@ import {getGridRects} from '../Puzzle/getGridRects';
 
 const SLOT_ROW_HEIGHT_FRACTION = 0.24;
 const SLOT_ASPECT_RATIO = {min: 0.85, max: 1};
-const PICTURE_ASPECT_RATIO = {min: 0.68, max: 1};
+const PICTURE_ASPECT_RATIO = {min: 0.7, max: 1.08};
 
 export type SequenceLayout = {
     /** One per position in the sequence. */

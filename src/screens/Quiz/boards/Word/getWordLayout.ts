@@ -1,10 +1,11 @@
 import type {WordQuestion, WordSlot} from '../../../../entities/Question';
 import {MIN_TOUCH_SIZE} from '../../../../styles/metrics';
-import type {Rect} from '../Puzzle/geometry';
+import {getCellLength, type Rect} from '../Puzzle/geometry';
 import {getGridRects} from '../Puzzle/getGridRects';
 
-const MAX_PORTRAIT_ROW_TILE_COUNT = 5;
-const TILE_ASPECT_RATIO = {min: 0.8, max: 1};
+const TILE_ASPECT_RATIO = {min: 0.78, max: 1};
+/** An area this wide has no height to spare for a second row of tiles. */
+const LANDSCAPE_ASPECT_RATIO = 1.4;
 const SLOT_HEIGHT_TO_WIDTH_RATIO = 1.25;
 const MAX_SLOT_TO_TILE_RATIO = 0.88;
 // Fractions of a slot's width.
@@ -37,7 +38,9 @@ function getSlotRow(slots: WordSlot[], rowWidth: number, maxSlotWidth: number): 
 
 /** From the top: the picture, the row of slots and the tray of tiles. */
 export function getWordLayout({slots, tiles}: WordQuestion, area: Rect, tileSize: number, gap: number): WordLayout {
-    const trayRowCount = tiles.length <= MAX_PORTRAIT_ROW_TILE_COUNT || area.width > area.height ? 1 : 2;
+    const minTileWidth = Math.max(MIN_TOUCH_SIZE, tileSize * TILE_ASPECT_RATIO.min);
+    const fitsOneRow = getCellLength(area.width, tiles.length, gap) >= minTileWidth;
+    const trayRowCount = fitsOneRow || area.width / area.height >= LANDSCAPE_ASPECT_RATIO ? 1 : 2;
     const trayHeight = trayRowCount * (tileSize + gap) - gap;
     const trayRect = {...area, top: area.height - trayHeight, height: trayHeight};
     const slotRow = getSlotRow(slots, area.width, tileSize * MAX_SLOT_TO_TILE_RATIO);
