@@ -21,7 +21,7 @@ const GOURD = {
     color: {realistic: 0xee7c10, toy: 0xff8210},
     stripeColor: {realistic: 0xc0560a, toy: 0xe0560a},
     palette: {dark: 0xdc600a, light: 0xf69c24, fleck: 0xf0a850},
-    ribs: {realistic: {count: 17, depth: 0.085}, toy: {count: 10, depth: 0.14}},
+    ribs: {realistic: {count: 14, depth: 0.13}, toy: {count: 10, depth: 0.14}},
     stripes: {
         width: 0.08,
         opacity: [
@@ -30,7 +30,7 @@ const GOURD = {
         ],
     },
     flecks: {frequency: 34, radius: 0.26, density: 0.6},
-    roughness: 0.37,
+    roughness: 0.43,
 } as const;
 const STEM = {
     path: [
@@ -59,7 +59,7 @@ const STEM = {
     },
     twist: 0.14,
 } as const;
-const POSE = {realistic: {rotation: [7, -2, 0]}, toy: {rotation: [3, 0, 0]}} as const;
+const POSE = {realistic: {scale: [1.1, 1.1, 0.9], rotation: [2, -2, 0]}, toy: {rotation: [3, 0, 0]}} as const;
 const FACE = {expression: 'laugh', offset: [0, -0.08], size: 1.08, blushColor: 0xff6a6a} as const;
 
 export default function buildPumpkin(style: Style): Mesh[] {
