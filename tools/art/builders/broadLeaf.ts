@@ -2,12 +2,12 @@ import type {Vector3} from 'three';
 import {blendColors} from '../geometry/color';
 import {createSmoothCurve} from '../geometry/curve';
 import {createGrid} from '../geometry/grid';
-import {TAU, type Tuple2, clamp, smoothstep, vec3} from '../geometry/math';
-import {type Mesh, type Shader, mergeMeshes, shadeMesh} from '../geometry/mesh';
+import {TAU, type Tuple2, clamp, mix, smoothstep, vec3} from '../geometry/math';
+import {type Mesh, type Shader, getVertexCount, mergeMeshes, shadeMesh} from '../geometry/mesh';
+import {warpPosition} from '../geometry/noise';
 import {type SpinePose, bendAlongSpine, getSpineLength} from '../geometry/spine';
 import {flipNormals} from '../geometry/transform';
 import {type Vein, createVeinMap} from '../geometry/veins';
-import type {MaterialName} from '../materials';
 import type {Style, Styled} from '../style';
 
 export interface Ruffle {
@@ -32,8 +32,11 @@ export interface BroadLeaf {
     blisterHeight: number;
     /** Vertex counts across the leaf and along its margin, in the realistic style. */
     resolution: Tuple2;
+    /** A ruffle meets the midrib at this fraction of its y on the margin. Lower values fan it toward the tip. */
+    fanRatio?: number;
+    /** A noise warp that crumples the realistic margin in all three dimensions. */
+    crumple?: {frequency: number; amplitude: number};
     roughness?: number;
-    material?: MaterialName;
 }
 
 export interface BroadLeafPose extends SpinePose {
@@ -75,13 +78,14 @@ export const OBOVATE_OUTLINE: Tuple2[] = [
     [0, 1],
 ];
 
-/** Each row of the sheet starts at this fraction of its margin's y, so that the ruffles fan toward the tip. */
-const FAN_RATIO = 0.66;
-const TOY_SCALLOP_DEPTH = 0.13;
+const DEFAULT_FAN_RATIO = 0.66;
+/** As a fraction of the wavelength. */
+const TOY_SCALLOP_DEPTH = 0.26;
 const TOY_HALF_THICKNESS = 0.055;
 const TOY_RESOLUTION: Tuple2 = [150, 330];
 
 function createSheetSampler(style: Style, leaf: BroadLeaf, width: number, length: number): SheetSampler {
+    const {fanRatio = DEFAULT_FAN_RATIO} = leaf;
     const scallops = style.isToy ? leaf.ruffles.toy : [];
     const controlPoints = leaf.outline.map(([x, y]) => vec3((x * width) / 2, y * length));
     const margin = createSmoothCurve(controlPoints, 0.03);
@@ -90,12 +94,14 @@ function createSheetSampler(style: Style, leaf: BroadLeaf, width: number, length
         const side = -Math.cos(u * Math.PI);
         const {x, y} = margin.getPoint(v);
         const arcLength = Math.sign(side) * (1 - v) * marginLength;
-        const offset = vec3(side * x, side * side * y * (1 - FAN_RATIO));
+        const point = vec3(side * x, y * mix(fanRatio, 1, side * side));
         for (const {wavelength} of scallops) {
-            const notch = Math.sin((arcLength / wavelength) * Math.PI) ** 4;
-            offset.multiplyScalar(1 - TOY_SCALLOP_DEPTH * notch * side ** 4);
+            const notch = 1 - Math.hypot(Math.cos((arcLength / wavelength) * Math.PI), 0.15);
+            const tangent = margin.getTangent(v);
+            const depth = TOY_SCALLOP_DEPTH * wavelength * Math.max(0, notch) * side ** 8 * smoothstep(0.1, 0.3, v);
+            point.addScaledVector(vec3(-Math.sign(side) * tangent.y, tangent.x), depth);
         }
-        return {point: offset.add(vec3(0, y * FAN_RATIO)), marginRatio: Math.abs(side), arcLength};
+        return {point, marginRatio: Math.abs(side), arcLength};
     };
 }
 
@@ -159,7 +165,11 @@ function createBladeShader(style: Style, sampleSheet: SheetSampler, leaf: BroadL
                 palette.young,
                 [palette.mature, maturity + 0.5 * (lengthRatio - 0.7) + 0.25 * marginRatio ** 3],
                 [palette.patch, realism * (0.25 + 0.35 * patch) * maturity],
-                [palette.vein, leaf.veins.opacity * vein + ribWeight * smoothstep(1.3, 0.7, ribOffset)],
+                [
+                    palette.vein,
+                    leaf.veins.opacity * vein +
+                        ribWeight * smoothstep(1.3, 0.7, ribOffset) * (1 - 0.1 * (realism + 1.5 * fiber)),
+                ],
             ),
             roughness: (leaf.roughness ?? 0.38) + 0.06 * patch,
             height: ribWeight * ribHeight + 0.3 * vein * ridge - leaf.blisterHeight * blister,
@@ -178,6 +188,24 @@ function createToyBlade(sheet: Mesh, ruffleShaders: Shader[], shadeBlade: Shader
     return mergeMeshes([sheet, flipNormals(sheet)].map(side => shadeMesh(side, 'vinyl', shadeSide)));
 }
 
+function crumpleMargin(blade: Mesh, {crumple}: BroadLeaf, seed: number): Mesh {
+    if (!crumple) {
+        return blade;
+    }
+    const positions = blade.positions.slice();
+    for (let index = 0; index < getVertexCount(blade); index++) {
+        const marginRatio = Math.abs(Math.cos(blade.uvs[index * 2] * Math.PI));
+        const weight = smoothstep(0.45, 1, marginRatio) * smoothstep(0, 0.15, blade.uvs[index * 2 + 1]);
+        const point = vec3()
+            .fromArray(positions, index * 3)
+            .addScalar(seed);
+        warpPosition(point, {...crumple, amplitude: crumple.amplitude * weight})
+            .subScalar(seed)
+            .toArray(positions, index * 3);
+    }
+    return {...blade, positions};
+}
+
 export function createBroadLeaf(style: Style, leaf: BroadLeaf, pose: BroadLeafPose): Mesh {
     const sampleSheet = createSheetSampler(style, leaf, pose.width, getSpineLength(pose));
     const resolution = style.isToy ? TOY_RESOLUTION : leaf.resolution;
@@ -186,11 +214,10 @@ export function createBroadLeaf(style: Style, leaf: BroadLeaf, pose: BroadLeafPo
         .selectValue(leaf.ruffles)
         .map(ruffle => createRuffleShader(style, sampleSheet, ruffle, pose.seed));
     const shadeBlade = createBladeShader(style, sampleSheet, leaf, pose);
-    const blade = style.isToy
-        ? createToyBlade(sheet, ruffleShaders, shadeBlade)
-        : [...ruffleShaders, shadeBlade].reduce(
-              (mesh, shader) => shadeMesh(mesh, leaf.material ?? 'leaf', shader),
-              sheet,
-          );
-    return bendAlongSpine(blade, pose);
+    if (style.isToy) {
+        return bendAlongSpine(createToyBlade(sheet, ruffleShaders, shadeBlade), pose);
+    }
+
+    const blade = [...ruffleShaders, shadeBlade].reduce((mesh, shader) => shadeMesh(mesh, 'satin', shader), sheet);
+    return bendAlongSpine(crumpleMargin(blade, leaf, pose.seed), pose);
 }

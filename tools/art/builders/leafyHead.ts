@@ -1,12 +1,14 @@
 import type {Vector3} from 'three';
 import {blendColors} from '../geometry/color';
 import {createGrid} from '../geometry/grid';
-import {createEllipsoid} from '../geometry/lathe';
-import {TAU, smoothstep, vec3} from '../geometry/math';
+import {createEllipsoid, createOvalProfile} from '../geometry/lathe';
+import {TAU, type Tuple2, fract, smoothstep, vec3} from '../geometry/math';
 import {type Mesh, type Shader, shadeMesh} from '../geometry/mesh';
 import {sampleCells} from '../geometry/noise';
 import {transformGroup} from '../geometry/transform';
 import {type Vein, createVeinMap} from '../geometry/veins';
+import {type Body, createLengthwiseHalf} from '../parts/body';
+import type {Flesh} from '../parts/cutFace';
 import {createTube} from '../parts/stem';
 import type {Style, Styled} from '../style';
 
@@ -30,8 +32,25 @@ export interface LeafyHead {
     frill: number;
     /** Height of the blisters between the veins. */
     blisterHeight: number;
+    /** Vertex counts around and across a leaf. The default suits a head that fills the image. */
+    resolution?: Tuple2;
 }
 
+/** The cut face of a head: folded layers around a conical core. */
+export interface HeadSection {
+    palette: Record<'core' | 'flesh' | 'innerSkin' | 'outerSkin' | 'gap', number | Styled<number>>;
+    layerCount: Styled<number>;
+}
+
+/** Toy leaves that leave the front of the core bare for a face. */
+export const TOY_WRAPPER_LEAVES: WrapperLeaf[] = [
+    {azimuth: 116, radius: 0.98, arcLength: 3.5, flare: 0.01, maturity: 0.3},
+    {azimuth: -116, radius: 1.02, arcLength: 3.3, flare: 0.04, maturity: 0.45},
+    {azimuth: 70, radius: 1.07, arcLength: 1.55, flare: 0.06, maturity: 0.8},
+    {azimuth: -70, radius: 1.11, arcLength: 1.5, flare: 0.05, maturity: 0.8},
+];
+
+const LEAF_RESOLUTION: Tuple2 = [480, 150];
 const CORE_RADIUS = 0.97;
 const HALF_WIDTH_RADIANS = 1.25;
 const X_AXIS = vec3(1, 0, 0);
@@ -117,7 +136,7 @@ function createLeafShader(style: Style, head: LeafyHead, {maturity}: WrapperLeaf
 
 function createWrapperLeaf(style: Style, head: LeafyHead, leaf: WrapperLeaf, seed: number): Mesh[] {
     const getPosition = createLeafSurface(style, head, leaf, seed);
-    const sheet = createGrid({resolution: [480, 150], isPeriodic: true}, getPosition);
+    const sheet = createGrid({resolution: head.resolution ?? LEAF_RESOLUTION, isPeriodic: true}, getPosition);
     const parts = [shadeMesh(sheet, 'leaf', createLeafShader(style, head, leaf, seed))];
     if (style.isToy) {
         const {inner, outer} = style.resolveValues(head.palette);
@@ -141,4 +160,50 @@ export function createLeafyHead(style: Style, head: LeafyHead): Mesh[] {
         .selectValue(head.leaves)
         .flatMap((leaf, index) => createWrapperLeaf(style, head, leaf, index + 1));
     return [shadeMesh(core, 'satin', () => ({color})), ...leaves];
+}
+
+function createSectionShader(style: Style, section: HeadSection): Flesh['shadeFace'] {
+    const palette = style.resolveValues(section.palette);
+    const layerCount = style.selectValue(section.layerCount);
+    return ({position, u, v}) => {
+        const {x, y} = position;
+        const coreDistance = Math.hypot(x / 0.23, (y + 0.8) / 0.8) + 0.08 * style.sampleNoise(position, {frequency: 7});
+        const core = smoothstep(1.06, 0.94, coreDistance);
+        const fold = style.isToy
+            ? 0.035 * Math.cos(9 * u * TAU + 5 * v)
+            : 0.1 * style.sampleNoise(position, {frequency: 2.3}) +
+              0.045 * style.sampleNoise(position, {frequency: 5.5});
+        const phase = (v + fold * smoothstep(1.05, 0.55, v) * smoothstep(-1.2, -0.1, y)) * layerCount;
+        const layerOffset = Math.abs(2 * fract(phase) - 1);
+        const swelling = style.sampleNoise(vec3(x, y, Math.floor(phase)), {frequency: 2.2});
+        const fleshWidth = 0.26 + 0.26 * swelling + 0.4 * style.realism * smoothstep(3, 1, coreDistance);
+        const gap = style.realism * smoothstep(0.78, 1, layerOffset - 0.15 * swelling) * (1 - core);
+        return {
+            color: blendColors(
+                palette.innerSkin,
+                [palette.outerSkin, smoothstep(0.5, 1, v)],
+                [palette.flesh, smoothstep(fleshWidth + 0.14, fleshWidth - 0.1, layerOffset) * smoothstep(1.1, 0.7, v)],
+                [palette.gap, gap],
+                [palette.core, core * (0.94 + 0.06 * style.sampleNoise(position, {frequency: 9, octaves: 3}))],
+            ),
+            roughness: 0.4,
+            height: -0.025 * gap,
+        };
+    };
+}
+
+/** Returns half a head of radius 1. Its face looks along +Z, with the core toward -Y. */
+export function createHeadHalf(style: Style, section: HeadSection): Mesh[] {
+    const {outerSkin} = style.resolveValues(section.palette);
+    const body: Body = {
+        profile: createOvalProfile({radius: 1, halfHeight: 1}),
+        resolution: [720, 100],
+        asymmetry: 0.05 * style.realism,
+        material: 'satin',
+        shadeSkin: ({position}) => ({
+            color: outerSkin,
+            height: 0.012 * style.sampleNoise(position, {frequency: 3, octaves: 3}),
+        }),
+    };
+    return createLengthwiseHalf(style, body, {material: 'satin', shadeFace: createSectionShader(style, section)});
 }

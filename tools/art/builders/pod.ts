@@ -21,8 +21,10 @@ export interface Pod {
     depthRatio: number;
     /** Bulges within `range` of v. `constriction` is the fraction of the thickness lost between two of them. */
     seeds?: {count: number; range: Tuple2; constriction: number};
-    /** Color of the two sutures of a legume. */
+    /** Color of the lengthwise seams. */
     sutureColor?: number;
+    /** Defaults to the two seams of a legume. */
+    sutureCount?: number;
     getSectionScale?: (u: number, v: number) => number;
     /** Height of the dents and wrinkles, as a fraction of the radius. */
     unevenness: number;
@@ -46,7 +48,7 @@ function getConstriction({seeds}: Pod, v: number): number {
 }
 
 function createPodShader(style: Style, pod: Pod, seed: number): Shader {
-    const {colors, radius, patchColor, sutureColor, unevenness} = style.resolveValues(pod);
+    const {colors, radius, patchColor, sutureColor, sutureCount = 2, unevenness} = style.resolveValues(pod);
     return ({position, u, v}) => {
         const point = position.clone().addScalar(seed);
         const patch = style.sampleNoise(point, {frequency: 1.9, octaves: 3});
@@ -54,7 +56,8 @@ function createPodShader(style: Style, pod: Pod, seed: number): Shader {
         const streak = style.sampleNoise(getStreakPosition(u, v + seed, {axialScale: 2}), {frequency: 3, octaves: 3});
         const grain = style.sampleNoise(point, {frequency: 42});
         const blemish = style.sampleSpots(point, {frequency: 9, radius: 0.14, density: 0.2});
-        const suture = sutureColor === undefined ? 0 : evaluateGaussian(Math.cos(u * TAU), SUTURE_WIDTH);
+        const suture =
+            sutureColor === undefined ? 0 : evaluateGaussian(Math.cos(u * sutureCount * Math.PI), SUTURE_WIDTH);
         const endFade = smoothstep(0, 0.1, Math.min(v, 1 - v));
         return {
             color: blendColors(

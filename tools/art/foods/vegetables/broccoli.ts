@@ -1,20 +1,14 @@
-import {Quaternion, type Vector3} from 'three';
+import {type Floret, createFlorets} from '../../builders/florets';
 import {blendColors} from '../../geometry/color';
 import {type Metaball, createBranch, createSmoothUnion} from '../../geometry/implicit';
 import {createEllipsoid} from '../../geometry/lathe';
 import {smoothstep, vec3} from '../../geometry/math';
 import {type Mesh, mergeMeshes, shadeMesh} from '../../geometry/mesh';
 import {poseGroup} from '../../geometry/pose';
-import {createInstance, packDirections, scatterRandomly} from '../../geometry/scatter';
+import {createInstance, scatterRandomly} from '../../geometry/scatter';
 import {deformMesh} from '../../geometry/transform';
 import {addToyFace} from '../../parts/toyFace';
 import type {Style} from '../../style';
-
-interface Floret extends Metaball {
-    /** Direction of growth. */
-    axis: Vector3;
-    clusters: Metaball[];
-}
 
 const PALETTE = {
     stalk: {realistic: 0xadc673, toy: 0xb2e060},
@@ -48,26 +42,6 @@ const CUT_HEIGHT = -1.42;
 const BUD = {count: 56000, radii: [0.0135, 0.0135, 0.018], hiddenBeyondY: 0.55} as const;
 const POSE = {realistic: {rotation: [-18, -30, 4]}, toy: {rotation: [-8, 0, 0]}} as const;
 const FACE = {expression: 'joy', size: 0.84, offset: [0, -0.26], blushColor: 0xff9a86} as const;
-
-function createFlorets(style: Style): Floret[] {
-    const crown = style.resolveValues(CROWN);
-    const getJitter = style.createJitter(5);
-    return packDirections({count: crown.floretCount, minZ: 0.02}).map(direction => {
-        const center = direction.clone().multiply(crown.radii);
-        center.multiplyScalar(1 + 0.11 * getJitter()).add(crown.center);
-        const radius = crown.floretRadius + 0.07 * getJitter();
-        const axis = vec3(0, 0, 0.55).add(direction).normalize();
-        const rotation = new Quaternion().setFromUnitVectors(vec3(0, 0, 1), axis);
-        const clusters = packDirections({count: crown.clusterCount, minZ: -0.25}).map(offset => {
-            offset.applyQuaternion(rotation).addScaledVector(vec3(getJitter(), getJitter(), getJitter()), 0.13);
-            return {
-                center: offset.multiplyScalar(radius * (1 - 0.8 * crown.clusterRatio)).add(center),
-                radius: radius * crown.clusterRatio * (1 + 0.28 * getJitter()),
-            };
-        });
-        return {center: center.addScaledVector(axis, 0.08 * style.realism), radius: 0.7 * radius, axis, clusters};
-    });
-}
 
 /** Returns the branch from the trunk to a floret, and the twigs from there to its lowest clusters. */
 function createFloretBranches({center, axis, clusters}: Floret): Metaball[] {
@@ -141,7 +115,7 @@ function createBuds(style: Style, crown: Mesh): Mesh {
 }
 
 export default function buildBroccoli(style: Style): Mesh[] {
-    const florets = createFlorets(style);
+    const florets = createFlorets(style, CROWN);
     const crown = createCrown(style, florets);
     const buds = style.isToy ? [] : [createBuds(style, crown)];
     return addToyFace(style, poseGroup([createStalk(style, florets), crown, ...buds], style.selectValue(POSE)), FACE);

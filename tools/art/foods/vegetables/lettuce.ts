@@ -11,7 +11,7 @@ import type {Style} from '../../style';
 const LEAF: BroadLeaf = {
     palette: {
         young: {realistic: 0xf4f8a8, toy: 0xe2f67c},
-        mature: {realistic: 0x9cd03c, toy: 0x6cc81e},
+        mature: {realistic: 0xa4d640, toy: 0x6cc81e},
         patch: 0x7cbe30,
         vein: {realistic: 0xf0f6cc, toy: 0xe6f8a8},
     },
@@ -26,22 +26,22 @@ const LEAF: BroadLeaf = {
     },
     midrib: {halfWidth: 0.08, height: 0.03, end: 0.85},
     veins: {count: {realistic: 12, toy: 6}, angle: 0.5, width: {realistic: 0.02, toy: 0.04}, opacity: 0.5},
-    blisterHeight: 0.018,
+    blisterHeight: 0.016,
+    crumple: {frequency: 6, amplitude: 0.025},
     resolution: [68, 420],
-    material: 'satin',
 };
 const SPINES = {
     inner: [
         [0.02, 0.1],
         [0.2, 0.6],
         [0.26, 1.25],
-        [0.26, 1.85],
+        [0.3, 1.92],
     ],
     outer: [
         [0.08, 0],
         [0.65, 0.22],
-        [1.04, 0.8],
-        [1.45, 1.2],
+        [1.04, 0.74],
+        [1.42, 1.08],
     ],
 } as const;
 const LEAF_COUNT = 24;
@@ -73,7 +73,7 @@ const TOY_RING_LEAF = {
     cup: [-0.4, -0.1],
     seed: 0,
 } as const;
-const POSE = {realistic: {rotation: [17, -8, 0]}, toy: {rotation: [0, 0, 0]}} as const;
+const POSE = {realistic: {rotation: [14, 0, 40]}, toy: {rotation: [0, 0, 0]}} as const;
 const FACE = {expression: 'laugh', size: 0.82, offset: [0, -0.04], blushColor: 0xff9a86} as const;
 
 function createRosette(style: Style): Mesh[] {
@@ -83,7 +83,7 @@ function createRosette(style: Style): Mesh[] {
             spine: mixSpines(SPINES.inner, SPINES.outer, openness),
             width: mix(1.05, 1.65, openness),
             cup: [mix(3, 1.4, openness), mix(2, 0.4, openness)],
-            maturity: mix(0.3, 0.9, openness),
+            maturity: mix(0.12, 0.88, openness),
             azimuth: MathUtils.radToDeg(index * GOLDEN_ANGLE),
             seed: index,
         });

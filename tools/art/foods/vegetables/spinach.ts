@@ -23,7 +23,6 @@ const LEAF: StalkedLeaf = {
         blisterHeight: -0.008,
         roughness: 0.42,
         resolution: [130, 190],
-        material: 'satin',
     },
     petiole: {
         colors: {

@@ -1,0 +1,121 @@
+import {type Pod, createPod} from '../../builders/pod';
+import {blendColors} from '../../geometry/color';
+import {TAU, smoothstep, vec3} from '../../geometry/math';
+import type {Mesh} from '../../geometry/mesh';
+import {poseAccessory, poseGroup} from '../../geometry/pose';
+import {transformMesh} from '../../geometry/transform';
+import {type Body, createSlice} from '../../parts/body';
+import {createSeed} from '../../parts/seed';
+import {addToyFace} from '../../parts/toyFace';
+import type {Style} from '../../style';
+
+const PALETTE = {
+    skin: {realistic: 0x58982c, toy: 0x40b038},
+    flesh: {realistic: 0xd4e4a4, toy: 0xdcf4a4},
+    chamber: {realistic: 0xb0c878, toy: 0x8cc850},
+    seed: 0xf6f2d8,
+};
+const RIDGE_COUNT = 5;
+const OKRA: Pod = {
+    colors: {
+        realistic: [
+            [0, 0x98bc50],
+            [0.15, 0x78b038],
+            [1, 0x68a430],
+        ],
+        toy: [
+            [0, 0x78d040],
+            [1, 0x38a838],
+        ],
+    },
+    patchColor: 0x488428,
+    radius: {realistic: 0.38, toy: 0.56},
+    taper: [
+        [0, 0.75],
+        [0.1, 0.95],
+        [0.35, 1],
+        [0.7, 0.72],
+        [0.92, 0.26],
+        [1, 0.09],
+    ],
+    depthRatio: 1,
+    sutureColor: 0xa0cc5c,
+    sutureCount: RIDGE_COUNT,
+    getSectionScale: u => getRidgeScale(u + 0.1),
+    unevenness: 0.018,
+    material: 'satin',
+    roughness: 0.52,
+    cap: {
+        radius: {realistic: 0.34, toy: 0.48},
+        length: {realistic: 0.2, toy: 0.24},
+        stemRadius: {realistic: 0.075, toy: 0.11},
+        stemLength: 0.45,
+    },
+};
+const POD_PATH = [
+    [0, 0, 3],
+    [-0.04, 0, 1.9],
+    [0.02, 0, 0.9],
+    [0.3, 0, 0],
+] as const;
+const POD_POSES = {
+    realistic: [{rotation: [-24, 50, 0]}, {rotation: [-24, 26, -20], position: [-0.15, 0.7, 0]}],
+    toy: [{rotation: [-10, 14, 0]}, {scale: 0.88, rotation: [-10, -18, 0], position: [-0.15, 0.9, 0]}],
+} as const;
+const SLICE_PROFILE = [
+    [1, -1],
+    [1, 0],
+    [1, 1],
+] as const;
+const SLICE_POSE = {
+    realistic: {scale: 0.56, rotation: [58, 0, -10], position: [1.95, -0.4, 0]},
+    toy: {scale: 0.72, rotation: [64, 0, -10], position: [1.45, -0.6, 0]},
+} as const;
+const CHAMBER_DISTANCE = 0.5;
+const FACE = {expression: 'smile', size: 0.58, offset: [0, 0.42], blushColor: 0xff9a86} as const;
+
+/** Returns the radius of a pentagon with concave sides, whose first corner is at `turns` = 0. */
+function getRidgeScale(turns: number): number {
+    return 1.04 - 0.26 * Math.hypot(Math.sin(turns * RIDGE_COUNT * Math.PI), 0.14);
+}
+
+function createStarSlice(style: Style): Mesh[] {
+    const palette = style.resolveValues(PALETTE);
+    const chamberCenters = Array.from({length: RIDGE_COUNT}, (_, index) =>
+        vec3(CHAMBER_DISTANCE).applyAxisAngle(vec3(0, 0, 1), (index * TAU) / RIDGE_COUNT),
+    );
+    const seed = createSeed({radii: [0.155, 0.155, 0.12], color: palette.seed, taper: 0});
+    const body: Body = {
+        profile: SLICE_PROFILE,
+        resolution: [400, 40],
+        getSectionScale: getRidgeScale,
+        material: 'satin',
+        shadeSkin: () => ({color: palette.skin}),
+    };
+    return createSlice(style, body, {
+        thickness: 0.55,
+        shadeFace: ({position, depth}) => {
+            const grain = style.sampleNoise(position, {frequency: 6, octaves: 3});
+            const distance = Math.min(...chamberCenters.map(center => center.distanceTo(position)));
+            const chamber = smoothstep(0.25, 0.2, distance + 0.02 * grain);
+            return {
+                color: blendColors(
+                    palette.flesh,
+                    [palette.skin, smoothstep(0.16, 0.03, depth) + 0.15 * grain],
+                    [palette.chamber, chamber],
+                ),
+                height: -0.1 * chamber,
+            };
+        },
+        createDetails: () => chamberCenters.map(({x, y}) => transformMesh(seed, {position: [0.9 * x, 0.9 * y, -0.02]})),
+    });
+}
+
+export default function buildOkra(style: Style): Mesh[] {
+    const [frontPose, backPose] = style.selectValue(POD_POSES);
+    return [
+        ...poseGroup(addToyFace(style, createPod(style, OKRA, POD_PATH), FACE), frontPose),
+        ...poseGroup(createPod(style, OKRA, POD_PATH, 1), backPose),
+        ...poseAccessory(createStarSlice(style), style.selectValue(SLICE_POSE)),
+    ];
+}
