@@ -1,0 +1,182 @@
+import {blendColors} from '../../geometry/color';
+import {TAU, type Tuple3, evaluateGaussian, mix, smoothstep, vec3} from '../../geometry/math';
+import {type Mesh, shadeMesh} from '../../geometry/mesh';
+import {poseGroup} from '../../geometry/pose';
+import {createPathCurve, createSweep} from '../../geometry/sweep';
+import {transformGroup, transformMesh} from '../../geometry/transform';
+import {createLeaf} from '../../parts/leaf';
+import {createStem, createTube} from '../../parts/stem';
+import {addToyFace} from '../../parts/toyFace';
+import type {Style} from '../../style';
+
+interface Pod {
+    seedCount: number;
+    /** The v beyond which the shell is broken off. */
+    crackLevel?: number;
+}
+
+const PALETTE = {
+    shell: {realistic: 0xa47448, toy: 0xac6c38},
+    lightShell: 0xbc9468,
+    darkShell: {realistic: 0x6a4426, toy: 0x8c5028},
+    lining: 0xdcb888,
+    pulp: {realistic: 0x7a3010, toy: 0x8a3418},
+    darkPulp: 0x3c1408,
+    fiber: 0xcc9c5c,
+    rachis: 0x5c9c30,
+};
+const PATH = [
+    [-1.75, 0, 0.85],
+    [-1.15, 0, 0.2],
+    [0, 0, -0.15],
+    [1.15, 0, 0.05],
+    [1.85, 0, 0.6],
+] as const;
+const SHAPE = {
+    radius: {realistic: 0.39, toy: 0.6},
+    waistDepth: {realistic: 0.15, toy: 0.13},
+    capLength: {realistic: 0.08, toy: 0.13},
+};
+const PULP_RADIUS_RATIO = 0.76;
+const FIBER_TURNS = [0.02, 0.2, 0.62, 0.84];
+const FIBER_POINT_COUNT = 24;
+const STEM = {
+    path: [
+        [-1.7, 0, 0.78],
+        [-1.86, 0, 1.02],
+        [-1.9, 0, 1.28],
+    ],
+    radius: {realistic: 0.036, toy: 0.08},
+} as const;
+const PODS = {
+    realistic: [
+        {seedCount: 5, pose: {rotation: [-60, 0, 30], position: [-0.1, 0.45, 0]}},
+        {seedCount: 6, pose: {scale: 1.04, rotation: [-35, -12, 30], position: [-0.45, 1.75, 0]}},
+        {seedCount: 5, crackLevel: 0.36, pose: {rotation: [-72, 0, 16], position: [0.35, -1.1, 0]}},
+    ],
+    toy: [
+        {seedCount: 5, pose: {rotation: [-10, 32, 0], position: [0, 0.5, 0]}},
+        {seedCount: 4, crackLevel: 0.42, pose: {scale: 0.72, rotation: [-75, 0, -6], position: [-0.2, -1.9, 0]}},
+    ],
+} as const;
+const LEAF = {length: 2.1, pairCount: {realistic: 11, toy: 5}, rachisRadius: {realistic: 0.014, toy: 0.04}};
+const LEAFLET = {length: 0.56, width: {realistic: 0.16, toy: 0.3}, roundness: 1, bend: 0.3};
+const LEAF_POSE = {
+    realistic: {rotation: [-62, -54, 172], position: [-0.3, 2.45, 0.2]},
+    toy: {rotation: [70, -58, 0], position: [0.3, 1.3, 1]},
+} as const;
+const FACE = {expression: 'smile', offset: [-0.24, -0.34], size: 0.88, roll: -26} as const;
+
+/** Returns 1 between two seeds and 0 over a seed. */
+function getWaist(style: Style, {seedCount}: Pod, v: number): number {
+    const phase = v * seedCount + 0.2 * style.sampleNoise(vec3(v, seedCount), {frequency: 2.5});
+    return Math.cos(phase * Math.PI) ** 4 * smoothstep(0.04, 0.14, Math.min(v, 1 - v));
+}
+
+function createPodSurface(style: Style, pod: Pod, radiusRatio: number): Mesh {
+    const {radius, waistDepth, capLength} = style.resolveValues(SHAPE);
+    const getSectionScale = (_u: number, v: number): number => radiusRatio - waistDepth * getWaist(style, pod, v);
+    return createSweep({path: PATH, radius, capLength, getSectionScale, resolution: [200, 560]});
+}
+
+function createShell(style: Style, pod: Pod): Mesh {
+    const palette = style.resolveValues(PALETTE);
+    const {crackLevel = 2} = pod;
+    const sinkDepth = 0.5 * style.selectValue(SHAPE.radius);
+    return shadeMesh(createPodSurface(style, pod, 1), 'matte', ({position, u, v}) => {
+        const patch = style.sampleNoise(position.clone().addScalar(pod.seedCount), {frequency: 1.5, octaves: 4});
+        const grain = style.sampleNoise(position, {frequency: 26, octaves: 2});
+        const seam = style.realism * evaluateGaussian(Math.cos(u * TAU), 0.05);
+        const crackDistance = v - crackLevel + 0.035 * style.sampleNoise(position, {frequency: 2.2, octaves: 3});
+        return {
+            color: blendColors(
+                palette.shell,
+                [palette.lightShell, 0.7 * patch + 0.25 * grain],
+                [
+                    palette.darkShell,
+                    0.35 * (getWaist(style, pod, v) + seam - patch) +
+                        0.7 * style.sampleSpots(position, {frequency: 12, radius: 0.22}),
+                ],
+                [palette.lining, smoothstep(-0.004, 0, crackDistance)],
+            ),
+            roughness: 0.62,
+            // Beyond the crack, the shell sinks out of sight inside the pulp.
+            height: 0.014 * patch + 0.001 * grain - sinkDepth * smoothstep(0, 0.004, crackDistance),
+        };
+    });
+}
+
+function createPulp(style: Style, pod: Pod): Mesh {
+    const palette = style.resolveValues(PALETTE);
+    return shadeMesh(createPodSurface(style, pod, PULP_RADIUS_RATIO), 'wet', ({position, v}) => {
+        const wrinkle = style.sampleNoise(position, {frequency: 5, octaves: 3});
+        return {
+            color: blendColors(palette.pulp, [palette.darkPulp, 0.2 + 0.5 * getWaist(style, pod, v) - 0.5 * wrinkle]),
+            roughness: 0.28,
+            height: 0.012 * wrinkle,
+        };
+    });
+}
+
+function createFibers(style: Style, pod: Pod): Mesh[] {
+    const {radius, waistDepth} = style.resolveValues(SHAPE);
+    const curve = createPathCurve(PATH);
+    return FIBER_TURNS.map(turns => {
+        const path = Array.from({length: FIBER_POINT_COUNT}, (_, index): Tuple3 => {
+            const v = mix(0.3, 1, index / (FIBER_POINT_COUNT - 1));
+            const angle = turns * TAU + 0.3 * style.sampleNoise(vec3(v, turns * 9), {frequency: 4});
+            const distance =
+                radius *
+                (PULP_RADIUS_RATIO + 0.04 - 0.5 * waistDepth * getWaist(style, pod, v)) *
+                Math.sqrt(smoothstep(1.01, 0.93, v));
+            return vec3(0, -distance).applyAxisAngle(curve.getTangent(v), angle).add(curve.getPoint(v)).toArray();
+        });
+        return createTube({
+            path,
+            radius: 0.045 * radius,
+            tipRadius: 0.03 * radius,
+            color: PALETTE.fiber,
+            smoothing: 0.01,
+            resolution: [8, 160],
+        });
+    });
+}
+
+function createPod(style: Style, pod: Pod): Mesh[] {
+    const interior = pod.crackLevel ? [createPulp(style, pod), ...createFibers(style, pod)] : [];
+    return [createShell(style, pod), createStem(style, style.resolveValues(STEM)), ...interior];
+}
+
+function createPinnateLeaf(style: Style): Mesh[] {
+    const {length, pairCount, rachisRadius} = style.resolveValues(LEAF);
+    const leaflet = createLeaf(style, style.resolveValues(LEAFLET));
+    const getJitter = style.createJitter(5);
+    const leaflets = Array.from({length: 2 * pairCount}, (_, index) => {
+        const level = (Math.floor(index / 2) + 1) / pairCount;
+        const side = index % 2 === 0 ? 1 : -1;
+        return transformMesh(leaflet, {
+            scale: 1 - 0.25 * level ** 3,
+            rotation: [20 * getJitter(), 10 * getJitter(), side * mix(72, 38, level ** 3) + 5 * getJitter()],
+            position: [level * length, 0, 0],
+        });
+    });
+    return [
+        createTube({
+            path: [
+                [0, 0, 0],
+                [length, 0, 0],
+            ],
+            radius: rachisRadius,
+            color: PALETTE.rachis,
+        }),
+        ...leaflets,
+    ];
+}
+
+export default function buildTamarind(style: Style): Mesh[] {
+    const pods = style.selectValue(PODS).flatMap(pod => poseGroup(createPod(style, pod), pod.pose));
+    return [
+        ...addToyFace(style, pods, FACE),
+        ...transformGroup(createPinnateLeaf(style), style.selectValue(LEAF_POSE)),
+    ];
+}
