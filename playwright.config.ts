@@ -22,6 +22,7 @@ export default defineConfig({
     },
     projects: [
         {name: 'e2e', testDir: 'test/e2e'},
+        {name: 'benchmarks', testDir: 'test/benchmarks', workers: 1, timeout: 600_000},
         {name: 'screenshots', testDir: 'test/screenshots'},
     ],
     webServer: {command: `npx vite build ${viteOptions} && npx vite preview ${viteOptions} --port ${port}`, port},
