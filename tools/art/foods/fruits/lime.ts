@@ -31,7 +31,7 @@ const LIME: Citrus = {
     lumpHeight: 0.006,
     cavityDepth: 0.02,
 };
-const WHOLE_POSE = {realistic: {rotation: [0, -72, 28]}, toy: {rotation: [0, -38, 0]}} as const;
+const WHOLE_POSE = {realistic: {rotation: [0, -108, 4]}, toy: {rotation: [0, -38, 0]}} as const;
 const WEDGE_ANGLE = 70;
 const WEDGE_POSE = {
     realistic: {scale: 0.95, rotation: [-4, -10, 4], position: [0.8, -1.45, 0]},

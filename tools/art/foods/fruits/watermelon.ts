@@ -82,9 +82,9 @@ const WHOLE_POSE = {
     realistic: {rotation: [8, -16, 0]},
     toy: {scale: [1.06, 1.06, 0.96], rotation: [3, -5, 0]},
 } as const;
-const WEDGE_ANGLE = 44;
+const WEDGE_ANGLE = {realistic: 62, toy: 44};
 const WEDGE_POSE = {
-    realistic: {scale: 0.92, rotation: [-6, -9, 10], position: [0.62, -1.4, 0]},
+    realistic: {scale: 0.92, rotation: [9, -2, -19], position: [0.72, -1.55, 0]},
     toy: {scale: 0.72, rotation: [-4, -14, 16], position: [0.85, -1.25, 0]},
 } as const;
 const FACE = {offset: [-0.04, 0.12], roll: 5, blushColor: 0xff8a8a} as const;
@@ -123,6 +123,9 @@ function createBody({realism, resolveValues, sampleNoise}: Style): Body {
 export default function buildWatermelon(style: Style): Mesh[] {
     const body = createBody(style);
     const whole = poseGroup([createWhole(body), createTube(style.resolveValues(STEM))], style.selectValue(WHOLE_POSE));
-    const wedge = createWedge(style, body, {...createMelonFlesh(style, SECTION), angle: WEDGE_ANGLE});
+    const wedge = createWedge(style, body, {
+        ...createMelonFlesh(style, SECTION),
+        angle: style.selectValue(WEDGE_ANGLE),
+    });
     return [...addToyFace(style, whole, FACE), ...poseAccessory(wedge, style.selectValue(WEDGE_POSE))];
 }
