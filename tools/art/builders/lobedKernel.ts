@@ -16,6 +16,8 @@ interface Fold {
 export interface LobedKernel {
     /** The folds at x >= 0; the other side mirrors them. */
     folds: readonly Fold[];
+    /** Size of the fillet between folds. */
+    blendRadius: Styled<number>;
     palette: Record<'skin' | 'crest' | 'crease' | 'vein', number | Styled<number>>;
     /** Amplitude of the warp that crumples the folds in the realistic style. */
     irregularity: number;
@@ -25,7 +27,7 @@ export interface LobedKernel {
 
 const FLESH_COLOR = 0xf0e0b8;
 const METABALLS_PER_RADIUS = 3;
-const UNION = {blendRadius: {realistic: 0.011, toy: 0.022}, cellSize: 0.0065};
+const CELL_SIZE = 0.0065;
 const DOME_CURVATURE = {x: 0.32, y: 0.16};
 
 function createFoldMetaballs({path, radius}: Fold): Metaball[] {
@@ -64,7 +66,10 @@ function createPellicleShader(style: Style, kernel: LobedKernel): Shader {
 
 /** Returns a domed kernel that lies in the XY plane, with its length along Y. */
 export function createLobedKernel(style: Style, kernel: LobedKernel): Mesh {
-    const union = createSmoothUnion(kernel.folds.flatMap(createFoldMetaballs), style.resolveValues(UNION));
+    const union = createSmoothUnion(kernel.folds.flatMap(createFoldMetaballs), {
+        blendRadius: style.selectValue(kernel.blendRadius),
+        cellSize: CELL_SIZE,
+    });
     const warp = {frequency: 2.2, octaves: 2, amplitude: kernel.irregularity * style.realism};
     return deformMesh(shadeMesh(union, 'satin', createPellicleShader(style, kernel)), point => {
         point.z -= DOME_CURVATURE.x * point.x ** 2 + DOME_CURVATURE.y * point.y ** 2;

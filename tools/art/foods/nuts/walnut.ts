@@ -128,6 +128,7 @@ const KERNEL: LobedKernel = {
         crease: {realistic: 0x8c4a1a, toy: 0xa8642a},
         vein: 0x6a3210,
     },
+    blendRadius: {realistic: 0.011, toy: 0.022},
     irregularity: 0.035,
     wrinkleScale: [1, 0.6, 1],
 };
