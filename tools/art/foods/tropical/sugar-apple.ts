@@ -1,0 +1,130 @@
+import {blendColors} from '../../geometry/color';
+import {createLathe} from '../../geometry/lathe';
+import {TAU, evaluateGaussian, smoothstep, vec3} from '../../geometry/math';
+import {type Mesh, findNearestPosition} from '../../geometry/mesh';
+import {warpPosition} from '../../geometry/noise';
+import {scatterPhyllotaxis} from '../../geometry/scatter';
+import {sampleSectors} from '../../geometry/sectors';
+import {transformMesh} from '../../geometry/transform';
+import {createAxialStem} from '../../parts/axialStem';
+import {type Body, createLengthwiseHalf, createWhole} from '../../parts/body';
+import type {Flesh} from '../../parts/cutFace';
+import {type CutLayout, poseWithPiece} from '../../parts/cutLayout';
+import {getReliefWeight} from '../../parts/faceArea';
+import {createLeaf} from '../../parts/leaf';
+import {getRindCoverage} from '../../parts/rind';
+import {createSeed} from '../../parts/seed';
+import {createSeedLayer} from '../../parts/seedLayer';
+import {createTubercleSampler} from '../../parts/tubercles';
+import type {Style} from '../../style';
+
+const PALETTE = {
+    green: {realistic: 0x86a84a, toy: 0x64b444},
+    bloom: {realistic: 0xb8ce94, toy: 0x90cc5c},
+    groove: {realistic: 0xdcd898, toy: 0xd8f0a0},
+    bruise: 0x3c3420,
+    pulp: {realistic: 0xeee8d2, toy: 0xfffae8},
+    pulpCrease: 0xd0bc88,
+};
+const PROFILE = [
+    [0, -1.02],
+    [0.4, -0.9],
+    [0.8, -0.48],
+    [0.98, 0.08],
+    [0.86, 0.6],
+    [0.46, 0.88],
+    [0, 0.8],
+] as const;
+const KNOBS = {count: {realistic: 92, toy: 64}, range: 0.7, height: 0.19, radius: 0.3};
+const SEED = {radii: [0.075, 0.16, 0.05], color: 0x24140c} as const;
+const SEED_SECTOR_INDICES = [0, 2, 3, 5, 7, 8, 10, 11];
+const SECTOR_COUNT = 13;
+const STEM = {baseZ: 0.78, length: 0.62, radius: 0.07, lean: -0.2};
+const LEAF = {length: {realistic: 1.4, toy: 1}, width: 0.48, veinCount: 9};
+const LEAF_POSE = {rotation: [52, -14, 6], position: [-0.06, 0, 1.25]} as const;
+const FACE_AREA = {radii: [0.68, 0.42], centerZ: 0.14} as const;
+const LAYOUT: CutLayout = {
+    wholePose: {realistic: {rotation: [8, -14, 0]}, toy: {rotation: [0, -5, 0]}},
+    piecePose: {
+        realistic: {scale: 0.76, rotation: [50, 10, -8], position: [1.25, -1.5, 0]},
+        toy: {scale: 0.56, rotation: [58, 8, 0], position: [1.3, -1.15, 0]},
+    },
+    face: {expression: 'cat', offset: [0, -0.04], roll: 5},
+};
+
+function createBody(style: Style): Body {
+    const palette = style.resolveValues(PALETTE);
+    const knobs = style.resolveValues(KNOBS);
+    const shape = {profile: PROFILE, resolution: [680, 360]} as const;
+    const sites = scatterPhyllotaxis(createLathe(shape), knobs);
+    const sampleKnob = createTubercleSampler(sites, knobs);
+    return {
+        ...shape,
+        material: 'satin',
+        shadeSkin: ({position, v}) => {
+            const {edgeDistance, offset, id} = sampleKnob(
+                warpPosition(position, {frequency: 1.5, amplitude: 0.06 * style.realism}),
+            );
+            const grain = style.sampleNoise(position, {frequency: 24, octaves: 3});
+            const patch = style.sampleNoise(position, {frequency: 2.2, octaves: 3});
+            const dome =
+                (1 - Math.exp(-edgeDistance * 26)) *
+                evaluateGaussian(Math.hypot(offset.x, offset.y + 0.05), knobs.radius);
+            // A knob on a pole would split along the cut.
+            const poleFade = smoothstep(0, 0.07, Math.min(v, 1 - v));
+            const groove = (1 - dome) * getReliefWeight(style, position, FACE_AREA);
+            return {
+                color: blendColors(
+                    palette.green,
+                    [palette.bloom, smoothstep(0.45, 0, groove) * (0.7 + 0.4 * patch) + 0.2 * grain],
+                    [palette.groove, smoothstep(0.62, 0.95, groove)],
+                    [
+                        palette.bruise,
+                        0.7 * style.realism * smoothstep(1, 1.55, dome + 0.35 * (patch + grain) + 0.2 * id),
+                    ],
+                ),
+                roughness: 0.58,
+                height: knobs.height * poleFade * (1 - groove) * (1 + 0.4 * style.realism * (id - 0.5)) + 0.002 * grain,
+            };
+        },
+    };
+}
+
+function createFlesh(style: Style): Flesh {
+    const palette = style.resolveValues(PALETTE);
+    return {
+        createDetails: face => {
+            const sites = SEED_SECTOR_INDICES.map(index => {
+                const angle = ((index + 0.5) / SECTOR_COUNT) * TAU;
+                return {
+                    position: findNearestPosition(face, vec3(Math.cos(angle), Math.sin(angle)).multiplyScalar(0.48)),
+                };
+            });
+            return [createSeedLayer(style, createSeed(SEED), {sites, turn: 12, depth: 0.025})];
+        },
+        shadeFace: ({position, depth}) => {
+            const grain = style.sampleNoise(position, {frequency: 4, octaves: 5});
+            const radius = position.length();
+            const {edgeDistance} = sampleSectors(Math.atan2(position.y, position.x) / TAU + 0.008 * grain, radius, {
+                count: SECTOR_COUNT,
+            });
+            const crease = Math.exp(-edgeDistance * 28) * smoothstep(0.08, 0.25, depth) * smoothstep(0.1, 0.3, radius);
+            return {
+                color: blendColors(
+                    palette.pulp,
+                    [palette.pulpCrease, 0.6 * crease + 0.2 * grain + 0.7 * smoothstep(0.16, 0.03, depth)],
+                    [palette.green, getRindCoverage(depth + 0.02 * grain, 0.03)],
+                ),
+                roughness: 0.3,
+                height: 0.012 * grain - 0.04 * crease,
+            };
+        },
+    };
+}
+
+export default function buildSugarApple(style: Style): Mesh[] {
+    const body = createBody(style);
+    const leaf = transformMesh(createLeaf(style, style.resolveValues(LEAF)), LEAF_POSE);
+    const whole = [createWhole(body), createAxialStem(style, STEM), leaf];
+    return poseWithPiece(style, {whole, piece: createLengthwiseHalf(style, body, createFlesh(style))}, LAYOUT);
+}
