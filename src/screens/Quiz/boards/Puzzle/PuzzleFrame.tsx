@@ -2,6 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {MeasuredView} from '../../../../components/MeasuredView';
 import type {Question, QuestionPhase} from '../../../../entities/Question';
+import {MIN_TOUCH_SIZE} from '../../../../styles/metrics';
 import {Instruction} from '../Instruction';
 import {useFooterHeight} from '../useFooterHeight';
 import type {Rect} from './geometry';
@@ -11,7 +12,7 @@ type Props = {
     phase: QuestionPhase;
     /** Shown in the strip that is kept free for the feedback banner, until the banner appears. */
     footer: ReactNode;
-    /** Positions its views absolutely within `area`. */
+    /** Positions its views absolutely within `area`, whose sides are never so small that a layout divides by zero. */
     children: (area: Rect) => ReactNode;
 };
 
@@ -25,7 +26,7 @@ export function PuzzleFrame({question, phase, footer, children}: Props): ReactEl
             <MeasuredView>
                 {size => (
                     <View collapsable={false} style={size}>
-                        {children({left: 0, top: 0, ...size})}
+                        {Math.min(size.width, size.height) >= MIN_TOUCH_SIZE && children({left: 0, top: 0, ...size})}
                     </View>
                 )}
             </MeasuredView>
