@@ -37,13 +37,13 @@ const SEGMENT_COUNT = 6;
 const STEM = {
     ...GREEN_STEM,
     baseZ: 0.86,
-    length: 0.52,
+    length: {realistic: 0.62, toy: 0.52},
     radius: 0.095,
     lean: 0.25,
     palette: {base: 0x70842a, tip: 0x747c2c, cut: 0x8a6a3c},
 };
 const LAYOUT: CutLayout = {
-    wholePose: {realistic: {rotation: [18, -12, 0]}, toy: {rotation: [8, -6, 0]}},
+    wholePose: {realistic: {rotation: [-3, -12, 0]}, toy: {rotation: [8, -6, 0]}},
     piecePose: {
         realistic: {scale: 0.95, rotation: [30, 4, 0], position: [1.1, -1.6, 0]},
         toy: {scale: 0.68, rotation: [36, 4, 0], position: [1.22, -1.15, 0]},

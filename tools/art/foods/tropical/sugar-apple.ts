@@ -72,16 +72,15 @@ function createBody(style: Style): Body {
                 evaluateGaussian(Math.hypot(offset.x, offset.y + 0.05), knobs.radius);
             // A knob on a pole would split along the cut.
             const poleFade = smoothstep(0, 0.07, Math.min(v, 1 - v));
+            // Displacement stretches the skin next to the cut (y = 0), which would smear a bruise.
+            const bruiseWeight = 0.7 * style.realism * smoothstep(0.06, 0.16, Math.abs(position.y));
             const groove = (1 - dome) * getReliefWeight(style, position, FACE_AREA);
             return {
                 color: blendColors(
                     palette.green,
                     [palette.bloom, smoothstep(0.45, 0, groove) * (0.7 + 0.4 * patch) + 0.2 * grain],
                     [palette.groove, smoothstep(0.62, 0.95, groove)],
-                    [
-                        palette.bruise,
-                        0.7 * style.realism * smoothstep(1, 1.55, dome + 0.35 * (patch + grain) + 0.2 * id),
-                    ],
+                    [palette.bruise, bruiseWeight * smoothstep(1, 1.55, dome + 0.35 * (patch + grain) + 0.2 * id)],
                 ),
                 roughness: 0.58,
                 height: knobs.height * poleFade * (1 - groove) * (1 + 0.4 * style.realism * (id - 0.5)) + 0.002 * grain,
