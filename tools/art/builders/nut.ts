@@ -12,13 +12,13 @@ export interface NutSkin {
     palette: Record<'base' | 'light' | 'dark', number | Styled<number>>;
     material: MaterialName;
     roughness: number;
-    /** Lengthwise lines. A larger `axialScale` makes them shorter. */
+    /** Lengthwise lines. A larger `axialScale` makes them shorter, and a `frequency` of 0 gives a uniform surface. */
     grooves: {frequency: Styled<number>; axialScale: number; depth: number; opacity: number};
     /** Height of the fine, undirected relief. */
     grainHeight?: number;
     /** The rough attachment scar, which covers v from 0 to `level`. */
     hilum?: {level: number; color: number};
-    /** Pale down, which covers v from `level` to 1. */
+    /** Matte down or a stain at the tip, which covers v from `level` to 1. */
     down?: {level: number; color: number};
     /** Ragged patches of another color, such as a partly peeled seed coat. `coverage` is in [0, 1]. */
     blotches?: {coverage: number; color: number; edgeWidth: number};

@@ -8,6 +8,7 @@ import {poseAccessory, poseGroup} from '../../geometry/pose';
 import {transformMesh} from '../../geometry/transform';
 import {createVeinMap} from '../../geometry/veins';
 import {createWhole} from '../../parts/body';
+import {type FaceArea, getReliefWeight} from '../../parts/faceArea';
 import {addToyFace} from '../../parts/toyFace';
 import type {Style} from '../../style';
 
@@ -123,8 +124,8 @@ const KERNEL: LobedKernel = {
         },
     ],
     palette: {
-        skin: {realistic: 0xc68640, toy: 0xe0a458},
-        crest: {realistic: 0xe8c080, toy: 0xf4cc88},
+        skin: {realistic: 0xc68640, toy: 0xd4944c},
+        crest: {realistic: 0xe8c080, toy: 0xecbc74},
         crease: {realistic: 0x8c4a1a, toy: 0xa8642a},
         vein: 0x6a3210,
     },
@@ -138,12 +139,8 @@ const KERNEL_POSE = {
     realistic: {scale: 0.95, rotation: [44, 8, -20], position: [1.0, -1.6, 0]},
     toy: {scale: 0.7, rotation: [56, 10, -6], position: [1.2, -0.9, 0]},
 } as const;
+const FACE_AREA: FaceArea = {radii: [0.65, 0.39], centerZ: 0.12};
 const FACE = {expression: 'smile', size: 0.92, roll: 5, offset: [0, -0.13], blushColor: 0xff8670} as const;
-
-/** Returns 0 where the toy's face needs a smooth shell, and 1 elsewhere. */
-function getReliefMask(style: Style, {x, y, z}: Vector3): number {
-    return style.isToy && y < 0 ? smoothstep(0.75, 1.1, Math.hypot(x / 0.7, (z - 0.12) / 0.42)) : 1;
-}
 
 /** Returns 1 along meandering lines, the zero set of noise. It is present in both styles. */
 function sampleWrinkle(position: Vector3, frequency: number): number {
@@ -160,7 +157,7 @@ function createShellShader(style: Style): Shader {
     return ({position, u, v}) => {
         const patch = style.sampleNoise(position, {frequency: 2.6, octaves: 4});
         const grain = style.sampleNoise(position, {frequency: 26, octaves: 3});
-        const mask = getReliefMask(style, position);
+        const mask = getReliefWeight(style, position, FACE_AREA);
         const seamDistance = Math.cos(u * TAU) * Math.hypot(position.x, position.y) + 0.012 * patch;
         const flange = mask * evaluateGaussian(seamDistance, 0.12);
         const seam = mask * evaluateGaussian(seamDistance, seamWidth);
