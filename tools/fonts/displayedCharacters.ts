@@ -1,24 +1,14 @@
-import {readdirSync, readFileSync} from 'node:fs';
-import path from 'node:path';
 import {CATEGORIES} from '../../src/data/categories';
 import {FOODS} from '../../src/data/foods';
 import {GROUP_NAMES} from '../../src/data/groups';
 import {LANGUAGE_NAMES} from '../../src/data/languages';
 import type {Language} from '../../src/entities/Language';
+import {RESOURCES} from '../../src/locales/resources';
 
 type Translations = string | {[key: string]: Translations};
 
-const LOCALES_DIRECTORY = path.join(__dirname, '../../src/locales');
-
 function flattenTranslations(translations: Translations): string[] {
     return typeof translations === 'string' ? [translations] : Object.values(translations).flatMap(flattenTranslations);
-}
-
-function readLocaleStrings(language: Language): string[] {
-    return readdirSync(LOCALES_DIRECTORY, {recursive: true, encoding: 'utf8'})
-        .filter(relativePath => path.basename(relativePath) === `${language}.json`)
-        .map(relativePath => readFileSync(path.join(LOCALES_DIRECTORY, relativePath), 'utf8'))
-        .flatMap(json => flattenTranslations(JSON.parse(json)));
 }
 
 /** The distinct characters that the app draws in the bundled font of `language`. */
@@ -31,7 +21,7 @@ export function getDisplayedCharacters(language: Language): string[] {
         ...CATEGORIES.map(category => category.names[language]),
         ...Object.values(GROUP_NAMES).map(names => names[language]),
         LANGUAGE_NAMES[language],
-        ...readLocaleStrings(language),
+        ...flattenTranslations(RESOURCES[language]),
     ];
     return [...new Set(strings.join(''))];
 }
