@@ -1,13 +1,18 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable} from 'react-native';
-import {type Phrase, useSpeech} from '../hooks/useSpeech';
+import {useSpeech, type Phrase} from '../hooks/useSpeech';
 import {useTouchSize} from '../hooks/useTouchSize';
 import {IconBadge} from './IconBadge';
 
-type Props = {phrase: Phrase; isDisabled?: boolean};
+type Props = {
+    phrase: Phrase;
+    /** The accessibility label; the default quotes `phrase`. */
+    label?: string;
+    isDisabled?: boolean;
+};
 
-export function SpeakerButton({phrase, isDisabled}: Props): ReactElement {
+export function SpeakerButton({phrase, label, isDisabled}: Props): ReactElement {
     const {t} = useTranslation();
     const {speakPhrases} = useSpeech();
     const size = useTouchSize();
@@ -15,7 +20,7 @@ export function SpeakerButton({phrase, isDisabled}: Props): ReactElement {
     return (
         <Pressable
             role="button"
-            aria-label={t('common.listen', {text: phrase.text})}
+            aria-label={label ?? t('common.listen', {text: phrase.text})}
             disabled={isDisabled}
             onPress={() => speakPhrases([phrase])}>
             {({pressed}) => (

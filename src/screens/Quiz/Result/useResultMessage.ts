@@ -27,7 +27,7 @@ export function useResultMessage(result: SessionResult, levelOutcome: LevelOutco
             };
     }
     if (result.starCount === 0) {
-        return {headline, detail: t('result.keepPractising')};
+        return {headline, detail: t('result.noStarDetail')};
     }
     return result.missedFoodIds.length === 0 ? {headline, detail: t('result.noMisses')} : {headline};
 }

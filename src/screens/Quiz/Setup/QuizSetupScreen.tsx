@@ -1,4 +1,4 @@
-import {type ReactElement, useState} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import {ImageStylePicker} from '../../../components/ImageStylePicker';
@@ -13,6 +13,7 @@ import {useScreenSize} from '../../../hooks/useScreenSize';
 import {useStartSession} from '../../../hooks/useStartSession';
 import type {ScreenProps} from '../../../navigation/routes';
 import {useNavigator} from '../../../navigation/useNavigator';
+import {DUEL_QUESTION_COUNT} from '../../../rules/sessionPlan';
 import {useAppSelector} from '../../../store/hooks';
 import {selectProfile} from '../../../store/profileSelectors';
 import {selectModeAvailability} from '../../../store/setupSelectors';
@@ -59,7 +60,7 @@ export function QuizSetupScreen({modeId, initialCategoryId}: ScreenProps<'Quiz/S
                 </Section>
                 <Section title={t('setup.questions')}>
                     {modeKind === 'multiplayer' ? (
-                        <Notice hue="blue" text={t('setup.duelRules')} />
+                        <Notice hue="blue" text={t('setup.duelRules', {questionCount: DUEL_QUESTION_COUNT})} />
                     ) : (
                         <QuestionCountPicker selectedCount={questionCount} onSelect={setQuestionCount} />
                     )}

@@ -1,4 +1,4 @@
-import {type ReactElement, useState} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
@@ -18,7 +18,7 @@ import {SPACING} from '../../../styles/metrics';
 /** The confirm button is disabled for this long, so that a double tap on the row under it cannot confirm. */
 export const CONFIRM_DELAY_MS = 700;
 
-const LOSSES = [
+const ERASED_DATA_ITEMS = [
     {id: 'levels', icon: 'star'},
     {id: 'foods', icon: 'medal'},
     {id: 'coins', icon: 'coins'},
@@ -51,11 +51,11 @@ export function ResetDialog({onClose}: {onClose: () => void}): ReactElement {
 
     return (
         <Dialog title={t('reset.title')} toyFoodId="walnut">
-            {LOSSES.map(({id, icon}) => (
-                <View key={id} style={styles.loss}>
+            {ERASED_DATA_ITEMS.map(({id, icon}) => (
+                <View key={id} style={styles.item}>
                     <IconBadge icon={icon} hue="red" variant="tint" size={36 * scale} />
                     <AppText variant="body">
-                        {t(`reset.loss.${id}`, {coinCount: INITIAL_PROFILE_PROGRESS.coins})}
+                        {t(`reset.erasedData.${id}`, {coinCount: INITIAL_PROFILE_PROGRESS.coins})}
                     </AppText>
                 </View>
             ))}
@@ -75,5 +75,5 @@ export function ResetDialog({onClose}: {onClose: () => void}): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    loss: {flexDirection: 'row', alignItems: 'center', gap: SPACING.medium},
+    item: {flexDirection: 'row', alignItems: 'center', gap: SPACING.medium},
 });

@@ -21,7 +21,7 @@ export const WordPicture = memo(({foodId, imageStyle}: Props): ReactElement => {
                 {size => <FoodImage foodId={foodId} variant={imageStyle} size={size} />}
             </PicturePanel>
             <View style={styles.speaker}>
-                <SpeakerButton phrase={getFoodLabels(foodId).name} />
+                <SpeakerButton phrase={getFoodLabels(foodId).name} label={t('puzzle.word.hearName')} />
             </View>
         </>
     );
