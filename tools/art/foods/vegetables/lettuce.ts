@@ -35,13 +35,13 @@ const SPINES = {
         [0.02, 0.1],
         [0.2, 0.6],
         [0.26, 1.25],
-        [0.3, 1.92],
+        [0.42, 1.9],
     ],
     outer: [
         [0.08, 0],
-        [0.65, 0.22],
-        [1.04, 0.74],
-        [1.42, 1.08],
+        [0.68, 0.1],
+        [1.06, 0.52],
+        [1.38, 0.84],
     ],
 } as const;
 const LEAF_COUNT = 24;
@@ -73,12 +73,12 @@ const TOY_RING_LEAF = {
     cup: [-0.4, -0.1],
     seed: 0,
 } as const;
-const POSE = {realistic: {rotation: [14, 0, 40]}, toy: {rotation: [0, 0, 0]}} as const;
+const POSE = {realistic: {rotation: [14, 0, 0]}, toy: {rotation: [0, 0, 0]}} as const;
 const FACE = {expression: 'laugh', size: 0.82, offset: [0, -0.04], blushColor: 0xff9a86} as const;
 
 function createRosette(style: Style): Mesh[] {
     return Array.from({length: LEAF_COUNT}, (_, index) => {
-        const openness = index / (LEAF_COUNT - 1);
+        const openness = (index / (LEAF_COUNT - 1)) ** 0.85;
         return createBroadLeaf(style, LEAF, {
             spine: mixSpines(SPINES.inner, SPINES.outer, openness),
             width: mix(1.05, 1.65, openness),
