@@ -1,5 +1,6 @@
 import * as v from 'valibot';
-import {CountSchema, formatTimestamp, IdSchema, TimestampSchema} from './fieldSchemas';
+import {CountSchema, IdSchema, TimestampSchema} from './fieldSchemas';
+import {formatTimestamp} from './formatTimestamp';
 
 export const FoodStatSchema = v.pipe(
     v.object({

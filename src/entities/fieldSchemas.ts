@@ -18,7 +18,3 @@ export function createListSchema<Entry>(
     );
     return v.fallback(entriesSchema, () => []);
 }
-
-export function formatTimestamp(timeMs: number): string {
-    return new Date(timeMs).toISOString();
-}

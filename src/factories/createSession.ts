@@ -1,6 +1,6 @@
-import {formatTimestamp} from '../entities/fieldSchemas';
 import type {Food} from '../entities/Food';
 import type {FoodStat} from '../entities/FoodStat';
+import {formatTimestamp} from '../entities/formatTimestamp';
 import type {ImageStyle} from '../entities/ImageStyle';
 import type {LiveSession} from '../entities/LiveSession';
 import type {MasterTeam} from '../entities/MasterTeam';

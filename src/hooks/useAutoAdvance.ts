@@ -1,4 +1,5 @@
 import {useEffect, useState} from 'react';
+import type {Outcome} from '../entities/Outcome';
 import {useAppDispatch} from '../store/hooks';
 import {advanceQuestion} from '../store/sessionThunks';
 import {usePausableTimeout} from './usePausableTimeout';
@@ -7,7 +8,7 @@ const FEEDBACK_DELAYS_MS = {correct: 1200, wrong: 2200};
 
 type Options = {
     /** Null until the question is answered. */
-    outcome: 'correct' | 'wrong' | null;
+    outcome: Outcome | null;
     isPaused: boolean;
     isSpeaking: boolean;
 };

@@ -1,6 +1,6 @@
 import {createReducer} from '@reduxjs/toolkit';
-import {formatTimestamp} from '../entities/fieldSchemas';
 import type {FoodStat} from '../entities/FoodStat';
+import {formatTimestamp} from '../entities/formatTimestamp';
 import {addSoloAnswer, resetProgress} from './actions';
 
 export const foodStatsReducer = createReducer<FoodStat[]>([], builder =>

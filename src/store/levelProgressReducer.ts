@@ -1,6 +1,6 @@
 import {createReducer} from '@reduxjs/toolkit';
 import {LEVELS} from '../data/levels';
-import {formatTimestamp} from '../entities/fieldSchemas';
+import {formatTimestamp} from '../entities/formatTimestamp';
 import type {LevelProgress} from '../entities/LevelProgress';
 import type {SessionResult} from '../entities/SessionResult';
 import {isSameLevel, resolveLevelProgress} from '../rules/levels';

@@ -1,7 +1,7 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {getMode} from '../data/modes';
 import type {DuelSide} from '../entities/DuelResult';
-import {formatTimestamp} from '../entities/fieldSchemas';
+import {formatTimestamp} from '../entities/formatTimestamp';
 import type {LiveSession} from '../entities/LiveSession';
 import {getDuelWinner} from '../rules/scoring';
 import {getCurrentQuestion, getUnansweredTargetIds, isSessionUnfinished} from '../rules/sessionState';

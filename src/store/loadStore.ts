@@ -1,8 +1,9 @@
 import * as v from 'valibot';
 import {LEVELS} from '../data/levels';
 import {DuelResultSchema} from '../entities/DuelResult';
-import {createListSchema, formatTimestamp} from '../entities/fieldSchemas';
+import {createListSchema} from '../entities/fieldSchemas';
 import {FoodStatSchema} from '../entities/FoodStat';
+import {formatTimestamp} from '../entities/formatTimestamp';
 import {LevelProgressSchema} from '../entities/LevelProgress';
 import {MasterTeamSchema} from '../entities/MasterTeam';
 import {ModeBestSchema} from '../entities/ModeBest';

@@ -1,6 +1,6 @@
 import type {SessionConfig} from '../entities/SessionConfig';
 import type {AppThunk} from './createStore';
-import {addTeamPoints, markAnswerRevealed} from './liveSessionSlice';
+import {markAnswerRevealed} from './liveSessionSlice';
 import {selectContinuationPlan, selectHasUnshownFoods, selectLiveSession, selectSessionMode} from './sessionSelectors';
 import {advanceQuestion, finishSession, replaceSession, startSession} from './sessionThunks';
 
@@ -9,24 +9,11 @@ export function startMasterSession(config: SessionConfig, teamNames: string[]): 
     return startSession(config, trimmedNames);
 }
 
-export function revealAnswer(): AppThunk {
-    return dispatch => {
-        dispatch(markAnswerRevealed());
-    };
-}
-
 /** Works with or without a reveal, and finishes the session after the last food. */
 export function showNextFood(): AppThunk {
     return dispatch => {
         dispatch(markAnswerRevealed());
         dispatch(advanceQuestion());
-    };
-}
-
-/** A score stops at 0. */
-export function changeTeamScore(teamIndex: number, scoreDelta: number): AppThunk {
-    return dispatch => {
-        dispatch(addTeamPoints({teamIndex, scoreDelta}));
     };
 }
 

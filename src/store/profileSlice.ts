@@ -1,7 +1,7 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import * as v from 'valibot';
 import {getMode} from '../data/modes';
-import {formatTimestamp} from '../entities/fieldSchemas';
+import {formatTimestamp} from '../entities/formatTimestamp';
 import {
     createProfileSchema,
     INITIAL_PROFILE_PROGRESS,

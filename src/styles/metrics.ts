@@ -1,3 +1,5 @@
+export type Point = {x: number; y: number};
+
 export type Size = {width: number; height: number};
 
 export const RADII = {small: 14, card: 20, button: 22, panel: 32, round: 999} as const;

@@ -1,13 +1,15 @@
-import 'react-native-gesture-handler/jestSetup';
 import {act, fireEvent} from '@testing-library/react-native';
 import {StyleSheet} from 'react-native';
 import {State} from 'react-native-gesture-handler';
 import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
-import {getCenter, getOffsetFromCenter, type Point, type Rect} from '../../src/screens/Quiz/boards/Puzzle/geometry';
+import {getCenter, getOffsetFromCenter, type Rect} from '../../src/screens/Quiz/boards/Puzzle/geometry';
+import type {Point} from '../../src/styles/metrics';
 import {createFakeServices} from '../fakes/createFakeServices';
 import {createTargetRecords} from '../fixtures/createTargetRecords';
 import {advanceTime, getScreen, launchApp} from './renderApp';
 import {startQuiz} from './userActions';
+
+import 'react-native-gesture-handler/jestSetup';
 
 /** Launches the app and starts 5 questions of a mode, of which the first selected target is `foodId`. */
 export async function startQuizWithTarget(modeName: string, foodId: string) {

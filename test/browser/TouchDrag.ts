@@ -1,6 +1,5 @@
 import type {CDPSession, Locator} from '@playwright/test';
-
-type Point = {x: number; y: number};
+import type {Point} from '../../src/styles/metrics';
 
 const MOVE_STEP_COUNT = 3;
 

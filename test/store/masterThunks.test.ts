@@ -1,9 +1,8 @@
 import type {AppStore} from '../../src/store/createStore';
 import {
-    changeTeamScore,
     continueMasterSession,
     finishMasterSession,
-    revealAnswer,
+    markAnswerRevealed,
     showNextFood,
     startMasterSession,
 } from '../../src/store/masterThunks';
@@ -28,7 +27,7 @@ function showAllFoods(store: AppStore) {
 it('stores the teams with trimmed names and their scores', async () => {
     const {store, storage} = await launchBerriesSession();
 
-    store.dispatch(changeTeamScore(0, 1));
+    store.dispatch(addTeamPoints({teamIndex: 0, scoreDelta: 1}));
 
     expect(storage.getRecord('masterTeams')).toEqual([
         {sessionId: 'id-1', name: 'A', score: 1},
@@ -39,7 +38,7 @@ it('stores the teams with trimmed names and their scores', async () => {
 it('stops a score at 0', async () => {
     const {store} = await launchBerriesSession();
 
-    store.dispatch(changeTeamScore(0, -1));
+    store.dispatch(addTeamPoints({teamIndex: 0, scoreDelta: -1}));
 
     expect(selectTeams(store.getState())[0].score).toBe(0);
 });
@@ -47,7 +46,7 @@ it('stops a score at 0', async () => {
 it('enters the feedback phase on Reveal', async () => {
     const {store} = await launchBerriesSession();
 
-    store.dispatch(revealAnswer());
+    store.dispatch(markAnswerRevealed());
 
     expect(getLiveSession(store).phase).toBe('feedback');
 });
@@ -62,7 +61,7 @@ it('shows the next food without a reveal', async () => {
 
 it('counts a play without coins or stars after the last food', async () => {
     const {store} = await launchBerriesSession();
-    store.dispatch(changeTeamScore(0, 1));
+    store.dispatch(addTeamPoints({teamIndex: 0, scoreDelta: 1}));
 
     showAllFoods(store);
 
@@ -79,7 +78,7 @@ it('does not finish a session of another mode early', async () => {
 
 it('restarts with the same teams at 0', async () => {
     const {store} = await launchBerriesSession();
-    store.dispatch(changeTeamScore(0, 1));
+    store.dispatch(addTeamPoints({teamIndex: 0, scoreDelta: 1}));
 
     store.dispatch(restartSession());
 
@@ -92,7 +91,7 @@ it('restarts with the same teams at 0', async () => {
 describe('Keep Playing', () => {
     it('carries the teams and scores into one new session, even when repeated', async () => {
         const {store} = await launchBerriesSession();
-        store.dispatch(changeTeamScore(1, 1));
+        store.dispatch(addTeamPoints({teamIndex: 1, scoreDelta: 1}));
         store.dispatch(finishMasterSession());
 
         store.dispatch(continueMasterSession());

@@ -1,5 +1,6 @@
-import {type ReactElement, type ReactNode, useEffect} from 'react';
-import {Animated, Easing, type StyleProp, useAnimatedValue, type ViewStyle} from 'react-native';
+import {useEffect, type ReactElement, type ReactNode} from 'react';
+import {Animated, Easing, useAnimatedValue, type StyleProp, type ViewStyle} from 'react-native';
+import type {Outcome} from '../../entities/Outcome';
 import {useIsReduceMotionEnabled} from '../../hooks/useAccessibility';
 import {Sparkles} from './Sparkles';
 
@@ -7,8 +8,6 @@ const DURATION_MS = 450;
 const KEYFRAMES = [0, 0.2, 0.4, 0.6, 0.8, 1];
 const BOUNCE_SCALES = [1, 1.07, 0.97, 1.03, 0.99, 1];
 const SHAKE_OFFSETS = [0, -10, 9, -6, 4, 0];
-
-export type Outcome = 'correct' | 'wrong';
 
 type Props = {outcome: Outcome | null; style?: StyleProp<ViewStyle>; children: ReactNode};
 

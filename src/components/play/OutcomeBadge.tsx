@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import type {StyleProp, ViewStyle} from 'react-native';
+import type {Outcome} from '../../entities/Outcome';
 import {useScreenSize} from '../../hooks/useScreenSize';
 import {IconBadge} from '../IconBadge';
-import type {Outcome} from '../motion/Reaction';
 
 const BADGES = {correct: {icon: 'check', hue: 'green'}, wrong: {icon: 'xmark', hue: 'red'}} as const;
 

@@ -1,5 +1,5 @@
+import type {Outcome} from '../../entities/Outcome';
 import type {CardAppearance} from '../Card';
-import type {Outcome} from '../motion/Reaction';
 
 /**
  * An option is 'revealed' when it is correct but was not chosen. It is 'dimmed' when a hint removed it, or in feedback

@@ -8,10 +8,10 @@ import {PicturePanel} from '../../components/PicturePanel';
 import {SpeakerButton} from '../../components/SpeakerButton';
 import type {ImageStyle} from '../../entities/ImageStyle';
 import {useFoodLabels} from '../../hooks/useFoodLabels';
+import {useInstruction} from '../../hooks/useInstruction';
 import {useScreenSize} from '../../hooks/useScreenSize';
 import {COLORS} from '../../styles/colors';
-import {getHeadlineVariant} from '../../styles/typography';
-import {useInstruction} from '../Quiz/boards/useInstruction';
+import {getHeadlineVariant} from '../../styles/getHeadlineVariant';
 import type {DuelQuestion} from './duelQuestion';
 
 type Props = {question: DuelQuestion; imageStyle: ImageStyle};

@@ -1,12 +1,12 @@
-import {type ReactElement, useState} from 'react';
+import {useState, type ReactElement} from 'react';
 import type {DuelSide} from '../../entities/DuelResult';
 import {useAnswerFeedback} from '../../hooks/useAnswerFeedback';
 import {useAutoAdvance} from '../../hooks/useAutoAdvance';
 import {usePausableTimeout} from '../../hooks/usePausableTimeout';
+import {useSpokenPrompt} from '../../hooks/useSpokenPrompt';
 import {recordDuelPoint} from '../../store/duelThunks';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {selectLiveSession} from '../../store/sessionSelectors';
-import {useSpokenPrompt} from '../Quiz/Play/useSpokenPrompt';
 import {DuelLayout} from './DuelLayout';
 import {DuelPrompt} from './DuelPrompt';
 import {selectDuelQuestion} from './duelQuestion';

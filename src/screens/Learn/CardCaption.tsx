@@ -4,7 +4,7 @@ import {AppText} from '../../components/AppText';
 import {useFoodLabels} from '../../hooks/useFoodLabels';
 import {useScreenSize} from '../../hooks/useScreenSize';
 import {COLORS} from '../../styles/colors';
-import {getHeadlineVariant} from '../../styles/typography';
+import {getHeadlineVariant} from '../../styles/getHeadlineVariant';
 
 const MIN_HEIGHTS = {compact: 108, regular: 138, tablet: 190};
 

@@ -2,8 +2,7 @@ import type {ReactElement} from 'react';
 import {Circle, Ellipse, G, Path} from 'react-native-svg';
 import {Tree} from '../../components/graphics/Tree';
 import {COLORS, HUES} from '../../styles/colors';
-import type {Size} from '../../styles/metrics';
-import type {Point} from './mapLayout';
+import type {Point, Size} from '../../styles/metrics';
 import type {MapPalette} from './mapPalettes';
 
 // Positions are fractions of the map's size. Those outside 0 to 1 show on a tablet in landscape.

@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import type {Point} from './mapLayout';
+import type {Point} from '../../styles/metrics';
 
 type Props = {center: Point; size: number; children: ReactNode};
 

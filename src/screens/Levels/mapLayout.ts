@@ -1,6 +1,4 @@
-import {MIN_TOUCH_SIZE, type Size} from '../../styles/metrics';
-
-export type Point = {x: number; y: number};
+import {MIN_TOUCH_SIZE, type Point, type Size} from '../../styles/metrics';
 
 export type Waypoint = Point & {
     /** The offset of the Bézier control point with which the path leaves the waypoint. */

@@ -11,8 +11,8 @@ import {useFoodLabels} from '../../hooks/useFoodLabels';
 import {useScreenSize} from '../../hooks/useScreenSize';
 import {useAppSelector} from '../../store/hooks';
 import {selectCurrentTargetId, selectLiveSession} from '../../store/sessionSelectors';
+import {getHeadlineVariant} from '../../styles/getHeadlineVariant';
 import {RADII, SPACING} from '../../styles/metrics';
-import {getHeadlineVariant} from '../../styles/typography';
 
 /** The current food, with its name over the picture's bottom edge once it is revealed. */
 export function HostPicture(): ReactElement {

@@ -1,4 +1,4 @@
-import {type ReactElement, useEffect} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {PillButton} from '../../components/PillButton';
 import {NextImagesPreloader} from '../../components/play/NextImagesPreloader';
@@ -6,24 +6,20 @@ import {PauseMenu} from '../../components/play/PauseMenu';
 import {PlayHeader} from '../../components/play/PlayHeader';
 import {Screen} from '../../components/Screen';
 import {useSessionLifecycle} from '../../hooks/useSessionLifecycle';
-import {useServices} from '../../services/useServices';
 import {useAppDispatch} from '../../store/hooks';
 import {finishMasterSession} from '../../store/masterThunks';
 import {HostButtons} from './HostButtons';
 import {HostPicture} from './HostPicture';
 import {SplitLayout} from './SplitLayout';
 import {TeamScores} from './TeamScores';
+import {useWakeLock} from './useWakeLock';
 
 export function MasterPlayScreen(): ReactElement {
     const {t} = useTranslation();
     const dispatch = useAppDispatch();
-    const {wakeLock} = useServices();
     const {isPaused} = useSessionLifecycle('QuizMaster/Result');
 
-    useEffect(() => {
-        wakeLock.acquireLock();
-        return () => wakeLock.releaseLock();
-    }, [wakeLock]);
+    useWakeLock();
 
     return (
         <Screen isFullWidth backdrop={<NextImagesPreloader />} dialog={isPaused && <PauseMenu />}>

@@ -8,7 +8,6 @@ import {PressableCard} from '../../components/PressableCard';
 import {useScreenSize} from '../../hooks/useScreenSize';
 import {useSound} from '../../hooks/useSound';
 import {useAppDispatch} from '../../store/hooks';
-import {changeTeamScore} from '../../store/masterThunks';
 import {COLORS, HUES} from '../../styles/colors';
 import {RADII, SPACING} from '../../styles/metrics';
 import {TEAM_STYLES} from './teamStyles';
@@ -37,7 +36,7 @@ export const TeamScoreCard = memo(({teamIndex, name, score, isStacked}: Props): 
     };
 
     function addPoint(): void {
-        dispatch(changeTeamScore(teamIndex, 1));
+        dispatch(addTeamPoints({teamIndex, scoreDelta: 1}));
         playSound('correct');
     }
 
@@ -61,7 +60,7 @@ export const TeamScoreCard = memo(({teamIndex, name, score, isStacked}: Props): 
                     icon="minus"
                     label={`${t('master.undoPoint')}, ${name}`}
                     isDisabled={score === 0}
-                    onPress={() => dispatch(changeTeamScore(teamIndex, -1))}
+                    onPress={() => dispatch(addTeamPoints({teamIndex, scoreDelta: -1}))}
                 />
                 <PressableCard
                     label={`${t('master.addPoint')}, ${name}`}

@@ -4,7 +4,7 @@ import {Animated, StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {FoodImage} from '../../../components/FoodImage';
 import {MASCOT_FOOD_ID} from '../../../components/Mascot';
-import type {Outcome} from '../../../components/motion/Reaction';
+import type {Outcome} from '../../../entities/Outcome';
 import type {Question} from '../../../entities/Question';
 import {useIsReduceMotionEnabled} from '../../../hooks/useAccessibility';
 import {useScreenPadding} from '../../../hooks/useScreenPadding';

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useAnswerFeedback} from '../../../hooks/useAnswerFeedback';
 import {useAutoAdvance} from '../../../hooks/useAutoAdvance';
+import {useSpokenPrompt} from '../../../hooks/useSpokenPrompt';
 import {getTargetIds, hasOptions} from '../../../rules/questions';
 import {useAppDispatch, useAppSelector} from '../../../store/hooks';
 import {selectCurrentQuestion, selectLiveSession} from '../../../store/sessionSelectors';
@@ -8,7 +9,6 @@ import {recordAnswer} from '../../../store/sessionThunks';
 import {Board} from '../boards/Board';
 import {FeedbackBanner} from './FeedbackBanner';
 import {HintBar} from './HintBar';
-import {useSpokenPrompt} from './useSpokenPrompt';
 
 /** One question, from its prompt to its feedback. */
 export function QuestionView({isPaused}: {isPaused: boolean}): ReactElement {

@@ -3,8 +3,8 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {SpeakerButton} from '../../../components/SpeakerButton';
 import type {Question} from '../../../entities/Question';
+import {useInstruction} from '../../../hooks/useInstruction';
 import {SPACING} from '../../../styles/metrics';
-import {useInstruction} from './useInstruction';
 
 type Props = {question: Question; isSpeakerDisabled?: boolean};
 

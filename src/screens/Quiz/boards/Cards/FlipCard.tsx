@@ -7,8 +7,8 @@ import {OptionPicture} from '../../../../components/play/OptionPicture';
 import {OPTION_APPEARANCES} from '../../../../components/play/optionState';
 import {useOptionLabel} from '../../../../components/play/useOptionLabel';
 import type {ImageStyle} from '../../../../entities/ImageStyle';
+import {useAnnouncement} from '../../../../hooks/useAnnouncement';
 import {useGuardedPress} from '../../../../hooks/useGuardedPress';
-import {useAnnouncement} from '../Puzzle/useAnnouncement';
 import {CardBackPattern} from './CardBackPattern';
 import {useFlipStyles} from './useFlipStyles';
 

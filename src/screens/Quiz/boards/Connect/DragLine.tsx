@@ -1,7 +1,7 @@
-import {type ReactElement, type Ref, useImperativeHandle, useState} from 'react';
+import {useImperativeHandle, useState, type ReactElement, type Ref} from 'react';
 import {Circle} from 'react-native-svg';
 import {HUES} from '../../../../styles/colors';
-import type {Point} from '../Puzzle/geometry';
+import type {Point} from '../../../../styles/metrics';
 import {Curve, Dot, LineLayer} from './lineShapes';
 
 const HALO_RADIUS = 24;

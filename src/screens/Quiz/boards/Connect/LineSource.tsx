@@ -1,6 +1,6 @@
-import {type ReactElement, type ReactNode, useRef} from 'react';
+import {useRef, type ReactElement, type ReactNode} from 'react';
+import type {Point} from '../../../../styles/metrics';
 import {DragSource} from '../Puzzle/DragSource';
-import type {Point} from '../Puzzle/geometry';
 import type {ItemLayout} from './connectLayout';
 import {DragLine, type DragLineHandle} from './DragLine';
 

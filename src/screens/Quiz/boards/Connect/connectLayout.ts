@@ -1,7 +1,7 @@
 import type {ConnectQuestion} from '../../../../entities/Question';
 import type {ConnectColumn, ConnectItem} from '../../../../rules/puzzles/connect';
-import {EDGE_HEIGHT, type Size} from '../../../../styles/metrics';
-import {getCellLength, getDistanceToRect, type Point, type Rect} from '../Puzzle/geometry';
+import {EDGE_HEIGHT, type Point, type Size} from '../../../../styles/metrics';
+import {getCellLength, getDistanceToRect, type Rect} from '../Puzzle/geometry';
 
 // Fractions of the area's width.
 const NAME_WIDTH_FRACTION = 0.45;

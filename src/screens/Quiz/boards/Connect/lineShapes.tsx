@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import Svg, {Circle, Path} from 'react-native-svg';
 import {useScreenSize} from '../../../../hooks/useScreenSize';
 import {COLORS} from '../../../../styles/colors';
-import type {Point} from '../Puzzle/geometry';
+import type {Point} from '../../../../styles/metrics';
 
 const LINE_WIDTH = 7;
 const DOT_RADIUS = 9;

@@ -4,8 +4,8 @@ import {FoodName} from '../../../../components/FoodName';
 import {PopIn} from '../../../../components/motion/PopIn';
 import {Panel} from '../../../../components/Panel';
 import {useFoodLabels} from '../../../../hooks/useFoodLabels';
+import {getHeadlineVariant} from '../../../../styles/getHeadlineVariant';
 import {SPACING} from '../../../../styles/metrics';
-import {getHeadlineVariant} from '../../../../styles/typography';
 import {getRectStyle, type Rect} from '../Puzzle/geometry';
 
 type Props = {rect: Rect; foodId: string; isEmpty: boolean};

@@ -4,11 +4,11 @@ import {AppText} from '../../../../components/AppText';
 import {SpeakerButton} from '../../../../components/SpeakerButton';
 import type {PhotoQuestion} from '../../../../entities/Question';
 import {useFoodLabels} from '../../../../hooks/useFoodLabels';
+import {useInstruction} from '../../../../hooks/useInstruction';
 import {COLORS} from '../../../../styles/colors';
+import {getHeadlineVariant} from '../../../../styles/getHeadlineVariant';
 import {SPACING} from '../../../../styles/metrics';
-import {getHeadlineVariant} from '../../../../styles/typography';
 import type {BoardProps} from '../BoardProps';
-import {useInstruction} from '../useInstruction';
 import {PictureOptionGrid} from './PictureOptionGrid';
 
 export function PhotoBoard(props: BoardProps<PhotoQuestion>): ReactElement {

@@ -1,7 +1,8 @@
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
-import {getRectStyle, type Point, type Rect} from './geometry';
+import type {Point} from '../../../../styles/metrics';
+import {getRectStyle, type Rect} from './geometry';
 
 export type DragHandlers = {
     onStart: () => void;

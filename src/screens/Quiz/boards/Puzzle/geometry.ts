@@ -1,7 +1,5 @@
 import type {ViewStyle} from 'react-native';
-import type {Size} from '../../../../styles/metrics';
-
-export type Point = {x: number; y: number};
+import type {Point, Size} from '../../../../styles/metrics';
 
 export type Rect = Size & {left: number; top: number};
 

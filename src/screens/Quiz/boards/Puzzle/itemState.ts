@@ -1,4 +1,4 @@
-import type {Outcome} from '../../../../components/motion/Reaction';
+import type {Outcome} from '../../../../entities/Outcome';
 import type {PuzzleAnswer} from '../../../../rules/puzzles/PuzzleAnswer';
 
 /** The state of a tile, piece, name or picture. It is 'revealed' when the app solved it after a miss. */

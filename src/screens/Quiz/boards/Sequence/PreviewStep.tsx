@@ -6,9 +6,9 @@ import {FoodName} from '../../../../components/FoodName';
 import {IconBadge} from '../../../../components/IconBadge';
 import {PicturePanel} from '../../../../components/PicturePanel';
 import type {ImageStyle} from '../../../../entities/ImageStyle';
+import {useAnnouncement} from '../../../../hooks/useAnnouncement';
 import {useFoodLabels} from '../../../../hooks/useFoodLabels';
 import {usePausableTimeout} from '../../../../hooks/usePausableTimeout';
-import {useAnnouncement} from '../Puzzle/useAnnouncement';
 import {useSpokenName} from '../Puzzle/useSpokenName';
 
 const STEP_DURATION_MS = 1600;

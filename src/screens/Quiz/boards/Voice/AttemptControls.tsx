@@ -8,10 +8,10 @@ import {PopIn} from '../../../../components/motion/PopIn';
 import {LANGUAGE_NAMES} from '../../../../data/languages';
 import {useFoodLabels} from '../../../../hooks/useFoodLabels';
 import {useScreenSize} from '../../../../hooks/useScreenSize';
-import {type AttemptStatus, MAX_ATTEMPT_COUNT} from '../../../../rules/voiceAttempts';
+import {MAX_ATTEMPT_COUNT, type AttemptStatus} from '../../../../rules/voiceAttempts';
 import {COLORS, HUES} from '../../../../styles/colors';
+import {getHeadlineVariant} from '../../../../styles/getHeadlineVariant';
 import {SPACING} from '../../../../styles/metrics';
-import {getHeadlineVariant} from '../../../../styles/typography';
 import {useFooterHeight} from '../useFooterHeight';
 import {MicrophoneButton} from './MicrophoneButton';
 

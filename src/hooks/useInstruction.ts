@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import type {NameQuestion, Question} from '../../../entities/Question';
-import type {Phrase} from '../../../hooks/useSpeech';
-import {useAppSelector} from '../../../store/hooks';
-import {selectUiLanguage} from '../../../store/profileSelectors';
+import type {NameQuestion, Question} from '../entities/Question';
+import {useAppSelector} from '../store/hooks';
+import {selectUiLanguage} from '../store/profileSelectors';
+import type {Phrase} from './useSpeech';
 
 type InstructionId = NameQuestion['prompt'] | Exclude<Question['kind'], 'name' | 'host'>;
 

@@ -1,10 +1,10 @@
 import {useEffect, useEffectEvent} from 'react';
-import type {Question} from '../../../entities/Question';
-import {useFoodLabels} from '../../../hooks/useFoodLabels';
-import {type Phrase, useSpeech} from '../../../hooks/useSpeech';
-import {useAppSelector} from '../../../store/hooks';
-import {selectLiveSession} from '../../../store/sessionSelectors';
-import {getInstructionId, useInstruction} from '../boards/useInstruction';
+import type {Question} from '../entities/Question';
+import {useAppSelector} from '../store/hooks';
+import {selectLiveSession} from '../store/sessionSelectors';
+import {useFoodLabels} from './useFoodLabels';
+import {getInstructionId, useInstruction} from './useInstruction';
+import {useSpeech, type Phrase} from './useSpeech';
 
 /** On mount, speaks an instruction that the session has not used yet, and the name that Find the Photo asks for. */
 export function useSpokenPrompt(question: Question): void {

@@ -1,0 +1,3 @@
+export function formatTimestamp(timeMs: number): string {
+    return new Date(timeMs).toISOString();
+}
