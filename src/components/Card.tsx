@@ -14,7 +14,7 @@ export type CardAppearance = {
     faceStyle?: StyleProp<ViewStyle>;
 };
 
-type Props = CardAppearance & {isSunk?: boolean; style?: StyleProp<ViewStyle>; children?: ReactNode};
+type Props = CardAppearance & {isPressed?: boolean; style?: StyleProp<ViewStyle>; children?: ReactNode};
 
 function getCardColors(variant: CardVariant, hue: Hue): {face: string; border: string; edge: string} {
     const {fill, edge, border, tint} = HUES[hue];
@@ -34,14 +34,14 @@ function getCardColors(variant: CardVariant, hue: Hue): {face: string; border: s
 
 /** A face on a solid bottom edge: the shape of every control. */
 export function Card(props: Props): ReactElement {
-    const {variant = 'plain', hue = 'blue', radius = RADII.card, isSunk, style, faceStyle, children} = props;
+    const {variant = 'plain', hue = 'blue', radius = RADII.card, isPressed, style, faceStyle, children} = props;
     const colors = getCardColors(variant, hue);
     const faceColors = {backgroundColor: colors.face, borderColor: colors.border};
 
     return (
         <View style={[styles.card, style]}>
             <View style={[styles.edge, {backgroundColor: colors.edge, borderRadius: radius}]} />
-            <View style={[styles.face, faceColors, {borderRadius: radius}, faceStyle, isSunk && styles.sunk]}>
+            <View style={[styles.face, faceColors, {borderRadius: radius}, faceStyle, isPressed && styles.pressed]}>
                 {children}
             </View>
         </View>
@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
     card: {paddingBottom: EDGE_HEIGHT},
     edge: {position: 'absolute', top: EDGE_HEIGHT, right: 0, bottom: 0, left: 0},
     face: {flexGrow: 1, flexShrink: 1, borderWidth: BORDER_WIDTH},
-    sunk: {transform: [{translateY: EDGE_HEIGHT}]},
+    pressed: {transform: [{translateY: EDGE_HEIGHT}]},
 });

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useFoodLabels} from '../hooks/useFoodLabels';
-import {COLORS} from '../styles/colors';
 import {SPACING} from '../styles/metrics';
 import type {TextVariant} from '../styles/typography';
 import {AppText} from './AppText';
+import {Romanization} from './Romanization';
 
 type Props = {foodId: string; variant: TextVariant; hasTranslation?: boolean; isCentered?: boolean};
 
@@ -18,11 +18,7 @@ export function FoodName({foodId, variant, hasTranslation, isCentered}: Props): 
             <AppText variant={variant} language={name.language} isCentered={isCentered} numberOfLines={2}>
                 {name.text}
             </AppText>
-            {romanization !== undefined && (
-                <AppText variant="caption" language="system" color={COLORS.secondaryText}>
-                    {romanization}
-                </AppText>
-            )}
+            <Romanization text={romanization} />
             {hasTranslation && translation !== undefined && <AppText variant="body">({translation})</AppText>}
         </View>
     );

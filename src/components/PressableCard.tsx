@@ -25,7 +25,7 @@ export function PressableCard(props: Props): ReactElement {
                     variant={variant}
                     hue={hue}
                     radius={radius}
-                    isSunk={pressed}
+                    isPressed={pressed}
                     style={styles.card}
                     faceStyle={faceStyle}>
                     {children}

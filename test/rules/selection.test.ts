@@ -1,23 +1,20 @@
 import {getSelectionWeight, pickTargets} from '../../src/rules/selection';
 import {createSeededRandom} from '../fakes/createSeededRandom';
 import {createFood, createFoods, getIds} from '../fixtures/createFood';
+import {createFoodStat} from '../fixtures/createFoodStat';
 import {createPlan} from '../fixtures/createPlan';
-
-function createStat(foodId: string, correct: number, seen: number) {
-    return {foodId, correct, seen, lastSeen: '2027-01-01T00:00:00.000Z'};
-}
 
 it.each([
     [0, 0, 2],
     [0, 2, 2.5],
     [2, 2, 1.5],
 ])('weights a food with %i correct answers of %i at %d', (correct, seen, expectedWeight) => {
-    expect(getSelectionWeight(createStat('apple', correct, seen))).toBe(expectedWeight);
+    expect(getSelectionWeight(createFoodStat('apple', {correct, seen}))).toBe(expectedWeight);
 });
 
 it('picks a food in proportion to its weight', () => {
     const foods = createFoods(['known', 'missed']);
-    const stats = [createStat('known', 8, 8), createStat('missed', 0, 8)];
+    const stats = [createFoodStat('known', {correct: 8, seen: 8}), createFoodStat('missed', {correct: 0, seen: 8})];
     const plan = createPlan({questionCount: 1});
     const getRandom = createSeededRandom(1);
 

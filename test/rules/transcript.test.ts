@@ -2,6 +2,7 @@ import {FOODS, getFood} from '../../src/data/foods';
 import type {Food} from '../../src/entities/Food';
 import {LANGUAGES, type Language} from '../../src/entities/Language';
 import {createNamePattern, matchesFoodName, normalizeTranscript} from '../../src/rules/transcript';
+import {createFood} from '../fixtures/createFood';
 
 const SENTENCE_TEMPLATES: Record<Language, string[]> = {
     en: ['NAME', 'NAME!', 'the NAME', "It's a NAME.", 'Um, I think this is an NAME?', 'some NAME, please'],
@@ -11,15 +12,6 @@ const SENTENCE_TEMPLATES: Record<Language, string[]> = {
     es: ['NAME', '¡NAME!', 'la NAME', 'Es un NAME.', '¿Son unas NAME?', 'creo que es el NAME'],
     fr: ['NAME', 'NAME !', 'l’NAME', "C'est une NAME.", 'ce sont des NAME', 'euh… de la NAME'],
 };
-
-function createFood(language: Language, name: string): Food {
-    const apple = getFood('apple');
-    return {
-        ...apple,
-        names: {...apple.names, [language]: name},
-        acceptedSpoken: {...apple.acceptedSpoken, [language]: []},
-    };
-}
 
 function getSpokenNames(food: Food, language: Language) {
     return [food.names[language], ...food.acceptedSpoken[language]];
@@ -68,11 +60,11 @@ describe('matchesFoodName', () => {
     });
 
     it('accepts an elided article', () => {
-        expect(matchesFoodName('l’ananas', createFood('fr', 'Ananas'), 'fr')).toBe(true);
+        expect(matchesFoodName('l’ananas', createFood('Ananas'), 'fr')).toBe(true);
     });
 
     it('accepts a name that starts with the letters of an article', () => {
-        expect(matchesFoodName('la laitue', createFood('fr', 'Laitue'), 'fr')).toBe(true);
+        expect(matchesFoodName('la laitue', createFood('Laitue'), 'fr')).toBe(true);
     });
 
     it('rejects a part of the name', () => {
@@ -89,7 +81,7 @@ describe('matchesFoodName', () => {
     });
 
     it('rejects a name without its dakuten', () => {
-        expect(matchesFoodName('ふとう', createFood('ja', 'ぶどう'), 'ja')).toBe(false);
+        expect(matchesFoodName('ふとう', createFood('ぶどう'), 'ja')).toBe(false);
     });
 
     it('rejects the name in another language', () => {

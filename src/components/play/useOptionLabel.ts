@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {useFoodLabels} from '../../hooks/useFoodLabels';
+import {useOutcomeLabel} from '../../hooks/useOutcomeLabel';
 import {getOptionOutcome, type OptionState} from './optionState';
 
 type Options = {
@@ -15,6 +16,5 @@ export function useOptionLabel({foodId, optionIndex, state, isNameHidden}: Optio
     const {t} = useTranslation();
     const getFoodLabels = useFoodLabels();
     const name = isNameHidden ? t('play.pictureNumber', {number: optionIndex + 1}) : getFoodLabels(foodId).name.text;
-    const outcome = getOptionOutcome(state);
-    return outcome ? t(`play.option.${outcome}`, {name}) : name;
+    return useOutcomeLabel(name, getOptionOutcome(state));
 }

@@ -1,8 +1,7 @@
-import {type ReactElement, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {Gesture, GestureDetector} from 'react-native-gesture-handler';
-import {Card} from '../../components/Card';
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 import {FoodName} from '../../components/FoodName';
+import {MultiTouchCard} from '../../components/MultiTouchCard';
 import {OptionMotion} from '../../components/play/OptionMotion';
 import {OptionPicture} from '../../components/play/OptionPicture';
 import {OPTION_APPEARANCES, type OptionState} from '../../components/play/optionState';
@@ -10,10 +9,6 @@ import {useOptionLabel} from '../../components/play/useOptionLabel';
 import type {ImageStyle} from '../../entities/ImageStyle';
 import {useScreenSize} from '../../hooks/useScreenSize';
 import {SPACING} from '../../styles/metrics';
-
-const MAX_TAP_DURATION_MS = 10000;
-const MAX_TAP_DISTANCE = 60;
-const ACCESSIBILITY_ACTIONS = [{name: 'activate'}];
 
 type Props = {
     foodId: string;
@@ -25,50 +20,27 @@ type Props = {
     onTap: (foodId: string) => void;
 };
 
-/** Has its own gesture handler: a Pressable takes the app's one responder, so a held finger would block the other side. */
 export function DuelOption({foodId, optionIndex, imageStyle, state, isPaused, onTap}: Props): ReactElement {
     const {sizeClass} = useScreenSize();
     const label = useOptionLabel({foodId, optionIndex, state, isNameHidden: imageStyle !== null});
-    const [isPressed, setIsPressed] = useState(false);
-    const isEnabled = state === 'idle' && !isPaused;
-    const tapGesture = Gesture.Tap()
-        .runOnJS(true)
-        .enabled(isEnabled)
-        .maxDuration(MAX_TAP_DURATION_MS)
-        .maxDistance(MAX_TAP_DISTANCE)
-        .onBegin(() => setIsPressed(true))
-        .onStart(() => onTap(foodId))
-        .onFinalize(() => setIsPressed(false));
 
     return (
         <OptionMotion optionIndex={optionIndex} state={state}>
-            <GestureDetector gesture={tapGesture}>
-                <View
-                    accessible
-                    role="button"
-                    testID={`option-${optionIndex}`}
-                    aria-label={label}
-                    aria-disabled={!isEnabled}
-                    accessibilityActions={ACCESSIBILITY_ACTIONS}
-                    onAccessibilityAction={isEnabled ? () => onTap(foodId) : undefined}
-                    style={styles.filled}>
-                    <Card
-                        {...OPTION_APPEARANCES[state]}
-                        isSunk={isPressed && isEnabled}
-                        style={styles.filled}
-                        faceStyle={styles.face}>
-                        {imageStyle ? (
-                            <OptionPicture foodId={foodId} imageStyle={imageStyle} state={state} />
-                        ) : (
-                            <FoodName
-                                foodId={foodId}
-                                variant={sizeClass === 'compact' ? 'section' : 'option'}
-                                isCentered
-                            />
-                        )}
-                    </Card>
-                </View>
-            </GestureDetector>
+            <MultiTouchCard
+                {...OPTION_APPEARANCES[state]}
+                testID={`option-${optionIndex}`}
+                label={label}
+                trigger="release"
+                isDisabled={state !== 'idle' || isPaused}
+                onPress={() => onTap(foodId)}
+                style={styles.filled}
+                faceStyle={styles.face}>
+                {imageStyle ? (
+                    <OptionPicture foodId={foodId} imageStyle={imageStyle} state={state} />
+                ) : (
+                    <FoodName foodId={foodId} variant={sizeClass === 'compact' ? 'section' : 'option'} isCentered />
+                )}
+            </MultiTouchCard>
         </OptionMotion>
     );
 }

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {PopIn} from '../../components/motion/PopIn';
 import type {DuelSide} from '../../entities/DuelResult';
+import {useScoreLabel} from '../../hooks/useScoreLabel';
 import {useScreenSize} from '../../hooks/useScreenSize';
 import {COLORS, HUES} from '../../styles/colors';
 import {RADII, SPACING} from '../../styles/metrics';
@@ -19,12 +20,10 @@ export function SideScore({side, score, isMirrored}: Props): ReactElement {
     const isTablet = sizeClass === 'tablet';
     const minHeight = BADGE_HEIGHTS[sizeClass];
     const name = t(`duel.side.${side}`);
+    const scoreLabel = useScoreLabel(name, score);
 
     return (
-        <View
-            accessible
-            aria-label={`${name}, ${t('together.pointCount', {count: score})}`}
-            style={[styles.row, isMirrored && styles.mirrored]}>
+        <View accessible aria-label={scoreLabel} style={[styles.row, isMirrored && styles.mirrored]}>
             <View
                 style={[
                     styles.badge,

@@ -9,11 +9,9 @@ import {selectUiLanguage} from '../../store/profileSelectors';
 import {selectContinueLevel} from '../../store/progressSelectors';
 import {HUES} from '../../styles/colors';
 import {FONT_FAMILIES} from '../../styles/fonts';
+import {TRACK_HUES} from '../../styles/trackHues';
 
-const TAB_STYLES = {
-    image: {icon: imageIcon, selectedColor: HUES.red.text},
-    voice: {icon: microphoneIcon, selectedColor: HUES.purple.text},
-};
+const TAB_ICONS = {image: imageIcon, voice: microphoneIcon};
 
 /** Returns a function that opens the Level Map on the tab of the last played track. */
 export function useOpenLevelMap(): () => void {
@@ -27,7 +25,8 @@ export function useOpenLevelMap(): () => void {
             route: {name: 'Levels/Map', track},
             title: t(`trackTab.${track}`),
             fontFamily: FONT_FAMILIES[uiLanguage].semibold,
-            ...TAB_STYLES[track],
+            icon: TAB_ICONS[track],
+            selectedColor: HUES[TRACK_HUES[track]].text,
         }));
         navigator.showTabsModal(tabs, TRACKS.indexOf(currentTrack));
     };

@@ -19,10 +19,9 @@ type Props = {foodId: string; showsAllLanguages: boolean; onToggleLanguages: () 
 
 export function FoodCard({foodId, showsAllLanguages, onToggleLanguages}: Props): ReactElement {
     const {t} = useTranslation();
-    const {width, height, gap} = useScreenSize();
+    const {isLandscape, gap} = useScreenSize();
     const touchSize = useTouchSize();
     const {label, imageStyle, isLearned} = useAlbumEntry(foodId);
-    const isLandscape = width > height;
 
     return (
         <Card

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {PopIn, STAGGER_MS} from '../../components/motion/PopIn';
+import {Romanization} from '../../components/Romanization';
 import {SpeakerButton} from '../../components/SpeakerButton';
 import {getFood} from '../../data/foods';
 import {LANGUAGE_NAMES} from '../../data/languages';
@@ -32,11 +33,7 @@ export function TranslationList({foodId}: {foodId: string}): ReactElement {
                             <AppText variant="caption" language={language} color={COLORS.secondaryText}>
                                 {LANGUAGE_NAMES[language]}
                             </AppText>
-                            {romanizations[language] !== undefined && (
-                                <AppText variant="caption" language="system" color={COLORS.secondaryText}>
-                                    {romanizations[language]}
-                                </AppText>
-                            )}
+                            <Romanization text={romanizations[language]} />
                         </View>
                     </View>
                     <SpeakerButton phrase={{text: names[language], language}} />

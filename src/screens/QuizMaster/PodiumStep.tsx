@@ -1,13 +1,13 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {FoodImage} from '../../components/FoodImage';
 import {Icon} from '../../components/Icon';
 import {PopIn} from '../../components/motion/PopIn';
+import {useScoreLabel} from '../../hooks/useScoreLabel';
 import {useScreenSize} from '../../hooks/useScreenSize';
 import {COLORS, HUES} from '../../styles/colors';
-import {RADII, type Size, SPACING} from '../../styles/metrics';
+import {RADII, SPACING, type Size} from '../../styles/metrics';
 import {TEXT_VARIANTS} from '../../styles/typography';
 import {TEAM_STYLES} from './teamStyles';
 
@@ -27,7 +27,7 @@ type Props = {
 };
 
 export function PodiumStep({teamIndex, name, score, rank, size}: Props): ReactElement {
-    const {t} = useTranslation();
+    const scoreLabel = useScoreLabel(name, score);
     const {sizeClass, scale} = useScreenSize();
     const {hue, toyFoodId} = TEAM_STYLES[teamIndex];
     const toySize = Math.min(size.width, size.height * 0.32);
@@ -35,7 +35,7 @@ export function PodiumStep({teamIndex, name, score, rank, size}: Props): ReactEl
     const minHeight = size.height * HEIGHT_RATIOS[rank - 1];
 
     return (
-        <View accessible aria-label={`${name}, ${t('together.pointCount', {count: score})}`} style={styles.column}>
+        <View accessible aria-label={scoreLabel} style={styles.column}>
             <PopIn delayMs={(HEIGHT_RATIOS.length - rank) * ENTRANCE_INTERVAL_MS} initialScale={0.2} style={styles.toy}>
                 {rank === 1 && <Icon name="crown" size={toySize * 0.34} color={HUES.yellow.edge} />}
                 <FoodImage foodId={toyFoodId} variant="toy" size={toySize} style={{marginBottom: -toySize * 0.1}} />

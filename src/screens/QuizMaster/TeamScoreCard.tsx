@@ -5,6 +5,7 @@ import {AppText} from '../../components/AppText';
 import {IconButton} from '../../components/IconButton';
 import {PopIn} from '../../components/motion/PopIn';
 import {PressableCard} from '../../components/PressableCard';
+import {useScoreLabel} from '../../hooks/useScoreLabel';
 import {useScreenSize} from '../../hooks/useScreenSize';
 import {useSound} from '../../hooks/useSound';
 import {useAppDispatch} from '../../store/hooks';
@@ -27,6 +28,7 @@ export const TeamScoreCard = memo(({teamIndex, name, score, isStacked}: Props): 
     const {t} = useTranslation();
     const dispatch = useAppDispatch();
     const playSound = useSound();
+    const scoreLabel = useScoreLabel(name, score);
     const {sizeClass, scale, gap} = useScreenSize();
     const {hue} = TEAM_STYLES[teamIndex];
     const frame = {
@@ -42,10 +44,7 @@ export const TeamScoreCard = memo(({teamIndex, name, score, isStacked}: Props): 
 
     return (
         <View style={[styles.card, frame, !isStacked && [styles.row, {gap}]]}>
-            <View
-                accessible
-                aria-label={`${name}, ${t('together.pointCount', {count: score})}`}
-                style={[styles.row, !isStacked && styles.flexible]}>
+            <View accessible aria-label={scoreLabel} style={[styles.row, !isStacked && styles.flexible]}>
                 <AppText variant={NAME_VARIANTS[sizeClass]} language="system" numberOfLines={1} style={styles.flexible}>
                     {name}
                 </AppText>

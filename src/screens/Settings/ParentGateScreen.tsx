@@ -19,10 +19,9 @@ const MIN_LOCK_SIZE = 24;
 export function ParentGateScreen(): ReactElement {
     const {t} = useTranslation();
     const navigator = useNavigator();
-    const {width, height, scale, gap} = useScreenSize();
+    const {isLandscape, scale, gap} = useScreenSize();
     const gate = useParentGate(() => navigator.replaceStack({name: 'Settings/Menu'}));
     const hasMissed = gate.missCount > 0;
-    const isLandscape = width > height;
 
     return (
         <Screen isFullWidth>

@@ -44,7 +44,7 @@ export function FlipCard({cardIndex, foodId, imageStyle, width, isFlipped, isMat
             {({pressed}) => (
                 <Reaction outcome={isMatched ? 'correct' : null} style={styles.filled}>
                     <Animated.View style={[StyleSheet.absoluteFill, backStyle]}>
-                        <Card variant="solid" hue="blue" isSunk={pressed} style={styles.filled}>
+                        <Card variant="solid" hue="blue" isPressed={pressed} style={styles.filled}>
                             <CardBackPattern cardWidth={width} />
                         </Card>
                     </Animated.View>

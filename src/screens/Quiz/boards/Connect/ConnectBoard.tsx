@@ -1,19 +1,19 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ConnectQuestion} from '../../../../entities/Question';
-import {usePausableTimeout} from '../../../../hooks/usePausableTimeout';
 import {useScreenSize} from '../../../../hooks/useScreenSize';
 import {
-    type ConnectItem,
     INITIAL_CONNECT_STATE,
     isItemAvailable,
     reduceConnect,
+    type ConnectItem,
 } from '../../../../rules/puzzles/connect';
 import type {BoardProps} from '../BoardProps';
 import type {Rect} from '../Puzzle/geometry';
 import {PuzzleFrame} from '../Puzzle/PuzzleFrame';
 import {PuzzleTip} from '../Puzzle/PuzzleTip';
-import {MISTAKE_DURATION_MS, usePuzzle} from '../Puzzle/usePuzzle';
+import {useMistakeTimeout} from '../Puzzle/useMistakeTimeout';
+import {usePuzzle} from '../Puzzle/usePuzzle';
 import {useSpokenName} from '../Puzzle/useSpokenName';
 import {ConnectCard} from './ConnectCard';
 import {Connections} from './Connections';
@@ -28,7 +28,7 @@ export function ConnectBoard(props: BoardProps<ConnectQuestion>): ReactElement {
     const [state, dispatch] = usePuzzle(props, reduceConnect, INITIAL_CONNECT_STATE);
     const {selectedItem, wrongConnection} = state;
 
-    usePausableTimeout(() => dispatch({type: 'clearMistake'}), wrongConnection ? MISTAKE_DURATION_MS : null, isPaused);
+    useMistakeTimeout(dispatch, wrongConnection !== null, isPaused);
     useSpokenName(selectedItem?.column === 'name' ? selectedItem.foodId : null);
 
     function dropLine(source: ConnectItem, target: ConnectItem | undefined): void {

@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../../components/AppText';
+import {Romanization} from '../../../../components/Romanization';
 import type {Language} from '../../../../entities/Language';
 import {useFoodLabels} from '../../../../hooks/useFoodLabels';
 import type {Phrase} from '../../../../hooks/useSpeech';
-import {COLORS} from '../../../../styles/colors';
-import {type Size, SPACING} from '../../../../styles/metrics';
+import {SPACING, type Size} from '../../../../styles/metrics';
 
 const MAX_FONT_SIZE = 36;
 const MAX_FONT_SIZE_TO_HEIGHT_RATIO = 0.29;
@@ -31,11 +31,7 @@ export function NameFace({foodId, cardSize}: {foodId: string; cardSize: Size}): 
             <AppText variant="option" language={name.language} numberOfLines={lineCount} isCentered style={{fontSize}}>
                 {name.text}
             </AppText>
-            {romanization !== undefined && (
-                <AppText variant="caption" language="system" color={COLORS.secondaryText} numberOfLines={1} isCentered>
-                    {romanization}
-                </AppText>
-            )}
+            <Romanization text={romanization} numberOfLines={1} isCentered />
         </View>
     );
 }

@@ -3,14 +3,14 @@ import {useTranslation} from 'react-i18next';
 import {PillButton} from '../../../../components/PillButton';
 import type {JigsawQuestion} from '../../../../entities/Question';
 import {useAnnouncement} from '../../../../hooks/useAnnouncement';
-import {usePausableTimeout} from '../../../../hooks/usePausableTimeout';
 import {useScreenSize} from '../../../../hooks/useScreenSize';
 import {INITIAL_JIGSAW_STATE, reduceJigsaw, type JigsawState} from '../../../../rules/puzzles/jigsaw';
 import type {BoardProps} from '../BoardProps';
 import type {Rect} from '../Puzzle/geometry';
 import type {ItemState} from '../Puzzle/itemState';
 import {PuzzleFrame} from '../Puzzle/PuzzleFrame';
-import {MISTAKE_DURATION_MS, usePuzzle} from '../Puzzle/usePuzzle';
+import {useMistakeTimeout} from '../Puzzle/useMistakeTimeout';
+import {usePuzzle} from '../Puzzle/usePuzzle';
 import {getJigsawLayout} from './getJigsawLayout';
 import {Piece} from './Piece';
 import {SlotGrid} from './SlotGrid';
@@ -39,7 +39,7 @@ export function JigsawBoard(props: BoardProps<JigsawQuestion>): ReactElement {
     const placedCount = state.placedIndexes.length;
     const pieceCount = trayPieceIndexes.length;
 
-    usePausableTimeout(() => dispatch({type: 'clearMistake'}), hasMistake ? MISTAKE_DURATION_MS : null, isPaused);
+    useMistakeTimeout(dispatch, hasMistake, isPaused);
     useAnnouncement(hasMistake ? t('puzzle.jigsaw.wrongSlot') : null);
     useAnnouncement(
         placedCount > 0 && placedCount < pieceCount ? t('puzzle.jigsaw.progress', {placedCount, pieceCount}) : null,

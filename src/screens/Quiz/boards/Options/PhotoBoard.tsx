@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../../components/AppText';
+import {Romanization} from '../../../../components/Romanization';
 import {SpeakerButton} from '../../../../components/SpeakerButton';
 import type {PhotoQuestion} from '../../../../entities/Question';
 import {useFoodLabels} from '../../../../hooks/useFoodLabels';
@@ -32,11 +33,7 @@ export function PhotoBoard(props: BoardProps<PhotoQuestion>): ReactElement {
                         {name.text}
                     </AppText>
                 </View>
-                {romanization !== undefined && (
-                    <AppText variant="body" language="system" color={COLORS.secondaryText}>
-                        {romanization}
-                    </AppText>
-                )}
+                <Romanization text={romanization} variant="body" />
             </View>
             <PictureOptionGrid {...props} />
         </>

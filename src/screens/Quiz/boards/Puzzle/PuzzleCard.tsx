@@ -1,8 +1,8 @@
 import type {ReactElement, ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Reaction} from '../../../../components/motion/Reaction';
 import {PressableCard} from '../../../../components/PressableCard';
+import {useOutcomeLabel} from '../../../../hooks/useOutcomeLabel';
 import {getItemOutcome, ITEM_HUES, type ItemState} from './itemState';
 
 type Props = {
@@ -18,14 +18,14 @@ type Props = {
 
 /** A tile, name or picture in the colour of its state, which bounces or shakes on its outcome. Fills its parent. */
 export function PuzzleCard({name, state, radius, testID, onPress, children}: Props): ReactElement {
-    const {t} = useTranslation();
     const outcome = getItemOutcome(state);
+    const label = useOutcomeLabel(name, outcome);
 
     return (
         <Reaction outcome={outcome} style={styles.filled}>
             <PressableCard
                 testID={testID}
-                label={outcome ? t(`play.option.${outcome}`, {name}) : name}
+                label={label}
                 aria-selected={state === 'selected'}
                 variant={state === 'idle' ? 'plain' : 'outlined'}
                 hue={state === 'idle' ? undefined : ITEM_HUES[state]}

@@ -3,9 +3,6 @@ import type {Question} from '../../../../entities/Question';
 import type {PuzzleAnswer} from '../../../../rules/puzzles/PuzzleAnswer';
 import type {BoardProps} from '../BoardProps';
 
-/** How long a wrong move stays marked. */
-export const MISTAKE_DURATION_MS = 900;
-
 /** Runs a puzzle's reducer, drops its actions during a pause and passes its answers to `onAnswer`. */
 export function usePuzzle<PuzzleQuestion extends Question, State extends {answers: PuzzleAnswer[]}, Action>(
     {question, isPaused, onAnswer}: BoardProps<PuzzleQuestion>,

@@ -5,7 +5,6 @@ import {PillButton} from '../../../../components/PillButton';
 import type {SequenceQuestion} from '../../../../entities/Question';
 import {useIsScreenReaderEnabled} from '../../../../hooks/useAccessibility';
 import {useAnnouncement} from '../../../../hooks/useAnnouncement';
-import {usePausableTimeout} from '../../../../hooks/usePausableTimeout';
 import {useScreenSize} from '../../../../hooks/useScreenSize';
 import {INITIAL_SEQUENCE_STATE, isPreviewFinished, reduceSequence} from '../../../../rules/puzzles/sequence';
 import {HUES} from '../../../../styles/colors';
@@ -14,7 +13,8 @@ import type {BoardProps} from '../BoardProps';
 import {getRectStyle, type Rect} from '../Puzzle/geometry';
 import {PuzzleFrame} from '../Puzzle/PuzzleFrame';
 import {PuzzleTip} from '../Puzzle/PuzzleTip';
-import {MISTAKE_DURATION_MS, usePuzzle} from '../Puzzle/usePuzzle';
+import {useMistakeTimeout} from '../Puzzle/useMistakeTimeout';
+import {usePuzzle} from '../Puzzle/usePuzzle';
 import {getSequenceLayout} from './getSequenceLayout';
 import {NumberedSlots} from './NumberedSlots';
 import {PreviewStep} from './PreviewStep';
@@ -32,7 +32,7 @@ export function SequenceBoard(props: BoardProps<SequenceQuestion>): ReactElement
     const isRecalling = isPreviewFinished(state, question);
     const tip = t(isRecalling ? 'puzzle.sequence.recallTip' : 'puzzle.sequence.previewTip');
 
-    usePausableTimeout(() => dispatch({type: 'clearMistake'}), wrongFoodId ? MISTAKE_DURATION_MS : null, isPaused);
+    useMistakeTimeout(dispatch, wrongFoodId !== null, isPaused);
     useAnnouncement(isRecalling ? tip : null);
 
     function finishPreviewStep(): void {
