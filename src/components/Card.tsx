@@ -4,7 +4,7 @@ import {COLORS, type Hue, HUES} from '../styles/colors';
 import {BORDER_WIDTH, EDGE_HEIGHT, RADII} from '../styles/metrics';
 
 /** 'plain' and 'muted' ignore the hue. 'outlined' marks a selection or an outcome. */
-export type CardVariant = 'plain' | 'muted' | 'tint' | 'outlined' | 'solid';
+type CardVariant = 'plain' | 'muted' | 'tint' | 'outlined' | 'solid';
 
 export type CardAppearance = {
     variant?: CardVariant;

@@ -1,10 +1,10 @@
 import type {ReactElement, ReactNode} from 'react';
-import {Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle} from 'react-native';
+import {Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle} from 'react-native';
 import {useGuardedPress} from '../hooks/useGuardedPress';
 import {Card, type CardAppearance} from './Card';
 
 type Props = CardAppearance &
-    Pick<PressableProps, 'testID' | 'role' | 'aria-checked' | 'aria-selected' | 'hitSlop'> & {
+    Pick<PressableProps, 'testID' | 'role' | 'aria-checked' | 'aria-selected'> & {
         /** The accessibility label. */
         label: string;
         isDisabled?: boolean;

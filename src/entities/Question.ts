@@ -43,7 +43,7 @@ export type ConnectQuestion = {kind: 'connect'; targetIds: string[]; pictureIds:
 /** `targetIds` is the order to recall; `pictureIds` is the order in which the same foods are offered. */
 export type SequenceQuestion = {kind: 'sequence'; targetIds: string[]; pictureIds: string[]};
 
-export type HostQuestion = {kind: 'host'; targetId: string};
+type HostQuestion = {kind: 'host'; targetId: string};
 
 export type OptionQuestion = NameQuestion | PhotoQuestion | SameQuestion | OddOneQuestion;
 

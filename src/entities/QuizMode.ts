@@ -18,7 +18,7 @@ export const MODE_IDS = [
 
 export type ModeId = (typeof MODE_IDS)[number];
 
-export type ModeKind = 'image' | 'voice' | 'puzzle' | 'memory' | 'multiplayer' | 'host';
+type ModeKind = 'image' | 'voice' | 'puzzle' | 'memory' | 'multiplayer' | 'host';
 
 export type QuizMode = {
     id: ModeId;

@@ -13,6 +13,6 @@ export type ModeSessionConfig = {
     questionCount: number;
 };
 
-export type LevelSessionConfig = LevelKey & {kind: 'level'};
+type LevelSessionConfig = LevelKey & {kind: 'level'};
 
 export type SessionConfig = ModeSessionConfig | LevelSessionConfig;

@@ -8,7 +8,7 @@ const TABLET_MIN_SHORT_SIDE = 600;
 const SCALES = {compact: 0.87, regular: 1, tablet: 1.3};
 const GAPS = {compact: SPACING.small, regular: SPACING.medium, tablet: SPACING.screen};
 
-export type SizeClass = keyof typeof SCALES;
+type SizeClass = keyof typeof SCALES;
 
 type ScreenSize = Size & {
     sizeClass: SizeClass;

@@ -1,6 +1,6 @@
 import type {Language} from '../entities/Language';
 
-export type TranscriptAffixes = {
+type TranscriptAffixes = {
     /** Hesitations and sentence openings, as in "um, it's". */
     openings: string[];
     /** Articles, numerals and measure words. */

@@ -11,7 +11,7 @@ import {getModeCriteria, planLevelSession, planModeSession} from '../rules/sessi
 import type {RootState} from './createStore';
 import {selectProfile} from './profileSelectors';
 
-export type ModeAvailability = {isPlayable: boolean; eligibleCount: number};
+type ModeAvailability = {isPlayable: boolean; eligibleCount: number};
 
 export const selectModeAvailability = createSelector(
     [

@@ -5,7 +5,7 @@ import type {PreviewPage} from './PreviewPage';
 import {getCenter, TouchDrag} from './TouchDrag';
 
 /** The ids of the foods pictured within `locator`, in document order. */
-export function getPicturedFoodIds(locator: Locator) {
+function getPicturedFoodIds(locator: Locator) {
     return locator
         .getByTestId(/^food-/)
         .evaluateAll(images => images.map(image => String(image.dataset.testid).replace('food-', '')));

@@ -22,23 +22,21 @@ const DEVICES = [
 const LANGUAGES = (process.env.SCREENSHOT_LANGUAGES ?? 'en,fr,ja').split(',');
 const ENTRANCE_DURATION_MS = 600;
 
-type SceneOptions = {records?: Records & {profile?: object}; isLandscape?: boolean};
+type SceneOptions = {records?: Records & {profile?: object}};
 type SaveScreenshot = (stateName: string, delayMs?: number) => Promise<void>;
 
 /** Runs `playScene` on each device in each language; it saves build/screenshots/<device>-<language>/<state>.png. */
 export function defineScene(
     sceneName: string,
-    {records, isLandscape}: SceneOptions,
+    {records}: SceneOptions,
     playScene: (app: PreviewPage, saveScreenshot: SaveScreenshot, rotateDevice: () => Promise<void>) => Promise<void>,
 ) {
     for (const {name, width, height, portraitInsets, landscapeInsets} of DEVICES) {
         for (const language of LANGUAGES) {
             test(`${sceneName} ${name}-${language}`, async ({page}) => {
-                await page.setViewportSize(isLandscape ? {width: height, height: width} : {width, height});
+                await page.setViewportSize({width, height});
                 const devTools = await page.context().newCDPSession(page);
-                await devTools.send('Emulation.setSafeAreaInsetsOverride', {
-                    insets: isLandscape ? landscapeInsets : portraitInsets,
-                });
+                await devTools.send('Emulation.setSafeAreaInsetsOverride', {insets: portraitInsets});
                 const profile = {uiLanguage: language, targetLanguage: language, ...records?.profile};
                 const app = await PreviewPage.launchApp(page, {...records, profile});
 

@@ -1,19 +1,19 @@
 import type {ReactElement} from 'react';
 import Svg, {Path} from 'react-native-svg';
 import {useScreenSize} from '../../hooks/useScreenSize';
-import {type Hue, HUES} from '../../styles/colors';
+import {HUES} from '../../styles/colors';
 import {Confetti} from '../motion/Confetti';
 
-type Props = {height: number; hue: Hue; hasConfetti: boolean};
+type Props = {height: number; hasConfetti: boolean};
 
 /** The tinted arc at the top of a result screen. */
-export function ResultBackdrop({height, hue, hasConfetti}: Props): ReactElement {
+export function ResultBackdrop({height, hasConfetti}: Props): ReactElement {
     const {width} = useScreenSize();
 
     return (
         <>
             <Svg width={width} height={height} viewBox="0 0 100 100" preserveAspectRatio="none">
-                <Path d="M0 0H100V66Q50 134 0 66Z" fill={HUES[hue].tint} />
+                <Path d="M0 0H100V66Q50 134 0 66Z" fill={HUES.yellow.tint} />
             </Svg>
             {hasConfetti && <Confetti height={height * 0.92} />}
         </>

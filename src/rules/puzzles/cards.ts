@@ -3,7 +3,7 @@ import {findAnswer, type PuzzleAnswer} from './PuzzleAnswer';
 
 const MAX_MISS_COUNT = 1;
 
-export type CardsState = {
+type CardsState = {
     /** One per matched pair. */
     answers: PuzzleAnswer[];
     /** The unmatched cards that are face up: none, the first card of a turn, or a mismatched two. */
@@ -14,7 +14,7 @@ export type CardsState = {
     missCounts: Partial<Record<string, number>>;
 };
 
-export type CardsAction = {type: 'flipCard'; cardIndex: number} | {type: 'clearMismatch'};
+type CardsAction = {type: 'flipCard'; cardIndex: number} | {type: 'clearMismatch'};
 
 export const INITIAL_CARDS_STATE: CardsState = {answers: [], faceUpIndexes: [], seenIndexes: [], missCounts: {}};
 

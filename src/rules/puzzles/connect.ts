@@ -15,7 +15,7 @@ export type ConnectState = {
     wrongConnection: Connection | null;
 };
 
-export type ConnectAction =
+type ConnectAction =
     | {type: 'selectItem' | 'tapItem'; item: ConnectItem}
     | {type: 'connectItems'; source: ConnectItem; target: ConnectItem}
     | {type: 'clearMistake'};

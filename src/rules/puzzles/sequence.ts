@@ -10,7 +10,7 @@ export type SequenceState = {
     wrongFoodId: string | null;
 };
 
-export type SequenceAction =
+type SequenceAction =
     {type: 'finishPreviewStep'; previewIndex: number} | {type: 'tapPicture'; foodId: string} | {type: 'clearMistake'};
 
 export const INITIAL_SEQUENCE_STATE: SequenceState = {answers: [], previewIndex: -1, wrongFoodId: null};

@@ -45,7 +45,7 @@ export function QuizResultScreen(): ReactElement {
     useResultAnnouncement(headline);
 
     return (
-        <Screen backdrop={<ResultBackdrop height={paddingTop + heroHeight} hue="yellow" hasConfetti={hasConfetti} />}>
+        <Screen backdrop={<ResultBackdrop height={paddingTop + heroHeight} hasConfetti={hasConfetti} />}>
             <ScrollArea>
                 <ResultHero starCount={starCount} height={heroHeight} completedTrack={completedTrack} />
                 {levelOutcome && (
