@@ -1,8 +1,8 @@
 import type {AppStore} from '../../src/store/createStore';
+import {addTeamPoints, markAnswerRevealed} from '../../src/store/liveSessionSlice';
 import {
     continueMasterSession,
     finishMasterSession,
-    markAnswerRevealed,
     showNextFood,
     startMasterSession,
 } from '../../src/store/masterThunks';

@@ -6,6 +6,7 @@ import {useFoodLabels} from '../../hooks/useFoodLabels';
 import {useSpeech} from '../../hooks/useSpeech';
 import {useServices} from '../../services/useServices';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {markAnswerRevealed} from '../../store/liveSessionSlice';
 import {showNextFood} from '../../store/masterThunks';
 import {selectCurrentTargetId, selectLiveSession} from '../../store/sessionSelectors';
 import {useThrottledPress} from './useThrottledPress';

@@ -9,6 +9,7 @@ import {useScoreLabel} from '../../hooks/useScoreLabel';
 import {useScreenSize} from '../../hooks/useScreenSize';
 import {useSound} from '../../hooks/useSound';
 import {useAppDispatch} from '../../store/hooks';
+import {addTeamPoints} from '../../store/liveSessionSlice';
 import {COLORS, HUES} from '../../styles/colors';
 import {RADII, SPACING} from '../../styles/metrics';
 import {TEAM_STYLES} from './teamStyles';
