@@ -1,6 +1,6 @@
-import {createContext, type ReactElement, type ReactNode, useContext, useMemo} from 'react';
+import {createContext, useContext, useMemo, useState, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {type Size, SPACING} from '../styles/metrics';
+import {SPACING, type Size} from '../styles/metrics';
 import {useLayoutSize} from './useLayoutSize';
 
 const COMPACT_MAX_LONG_SIDE = 700;
@@ -26,19 +26,25 @@ function getSizeClass({width, height}: Size): SizeClass {
     return Math.max(width, height) <= COMPACT_MAX_LONG_SIDE ? 'compact' : 'regular';
 }
 
-function getScreenSize(size: Size): ScreenSize {
-    const sizeClass = getSizeClass(size);
+function getScreenSize(size: Size, sizeClass: SizeClass): ScreenSize {
     return {...size, sizeClass, isLandscape: size.width > size.height, scale: SCALES[sizeClass], gap: GAPS[sizeClass]};
 }
 
-const ScreenSizeContext = createContext(getScreenSize({width: 0, height: 0}));
+const ScreenSizeContext = createContext(getScreenSize({width: 0, height: 0}, 'compact'));
 
 /** Measures the screen itself, which is smaller than the window above a tab bar. */
 export function ScreenSizeProvider({children}: {children: ReactNode}): ReactElement {
     const windowSize = useWindowDimensions();
     const [measuredSize, handleLayout] = useLayoutSize();
+    // Android's keyboard shrinks the screen, so the size class uses the largest height measured at this width.
+    const [fullSize, setFullSize] = useState<Size | null>(null);
+    if (measuredSize && (measuredSize.width !== fullSize?.width || measuredSize.height > fullSize.height)) {
+        setFullSize(measuredSize);
+    }
+
     const {width, height} = measuredSize ?? windowSize;
-    const screenSize = useMemo(() => getScreenSize({width, height}), [width, height]);
+    const sizeClass = getSizeClass(fullSize ?? windowSize);
+    const screenSize = useMemo(() => getScreenSize({width, height}, sizeClass), [width, height, sizeClass]);
 
     return (
         <View style={styles.root} onLayout={handleLayout}>

@@ -68,7 +68,7 @@ export const TeamScoreCard = memo(({teamIndex, name, score, isStacked}: Props): 
                     hue={hue}
                     radius={RADII.small}
                     onPress={addPoint}
-                    style={[styles.addButton, {minWidth: 62 * scale}]}
+                    style={[isStacked && styles.addButton, {minWidth: 62 * scale}]}
                     faceStyle={styles.addButtonFace}>
                     <AppText variant="button" language="en" color={COLORS.textOnFill}>
                         +1
@@ -84,6 +84,7 @@ const styles = StyleSheet.create({
     row: {flexDirection: 'row', alignItems: 'center'},
     flexible: {flex: 1},
     buttons: {flexDirection: 'row', gap: SPACING.small},
+    // In the row layout Yoga would widen the auto-sized parent over the name.
     addButton: {flexGrow: 1},
     addButtonFace: {alignItems: 'center', justifyContent: 'center'},
 });
