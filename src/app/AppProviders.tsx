@@ -1,8 +1,8 @@
 import {ThemeProvider} from '@rneui/themed';
-import {type ReactElement, type ReactNode, useMemo} from 'react';
+import {useMemo, type ReactElement, type ReactNode} from 'react';
 import {I18nextProvider} from 'react-i18next';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
-import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider as StoreProvider} from 'react-redux';
 import {ScreenSizeProvider} from '../hooks/useScreenSize';
 import type {Navigator} from '../navigation/Navigator';
@@ -20,7 +20,7 @@ export function AppProviders({app, navigator, children}: Props): ReactElement {
 
     return (
         <GestureHandlerRootView>
-            <SafeAreaProvider>
+            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
                 <StoreProvider store={app.store}>
                     <ServicesContext value={app.services}>
                         <NavigatorContext value={screenNavigator}>

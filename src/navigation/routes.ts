@@ -48,5 +48,5 @@ export function getOrientation(routeName: RouteName): Orientation {
 
 /** On these screens the system's Back calls `onBack` and does not navigate. */
 export function isBackIntercepted(routeName: RouteName): boolean {
-    return routeName === 'Quiz/Play' || routeName === 'Duel/Play' || routeName === 'QuizMaster/Play';
+    return ['Quiz/Play', 'Duel/Play', 'QuizMaster/Play', 'Settings/Menu'].includes(routeName);
 }

@@ -5,6 +5,14 @@ import {createScreenLayout, createStackLayout, createTabsLayout, MAIN_STACK_ID} 
 
 const HARDWARE_BACK_BUTTON_ID = 'RNN.hardwareBackButton';
 
+// Learn by Category starts a quiz with no Quiz List in the stack, so there may be none to pop to.
+async function resetToQuizList(): Promise<void> {
+    const options = {animations: {setStackRoot: {enabled: false}}};
+    const layouts = [createScreenLayout({name: 'Home'}), createScreenLayout({name: 'Quiz/List'}, options)];
+    await Navigation.setStackRoot(MAIN_STACK_ID, layouts);
+    await Navigation.dismissAllModals();
+}
+
 export function createNativeNavigator(componentId: string, {trackTransition}: TransitionTracker): Navigator {
     return {
         pushScreen: route => trackTransition(Navigation.push(componentId, createScreenLayout(route))),
@@ -18,12 +26,7 @@ export function createNativeNavigator(componentId: string, {trackTransition}: Tr
             Navigation.popToRoot(MAIN_STACK_ID, {animations: {pop: {enabled: false}}});
             trackTransition(Navigation.dismissAllModals());
         },
-        returnToQuizList() {
-            // Learn by Category starts a quiz with no Quiz List in the stack, so there may be none to pop to.
-            const layouts = [createScreenLayout({name: 'Home'}), createScreenLayout({name: 'Quiz/List'})];
-            Navigation.setStackRoot(MAIN_STACK_ID, layouts);
-            trackTransition(Navigation.dismissAllModals());
-        },
+        returnToQuizList: () => trackTransition(resetToQuizList()),
         addListener({onAppear, onDisappear, onBack}) {
             const subscription = Navigation.events().registerComponentListener(
                 {

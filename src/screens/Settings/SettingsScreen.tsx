@@ -1,10 +1,11 @@
-import {type ReactElement, useState} from 'react';
+import {useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {ScrollArea} from '../../components/ScrollArea';
 import {Section} from '../../components/Section';
 import {FOODS} from '../../data/foods';
+import {useNavigator} from '../../navigation/useNavigator';
 import {useAppSelector} from '../../store/hooks';
 import {selectLearnedFoodIds} from '../../store/learningSelectors';
 import {selectProfile} from '../../store/profileSelectors';
@@ -21,9 +22,18 @@ import {RowIcon} from './rows/RowIcon';
 
 export function SettingsScreen(): ReactElement {
     const {t} = useTranslation();
+    const navigator = useNavigator();
     const {imageStyle} = useAppSelector(selectProfile);
     const learnedCount = useAppSelector(selectLearnedFoodIds).size;
     const [isResetDialogOpen, setIsResetDialogOpen] = useState(false);
+
+    useEffect(
+        () =>
+            navigator.addListener({
+                onBack: isResetDialogOpen ? () => setIsResetDialogOpen(false) : navigator.dismissModal,
+            }),
+        [navigator, isResetDialogOpen],
+    );
 
     return (
         <Screen dialog={isResetDialogOpen && <ResetDialog onClose={() => setIsResetDialogOpen(false)} />}>

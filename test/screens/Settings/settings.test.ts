@@ -1,9 +1,9 @@
 import {act, screen} from '@testing-library/react-native';
 import {version} from '../../../package.json';
 import {getFoodImage} from '../../../src/data/foodImages';
-import {getScreen, renderApp} from '../../app/renderApp';
+import {advanceTime, getScreen, renderApp} from '../../app/renderApp';
 import {openSettings, selectSetting} from '../../app/settingsActions';
-import {pressControl} from '../../app/userActions';
+import {pressControl, pressSystemBack} from '../../app/userActions';
 
 async function renderSettings(profile = {}) {
     const services = await renderApp({profile});
@@ -115,4 +115,23 @@ it('states the package version in About', async () => {
     await pressControl('About and privacy');
 
     expect(getScreen().getByText(`Version ${version}`)).toBeOnTheScreen();
+});
+
+it('closes only the reset dialog on the system Back button', async () => {
+    await renderSettings();
+    await pressControl('Reset Progress');
+
+    pressSystemBack();
+    await advanceTime(0);
+
+    expect(getScreen().getByRole('heading', {name: 'Settings'})).toBeOnTheScreen();
+});
+
+it('returns to Home on the system Back button', async () => {
+    await renderSettings();
+
+    pressSystemBack();
+    await advanceTime(0);
+
+    expect(getScreen().getByRole('heading', {name: 'Peekaberry'})).toBeOnTheScreen();
 });
