@@ -1,12 +1,15 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import {getFoodIds} from '../../rules/questions';
 import {useAppSelector} from '../../store/hooks';
 import {selectLiveSession} from '../../store/sessionSelectors';
 import {FoodImage} from '../FoodImage';
 
-/** iOS decodes WebP asynchronously. Mounting the next question's images invisibly has them ready when it shows. */
-export function NextImagesPreloader(): ReactElement {
+/**
+ * Mounts the next question's images invisibly, which fills Android's image cache. iOS caches no bundled WebP, so there
+ * it renders nothing.
+ */
+export function NextImagesPreloader(): ReactElement | null {
     const imageStyle = useAppSelector(state => selectLiveSession(state).imageStyle);
     const nextQuestion = useAppSelector(state => {
         const {questions, questionIndex} = selectLiveSession(state);
@@ -14,6 +17,9 @@ export function NextImagesPreloader(): ReactElement {
     });
     const foodIds = nextQuestion ? getFoodIds(nextQuestion) : [];
 
+    if (Platform.OS === 'ios') {
+        return null;
+    }
     return (
         <View style={styles.hidden}>
             {foodIds.map(foodId => (

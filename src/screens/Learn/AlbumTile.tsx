@@ -17,7 +17,7 @@ export function AlbumTile({foodId, onPress}: Props): ReactElement {
     return (
         <PressableCard label={label} onPress={onPress} style={styles.tile} faceStyle={styles.face}>
             <View style={styles.picture}>
-                <FoodImage foodId={foodId} variant={imageStyle} size="100%" />
+                <FoodImage foodId={foodId} variant={imageStyle} size="100%" resizeMethod="resize" />
             </View>
             <View style={styles.name}>
                 <AlbumTileName {...name} />

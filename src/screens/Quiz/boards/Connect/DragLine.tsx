@@ -1,10 +1,16 @@
 import {useImperativeHandle, useState, type ReactElement, type Ref} from 'react';
-import {Circle} from 'react-native-svg';
+import {Animated, StyleSheet, useAnimatedValue, View, type ViewStyle} from 'react-native';
+import {useScreenSize} from '../../../../hooks/useScreenSize';
+import {useTimedValue} from '../../../../hooks/useTimedValue';
 import {HUES} from '../../../../styles/colors';
-import type {Point} from '../../../../styles/metrics';
-import {Curve, Dot, LineLayer} from './lineShapes';
+import {RADII, type Point} from '../../../../styles/metrics';
+import {getRectStyle} from '../Puzzle/geometry';
+import {LINE_WIDTH} from './lineShapes';
 
-const HALO_RADIUS = 24;
+const HALO_SIZE = 48;
+/** The bar's layout width, which `scaleX` stretches to the line's length. */
+const BAR_LENGTH = 100;
+const FADE_DURATION_MS = 50;
 
 export type DragLineHandle = {
     /** Null hides the line. */
@@ -13,19 +19,56 @@ export type DragLineHandle = {
 
 type Props = {start: Point; ref: Ref<DragLineHandle>};
 
-/** The line under the finger. It holds its own end point, so a move renders nothing else. */
-export function DragLine({start, ref}: Props): ReactElement | null {
-    const [end, setEnd] = useState<Point | null>(null);
+function getCenteredStyle({x, y}: Point, width: number, height: number): ViewStyle {
+    return getRectStyle({left: x - width / 2, top: y - height / 2, width, height});
+}
 
-    useImperativeHandle(ref, () => ({setEnd}), []);
+/** The line under the finger, made of transformed views: Android reallocates an SVG's bitmap on every change. */
+export function DragLine({start, ref}: Props): ReactElement | null {
+    const lineWidth = LINE_WIDTH * useScreenSize().scale;
+    const [isVisible, setIsVisible] = useState(false);
+    const length = useAnimatedValue(0);
+    const angle = useAnimatedValue(0);
+    // Sharing a style with `opacity` moves `length` and `angle` to the native driver, where `setValue` bypasses React.
+    const opacity = useTimedValue(isVisible ? 1 : 0, {durationMs: FADE_DURATION_MS});
+
+    useImperativeHandle(ref, () => ({
+        setEnd(end) {
+            setIsVisible(end !== null);
+            if (end) {
+                length.setValue(Math.hypot(end.x - start.x, end.y - start.y));
+                angle.setValue(Math.atan2(end.y - start.y, end.x - start.x));
+            }
+        },
+    }));
+
+    if (!isVisible) {
+        return null;
+    }
+
+    const rotate = angle.interpolate({inputRange: [-Math.PI, Math.PI], outputRange: ['-180deg', '180deg']});
+    const scaleX = length.interpolate({inputRange: [0, BAR_LENGTH], outputRange: [0, 1]});
+    const barMotion = {opacity, transform: [{rotate}, {scaleX}, {translateX: BAR_LENGTH / 2}]};
+    const haloMotion = {opacity, transform: [{rotate}, {translateX: length}]};
 
     return (
-        end && (
-            <LineLayer>
-                <Circle cx={end.x} cy={end.y} r={HALO_RADIUS} fill={HUES.blue.fill} fillOpacity={0.2} />
-                <Curve start={start} end={end} color={HUES.blue.fill} />
-                <Dot center={start} color={HUES.blue.fill} />
-            </LineLayer>
-        )
+        <View aria-hidden style={[StyleSheet.absoluteFill, styles.layer]}>
+            <Animated.View style={[getCenteredStyle(start, BAR_LENGTH, lineWidth), styles.bar, barMotion]} />
+            <Animated.View style={[getCenteredStyle(start, HALO_SIZE, HALO_SIZE), styles.halo, haloMotion]}>
+                <View style={[styles.dot, {width: lineWidth * 2, height: lineWidth * 2}]} />
+            </Animated.View>
+        </View>
     );
 }
+
+const styles = StyleSheet.create({
+    layer: {zIndex: 1, pointerEvents: 'none'},
+    bar: {backgroundColor: HUES.blue.fill},
+    halo: {
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: RADII.round,
+        backgroundColor: `${HUES.blue.fill}33`,
+    },
+    dot: {borderRadius: RADII.round, backgroundColor: HUES.blue.fill},
+});

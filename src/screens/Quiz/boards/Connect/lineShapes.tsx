@@ -5,7 +5,7 @@ import {useScreenSize} from '../../../../hooks/useScreenSize';
 import {COLORS} from '../../../../styles/colors';
 import type {Point} from '../../../../styles/metrics';
 
-const LINE_WIDTH = 7;
+export const LINE_WIDTH = 7;
 const DOT_RADIUS = 9;
 
 /** An SVG canvas over all the cards, which takes no touches. */
