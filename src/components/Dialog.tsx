@@ -1,5 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {useScreenPadding} from '../hooks/useScreenPadding';
 import {useScreenSize} from '../hooks/useScreenSize';
 import {COLORS} from '../styles/colors';
@@ -26,8 +27,15 @@ export function Dialog({title, toyFoodId, children}: Props): ReactElement {
     const {height, scale, gap} = useScreenSize();
     const toySize = height < TOY_MIN_SCREEN_HEIGHT ? 0 : TOY_SIZE * scale;
 
+    useAnnouncement(title);
+
     return (
-        <View role="dialog" aria-modal aria-label={title} style={[StyleSheet.absoluteFill, styles.scrim]}>
+        <View
+            role="dialog"
+            aria-modal
+            accessibilityViewIsModal
+            aria-label={title}
+            style={[StyleSheet.absoluteFill, styles.scrim]}>
             <ScrollView alwaysBounceVertical={false} contentContainerStyle={[styles.content, padding]}>
                 <PopIn style={[styles.panel, {gap, maxWidth: WIDTH * scale, marginTop: toySize / 2}]}>
                     {toySize > 0 && (

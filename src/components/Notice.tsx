@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useScreenSize} from '../hooks/useScreenSize';
-import {type Hue, HUES} from '../styles/colors';
+import {HUES, type Hue} from '../styles/colors';
 import {RADII, SPACING} from '../styles/metrics';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
@@ -13,7 +13,7 @@ export function Notice({text, hue}: Props): ReactElement {
     const {scale} = useScreenSize();
 
     return (
-        <View aria-live="polite" style={[styles.notice, {backgroundColor: HUES[hue].tint}]}>
+        <View style={[styles.notice, {backgroundColor: HUES[hue].tint}]}>
             <Icon name="circle-info" size={18 * scale} color={HUES[hue].text} />
             <AppText variant="label" color={HUES[hue].text}>
                 {text}

@@ -7,7 +7,7 @@ import {useSpeech} from './useSpeech';
 
 type AnswerFeedback = {
     /** Plays the answer's sound, announces the outcome to a screen reader and speaks the food's name. */
-    playFeedback: (foodId: string, isCorrect: boolean) => Promise<void>;
+    playFeedback: (foodId: string, isCorrect: boolean, playerName?: string) => Promise<void>;
     isSpeaking: boolean;
 };
 
@@ -19,11 +19,12 @@ export function useAnswerFeedback(): AnswerFeedback {
     const getFoodLabels = useFoodLabels();
     const [pendingSpeechCount, setPendingSpeechCount] = useState(0);
 
-    async function playFeedback(foodId: string, isCorrect: boolean): Promise<void> {
+    async function playFeedback(foodId: string, isCorrect: boolean, playerName?: string): Promise<void> {
         const {name} = getFoodLabels(foodId);
         const outcome = isCorrect ? 'correct' : 'wrong';
+        const outcomeText = t(`play.announcement.${outcome}`, {name: name.text});
         playSound(outcome);
-        accessibility.announceText(t(`play.announcement.${outcome}`, {name: name.text}));
+        accessibility.announceText(playerName ? `${playerName}, ${outcomeText}` : outcomeText);
         setPendingSpeechCount(count => count + 1);
         await narratePhrases([name]);
         setPendingSpeechCount(count => count - 1);

@@ -6,9 +6,9 @@ import {IconBadge} from '../IconBadge';
 
 const BADGES = {correct: {icon: 'check', hue: 'green'}, wrong: {icon: 'xmark', hue: 'red'}} as const;
 
-type Props = {outcome: Outcome; style?: StyleProp<ViewStyle>};
+type Props = {outcome: Outcome; size?: number; style?: StyleProp<ViewStyle>};
 
-export function OutcomeBadge({outcome, style}: Props): ReactElement {
+export function OutcomeBadge({outcome, size = 34, style}: Props): ReactElement {
     const {scale} = useScreenSize();
-    return <IconBadge {...BADGES[outcome]} size={34 * scale} style={style} />;
+    return <IconBadge {...BADGES[outcome]} size={size * scale} style={style} />;
 }

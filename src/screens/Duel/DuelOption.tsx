@@ -4,7 +4,8 @@ import {FoodName} from '../../components/FoodName';
 import {MultiTouchCard} from '../../components/MultiTouchCard';
 import {OptionMotion} from '../../components/play/OptionMotion';
 import {OptionPicture} from '../../components/play/OptionPicture';
-import {OPTION_APPEARANCES, type OptionState} from '../../components/play/optionState';
+import {getOptionOutcome, OPTION_APPEARANCES, type OptionState} from '../../components/play/optionState';
+import {OutcomeBadge} from '../../components/play/OutcomeBadge';
 import {useOptionLabel} from '../../components/play/useOptionLabel';
 import type {ImageStyle} from '../../entities/ImageStyle';
 import {useScreenSize} from '../../hooks/useScreenSize';
@@ -23,6 +24,7 @@ type Props = {
 export function DuelOption({foodId, optionIndex, imageStyle, state, isPaused, onTap}: Props): ReactElement {
     const {sizeClass} = useScreenSize();
     const label = useOptionLabel({foodId, optionIndex, state, isNameHidden: imageStyle !== null});
+    const outcome = getOptionOutcome(state);
 
     return (
         <OptionMotion optionIndex={optionIndex} state={state}>
@@ -41,11 +43,13 @@ export function DuelOption({foodId, optionIndex, imageStyle, state, isPaused, on
                     <FoodName foodId={foodId} variant={sizeClass === 'compact' ? 'section' : 'option'} isCentered />
                 )}
             </MultiTouchCard>
+            {!imageStyle && outcome && <OutcomeBadge outcome={outcome} size={26} style={styles.cornerBadge} />}
         </OptionMotion>
     );
 }
 
 const styles = StyleSheet.create({
     filled: {flexGrow: 1},
+    cornerBadge: {position: 'absolute', top: -6, right: -6},
     face: {justifyContent: 'center', paddingHorizontal: SPACING.tiny},
 });

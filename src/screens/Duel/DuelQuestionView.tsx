@@ -1,4 +1,5 @@
 import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import type {DuelSide} from '../../entities/DuelResult';
 import {useAnswerFeedback} from '../../hooks/useAnswerFeedback';
 import {useAutoAdvance} from '../../hooks/useAutoAdvance';
@@ -17,6 +18,7 @@ import {SideOptions} from './SideOptions';
 const OPTIONS_DELAY_MS = 1500;
 
 export function DuelQuestionView({isPaused}: {isPaused: boolean}): ReactElement {
+    const {t} = useTranslation();
     const dispatch = useAppDispatch();
     const question = useAppSelector(selectDuelQuestion);
     const imageStyle = useAppSelector(state => selectLiveSession(state).imageStyle);
@@ -32,7 +34,7 @@ export function DuelQuestionView({isPaused}: {isPaused: boolean}): ReactElement 
         const isAccepted = dispatch(recordDuelPoint(side, isFirstTap));
         if (isAccepted) {
             setScorer(side);
-            playFeedback(question.targetId, true);
+            playFeedback(question.targetId, true, t(`duel.side.${side}`));
         }
     }
 

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {CountdownRing} from '../../components/CountdownRing';
 import {Icon} from '../../components/Icon';
 import type {DuelSide} from '../../entities/DuelResult';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useScreenSize} from '../../hooks/useScreenSize';
 import {COLORS, HUES} from '../../styles/colors';
 import {RADII} from '../../styles/metrics';
@@ -16,6 +17,8 @@ export function SideLock({side, isPaused}: Props): ReactElement {
     const {t} = useTranslation();
     const {scale} = useScreenSize();
     const hue = SIDE_HUES[side];
+
+    useAnnouncement(`${t(`duel.side.${side}`)}, ${t('duel.locked')}`);
 
     return (
         <View style={[StyleSheet.absoluteFill, styles.overlay]}>

@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {FoodImage} from '../../components/FoodImage';
 import {IconButton} from '../../components/IconButton';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useScreenSize} from '../../hooks/useScreenSize';
 import {useTouchSize} from '../../hooks/useTouchSize';
 import {MAX_TEAM_NAME_LENGTH, type TeamNameError} from '../../rules/teams';
@@ -29,6 +30,9 @@ export function TeamNameField({teamIndex, name, error, onRename, onRemove}: Prop
     const {hue, toyFoodId} = TEAM_STYLES[teamIndex];
     const number = teamIndex + 1;
     const label = t('teams.nameLabel', {number});
+    const errorText = error && t(`teams.error.${error}`, {maxLength: MAX_TEAM_NAME_LENGTH});
+
+    useAnnouncement(errorText);
 
     return (
         <View style={[styles.card, {padding: gap, backgroundColor: HUES[hue].tint}]}>
@@ -53,9 +57,9 @@ export function TeamNameField({teamIndex, name, error, onRename, onRemove}: Prop
                 />
                 {onRemove && <IconButton icon="xmark" label={t('teams.remove', {number})} onPress={onRemove} />}
             </View>
-            {error && (
-                <AppText variant="label" role="alert" color={HUES.red.text}>
-                    {t(`teams.error.${error}`, {maxLength: MAX_TEAM_NAME_LENGTH})}
+            {errorText !== null && (
+                <AppText variant="label" color={HUES.red.text}>
+                    {errorText}
                 </AppText>
             )}
         </View>

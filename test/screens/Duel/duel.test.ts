@@ -1,6 +1,6 @@
-import {advanceTime, getScreen, renderApp} from '../../app/renderApp';
 import {getSide, startDuel, tapDuelOptions, waitForCountdown} from '../../app/duelActions';
-import {getStoredSession, pressControl, startQuiz} from '../../app/userActions';
+import {advanceTime, getScreen, renderApp} from '../../app/renderApp';
+import {getStoredSession, getTargetFood, pressControl, startQuiz} from '../../app/userActions';
 
 const LEFT_WRONG = {side: 'left', isCorrect: false};
 const LEFT_CORRECT = {side: 'left', isCorrect: true};
@@ -71,10 +71,26 @@ it('suspends a lock while paused', async () => {
     expect(getSide('left').getByLabelText('Locked for a moment')).toBeOnTheScreen();
 });
 
-it('celebrates and stores a tie', async () => {
-    const services = await finishDuel(5);
+it('announces which side is locked and which one scored', async () => {
+    const services = await renderApp();
+    await startDuel();
+    const targetName = getTargetFood(services).names.en;
+
+    await tapDuelOptions(services, LEFT_WRONG);
+    await tapDuelOptions(services, RIGHT_CORRECT);
+
+    expect(services.accessibility.announcements).toEqual(['Red, Locked for a moment', `Blue, Correct! ${targetName}`]);
+});
+
+it('celebrates a tie', async () => {
+    await finishDuel(5);
 
     expect(getScreen().getByRole('heading', {name: 'It’s a tie!'})).toBeOnTheScreen();
+});
+
+it('stores a tie', async () => {
+    const services = await finishDuel(5);
+
     expect(services.storage.getRecord('duelResults')).toMatchObject([{scoreLeft: 5, scoreRight: 5, winner: 'tie'}]);
 });
 

@@ -45,3 +45,12 @@ it('keeps the image style setting when a session uses another style', async () =
 
     expect(services.storage.getRecord('profile').imageStyle).toBe('realistic');
 });
+
+it('announces its notice to a screen reader', async () => {
+    const services = await renderApp();
+    await openSetup('Find the Odd One');
+
+    await pressControl('Berries');
+
+    expect(services.accessibility.announcements).toEqual(['Needs all categories']);
+});

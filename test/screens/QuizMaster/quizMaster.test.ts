@@ -95,3 +95,9 @@ it('keeps the scores on Keep Playing', async () => {
     expect(getScreen().getByLabelText('Question 1 of 10')).toBeOnTheScreen();
     expect(getScreen().getByLabelText('B, 1 point')).toBeOnTheScreen();
 });
+
+it('announces a team name error to a screen reader', async () => {
+    const services = await openTeams('A');
+
+    expect(services.accessibility.announcements).toEqual(['Another team has this name.']);
+});

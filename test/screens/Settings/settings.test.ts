@@ -135,3 +135,11 @@ it('returns to Home on the system Back button', async () => {
 
     expect(getScreen().getByRole('heading', {name: 'Peekaberry'})).toBeOnTheScreen();
 });
+
+it('announces the voice speed only after it changes', async () => {
+    const services = await renderSettings();
+
+    await pressControl('Faster voice');
+
+    expect(services.accessibility.announcements.filter(text => text.endsWith('×'))).toEqual(['1.25×']);
+});

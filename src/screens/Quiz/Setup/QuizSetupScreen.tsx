@@ -9,6 +9,7 @@ import {ScrollArea} from '../../../components/ScrollArea';
 import {Section} from '../../../components/Section';
 import {getMode} from '../../../data/modes';
 import type {ModeSessionConfig} from '../../../entities/SessionConfig';
+import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {useScreenSize} from '../../../hooks/useScreenSize';
 import {useStartSession} from '../../../hooks/useStartSession';
 import type {ScreenProps} from '../../../navigation/routes';
@@ -34,6 +35,10 @@ export function QuizSetupScreen({modeId, initialCategoryId}: ScreenProps<'Quiz/S
     const [questionCount, setQuestionCount] = useState(DEFAULT_QUESTION_COUNT);
     const {isPlayable, eligibleCount} = useAppSelector(state => selectModeAvailability(state, modeId, categoryId));
     const modeKind = getMode(modeId).kind;
+    const shortageNotice = eligibleCount < questionCount ? t('setup.fewerFoods', {foodCount: eligibleCount}) : null;
+    const notice = isPlayable ? shortageNotice : t('setup.needsAllCategories');
+
+    useAnnouncement(notice);
 
     function handleStart(): void {
         const config: ModeSessionConfig = {kind: 'mode', modeId, categoryId, imageStyle, questionCount};
@@ -66,10 +71,7 @@ export function QuizSetupScreen({modeId, initialCategoryId}: ScreenProps<'Quiz/S
                     )}
                 </Section>
             </ScrollArea>
-            {!isPlayable && <Notice hue="red" text={t('setup.needsAllCategories')} />}
-            {isPlayable && eligibleCount < questionCount && (
-                <Notice hue="yellow" text={t('setup.fewerFoods', {foodCount: eligibleCount})} />
-            )}
+            {notice !== null && <Notice hue={isPlayable ? 'yellow' : 'red'} text={notice} />}
             <Button label={t('setup.start')} icon="play" hue="green" isDisabled={!isPlayable} onPress={handleStart} />
         </Screen>
     );

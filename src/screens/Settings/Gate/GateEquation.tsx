@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
 import {Reaction} from '../../../components/motion/Reaction';
+import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {useScreenSize} from '../../../hooks/useScreenSize';
 import type {GateChallenge} from '../../../rules/parentGate';
 
@@ -15,13 +16,16 @@ type Props = {challenge: GateChallenge; answer: string; shakesOnMount: boolean};
 export function GateEquation({challenge, answer, shakesOnMount}: Props): ReactElement {
     const {t} = useTranslation();
     const {scale, gap} = useScreenSize();
+    const answerLabel = t('gate.answer', {answer});
+
+    useAnnouncement(answer === '' ? null : answerLabel);
 
     return (
         <Reaction outcome={shakesOnMount ? 'wrong' : null} style={[styles.row, {gap, marginTop: gap}]}>
             <AppText {...NUMBER_TEXT_PROPS} testID="gate-challenge">
                 {`${challenge.firstAddend} + ${challenge.secondAddend} =`}
             </AppText>
-            <View accessible aria-live="polite" aria-label={t('gate.answer', {answer})}>
+            <View accessible aria-label={answerLabel}>
                 <Card
                     variant="outlined"
                     style={{minWidth: 108 * scale, minHeight: 76 * scale}}

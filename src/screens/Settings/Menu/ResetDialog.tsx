@@ -9,7 +9,6 @@ import {MASCOT_FOOD_ID} from '../../../components/Mascot';
 import {INITIAL_PROFILE_PROGRESS} from '../../../entities/Profile';
 import {usePausableTimeout} from '../../../hooks/usePausableTimeout';
 import {useScreenSize} from '../../../hooks/useScreenSize';
-import {useServices} from '../../../services/useServices';
 import {resetProgress} from '../../../store/actions';
 import {useAppDispatch} from '../../../store/hooks';
 import {COLORS} from '../../../styles/colors';
@@ -28,7 +27,6 @@ const ERASED_DATA_ITEMS = [
 export function ResetDialog({onClose}: {onClose: () => void}): ReactElement {
     const {t} = useTranslation();
     const dispatch = useAppDispatch();
-    const {accessibility} = useServices();
     const {scale} = useScreenSize();
     const [isDone, setIsDone] = useState(false);
     const [canConfirm, setCanConfirm] = useState(false);
@@ -38,7 +36,6 @@ export function ResetDialog({onClose}: {onClose: () => void}): ReactElement {
     function handleConfirm(): void {
         dispatch(resetProgress());
         setIsDone(true);
-        accessibility.announceText(t('reset.done'));
     }
 
     if (isDone) {

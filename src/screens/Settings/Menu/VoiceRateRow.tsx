@@ -1,10 +1,11 @@
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {IconButton} from '../../../components/IconButton';
 import {MASCOT_FOOD_ID} from '../../../components/Mascot';
 import {MAX_VOICE_RATE, MIN_VOICE_RATE} from '../../../entities/Profile';
+import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {useFoodLabels} from '../../../hooks/useFoodLabels';
 import {useScreenSize} from '../../../hooks/useScreenSize';
 import {useSpeech} from '../../../hooks/useSpeech';
@@ -24,9 +25,14 @@ export function VoiceRateRow(): ReactElement {
     const {speakPhrases} = useSpeech();
     const getFoodLabels = useFoodLabels();
     const {voiceRate, uiLanguage} = useAppSelector(selectProfile);
+    const [hasChanged, setHasChanged] = useState(false);
+    const rateText = t('settings.voiceRateValue', {rate: voiceRate.toLocaleString(uiLanguage)});
+
+    useAnnouncement(hasChanged ? rateText : null);
 
     function changeRate(step: number): void {
         dispatch(changeSettings({voiceRate: voiceRate + step}));
+        setHasChanged(true);
         speakPhrases([getFoodLabels(MASCOT_FOOD_ID).name]);
     }
 
@@ -41,8 +47,8 @@ export function VoiceRateRow(): ReactElement {
                         isDisabled={voiceRate <= MIN_VOICE_RATE}
                         onPress={() => changeRate(-RATE_STEP)}
                     />
-                    <AppText variant="label" aria-live="polite" isCentered style={{minWidth: 48 * scale}}>
-                        {t('settings.voiceRateValue', {rate: voiceRate.toLocaleString(uiLanguage)})}
+                    <AppText variant="label" isCentered style={{minWidth: 48 * scale}}>
+                        {rateText}
                     </AppText>
                     <IconButton
                         icon="plus"
