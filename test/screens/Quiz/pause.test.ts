@@ -1,4 +1,5 @@
 import {act, fireEvent} from '@testing-library/react-native';
+import {pressInOneFrame} from '../../app/puzzleActions';
 import {advanceTime, getScreen, renderApp} from '../../app/renderApp';
 import {
     answerQuestions,
@@ -73,4 +74,14 @@ it('announces the pause menu to a screen reader', async () => {
     await pressControl('Pause');
 
     expect(services.accessibility.announcements).toEqual(['Paused']);
+});
+
+it('keeps an option enabled that was tapped in the same frame as Pause', async () => {
+    const services = await renderApp();
+    await startQuiz('Find the Photo');
+
+    await pressInOneFrame([getScreen().getByLabelText('Pause'), getOption(services, true)]);
+    await pressControl('Resume');
+
+    expect(getOption(services, true)).toBeEnabled();
 });

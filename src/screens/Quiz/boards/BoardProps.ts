@@ -9,6 +9,6 @@ export type BoardProps<BoardQuestion extends Question> = {
     imageStyle: ImageStyle;
     /** The options that hints removed. */
     removedOptionIds: string[];
-    /** Only the first call for a target food counts. */
-    onAnswer: (foodId: string, isCorrect: boolean) => void;
+    /** Returns false when the session rejects the answer: it is paused, or `foodId` already has one. */
+    onAnswer: (foodId: string, isCorrect: boolean) => boolean;
 };

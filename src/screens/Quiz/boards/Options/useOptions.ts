@@ -17,11 +17,12 @@ export function useOptions(props: BoardProps<OptionQuestion>): Option[] {
             return;
         }
         const nextSelectedIds = [...selectedIds, foodId];
-        setSelectedIds(nextSelectedIds);
-        if (!correctIds.includes(foodId)) {
-            onAnswer(question.targetId, false);
-        } else if (correctIds.every(correctId => nextSelectedIds.includes(correctId))) {
-            onAnswer(question.targetId, true);
+        const isCorrect = correctIds.includes(foodId);
+        const isPartialAnswer = isCorrect && correctIds.some(correctId => !nextSelectedIds.includes(correctId));
+        // `isPaused` is stale for a tap in the same frame as a pause, which the session rejects.
+        const isAccepted = isPartialAnswer || onAnswer(question.targetId, isCorrect);
+        if (isAccepted) {
+            setSelectedIds(nextSelectedIds);
         }
     }
 
