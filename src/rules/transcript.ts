@@ -30,13 +30,13 @@ function createAlternation(phrases: string[]): string {
     return `(?:${phrases.map(normalizeTranscript).join('|')})`;
 }
 
-/** Matches a whole normalised transcript that is one name of `food` with only the affixes of `language` around it. */
+/** Matches a whole normalised transcript that names `food` once or twice, with only the affixes of `language`. */
 export function createNamePattern(food: Food, language: Language): RegExp {
     const {openings, determiners, endings} = TRANSCRIPT_AFFIXES[language];
     const prefix = createAlternation([...openings, ...determiners]);
     const name = createAlternation([food.names[language], ...food.acceptedSpoken[language]]);
     const suffix = createAlternation(endings);
-    return new RegExp(`^${prefix}*${name}${suffix}*$`);
+    return new RegExp(`^(?:${prefix}*${name}${suffix}*){1,2}$`);
 }
 
 export function matchesFoodName(transcript: string, food: Food, language: Language): boolean {

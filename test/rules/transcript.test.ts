@@ -55,6 +55,15 @@ describe('matchesFoodName', () => {
         ['りんご。', 'ja'],
         ['蘋果', 'zh'],
         ['사과예요', 'ko'],
+        ['esa es una manzana', 'es'],
+        ['这个叫苹果', 'zh'],
+        ['一块苹果呢', 'zh'],
+        ['사과네요', 'ko'],
+        ['사과인데요', 'ko'],
+        ['りんごでーす', 'ja'],
+        ['りんごじゃん', 'ja'],
+        ['apple apple', 'en'],
+        ["Apple! It's an apple", 'en'],
     ])('accepts "%s" for apple in %s', (transcript, language) => {
         expect(matchesFoodName(transcript, getFood('apple'), language)).toBe(true);
     });
