@@ -18,6 +18,10 @@ export const addSoloAnswer = createAction<AnswerPayload & {isRated: boolean}>('s
 
 export const applyHint = createAction<{removedOptionId: string}>('session/applyHint');
 
-export const applySessionResult = createAction<{config: SessionConfig; result: SessionResult; timeMs: number}>(
-    'session/applyResult',
-);
+/** `isCounted` is true when the session adds to `finishedSessionCount`. */
+export const applySessionResult = createAction<{
+    config: SessionConfig;
+    result: SessionResult;
+    isCounted: boolean;
+    timeMs: number;
+}>('session/applyResult');

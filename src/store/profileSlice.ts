@@ -49,9 +49,9 @@ export const profileSlice = createSlice({
             .addCase(applyHint, profile => {
                 profile.coins -= HINT_COST;
             })
-            .addCase(applySessionResult, (profile, {payload: {config, result}}) => {
+            .addCase(applySessionResult, (profile, {payload: {config, result, isCounted}}) => {
                 profile.coins += result.coinsEarned;
-                profile.finishedSessionCount += 1;
+                profile.finishedSessionCount += isCounted ? 1 : 0;
                 if (config.kind === 'mode' && isSoloMode(getMode(config.modeId))) {
                     adjustDifficulty(profile);
                 }

@@ -74,8 +74,10 @@ export function finishSession(): AppThunk {
     return (dispatch, getState, {getTime}) => {
         const state = getState();
         if (selectActivePhase(state) !== null) {
-            const {config} = selectLiveSession(state);
-            dispatch(applySessionResult({config, result: selectSessionResult(state), timeMs: getTime()}));
+            const {config, questionIndex} = selectLiveSession(state);
+            // Quiz Master can finish on its first food, which must not shorten the beginner phase.
+            const isCounted = selectSessionMode(state).kind !== 'host' || questionIndex > 0;
+            dispatch(applySessionResult({config, result: selectSessionResult(state), isCounted, timeMs: getTime()}));
         }
     };
 }

@@ -68,6 +68,23 @@ it('counts a play without coins or stars after the last food', async () => {
     expect(store.getState()).toMatchObject({profile: {coins: 10}, modeBests: [{bestStars: 0, plays: 1}]});
 });
 
+it('does not count a session that finishes on its first food', async () => {
+    const {store} = await launchBerriesSession();
+
+    store.dispatch(finishMasterSession());
+
+    expect(store.getState().profile.finishedSessionCount).toBe(0);
+});
+
+it('counts a session that finishes on its second food', async () => {
+    const {store} = await launchBerriesSession();
+    store.dispatch(showNextFood());
+
+    store.dispatch(finishMasterSession());
+
+    expect(store.getState().profile.finishedSessionCount).toBe(1);
+});
+
 it('does not finish a session of another mode early', async () => {
     const {store} = await launchSession(QUIZ_CONFIG);
 
