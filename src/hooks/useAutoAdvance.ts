@@ -1,8 +1,7 @@
-import {useEffect, useState} from 'react';
 import type {Outcome} from '../entities/Outcome';
 import {useAppDispatch} from '../store/hooks';
 import {advanceQuestion} from '../store/sessionThunks';
-import {usePausableTimeout} from './usePausableTimeout';
+import {useTimeoutAfterSpeech} from './useTimeoutAfterSpeech';
 
 const FEEDBACK_DELAYS_MS = {correct: 1200, wrong: 2200};
 
@@ -16,13 +15,7 @@ type Options = {
 /** Advances once the feedback delay has passed and the name has been spoken. Mount its caller once per question. */
 export function useAutoAdvance({outcome, isPaused, isSpeaking}: Options): void {
     const dispatch = useAppDispatch();
-    const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
+    const delayMs = outcome && FEEDBACK_DELAYS_MS[outcome];
 
-    usePausableTimeout(() => setHasDelayElapsed(true), outcome && FEEDBACK_DELAYS_MS[outcome], isPaused);
-
-    useEffect(() => {
-        if (hasDelayElapsed && !isSpeaking && !isPaused) {
-            dispatch(advanceQuestion());
-        }
-    }, [hasDelayElapsed, isSpeaking, isPaused, dispatch]);
+    useTimeoutAfterSpeech(() => dispatch(advanceQuestion()), {delayMs, isPaused, isSpeaking});
 }

@@ -230,6 +230,18 @@ describe('Sequence Order', () => {
         expect(services.speechSynthesizer.spokenTexts).toEqual(['Remember the order!', ...getSequenceNames(services)]);
     });
 
+    it('shows the next food only after the name has been spoken', async () => {
+        const services = await startQuizWithTarget('Sequence Order', 'apple');
+        services.speechSynthesizer.holdUtterances();
+        await advanceTime(STEP_DURATION_MS);
+
+        await advanceTime(STEP_DURATION_MS);
+        expect(getScreen().getByLabelText(/^Number 1/)).toBeOnTheScreen();
+
+        await act(async () => services.speechSynthesizer.finishUtterance());
+        expect(getScreen().getByLabelText(/^Number 2/)).toBeOnTheScreen();
+    });
+
     it('can be finished after a wrong tap', async () => {
         const services = await startQuizWithTarget('Sequence Order', 'apple');
         const secondId = getStoredSession(services).questionIds[1];

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {FoodImage} from '../../../../components/FoodImage';
@@ -8,7 +8,8 @@ import {PicturePanel} from '../../../../components/PicturePanel';
 import type {ImageStyle} from '../../../../entities/ImageStyle';
 import {useAnnouncement} from '../../../../hooks/useAnnouncement';
 import {useFoodLabels} from '../../../../hooks/useFoodLabels';
-import {usePausableTimeout} from '../../../../hooks/usePausableTimeout';
+import {useTimeoutAfterSpeech} from '../../../../hooks/useTimeoutAfterSpeech';
+import {useServices} from '../../../../services/useServices';
 import {useSpokenName} from '../Puzzle/useSpokenName';
 
 const STEP_DURATION_MS = 1600;
@@ -25,14 +26,21 @@ type Props = {
 /** Shows, speaks and announces one food of the sequence. Mount it once per step. */
 export function PreviewStep({foodId, previewIndex, imageStyle, isTimerPaused, onTimeout}: Props): ReactElement {
     const {t} = useTranslation();
+    const {narrator} = useServices();
     const getFoodLabels = useFoodLabels();
+    const [isSpeaking, setIsSpeaking] = useState(true);
     const label = foodId
         ? t('puzzle.sequence.position', {number: previewIndex + 1, name: getFoodLabels(foodId).name.text})
         : t('puzzle.sequence.previewTip');
 
-    usePausableTimeout(onTimeout, STEP_DURATION_MS, isTimerPaused);
     useSpokenName(foodId);
     useAnnouncement(label);
+    useTimeoutAfterSpeech(onTimeout, {delayMs: STEP_DURATION_MS, isPaused: isTimerPaused, isSpeaking});
+
+    // The latest sequence is this food's name or, before the first food, the instruction.
+    useEffect(() => {
+        narrator.waitForSequence().then(() => setIsSpeaking(false));
+    }, [narrator]);
 
     return (
         <PicturePanel hue="blue" label={label}>
