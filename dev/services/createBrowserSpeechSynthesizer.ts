@@ -21,7 +21,7 @@ export function createBrowserSpeechSynthesizer(): SpeechSynthesizer {
                 speechSynthesis.speak(Object.assign(utterance, {voice, rate, onend: resolve, onerror: resolve}));
             });
         },
-        stopSpeaking: () => speechSynthesis.cancel(),
+        stopSpeaking: async () => speechSynthesis.cancel(),
         hasVoice: async language => findVoice(language) !== undefined,
     };
 }

@@ -9,7 +9,10 @@ export interface SpeechSynthesizer {
      * once when `language` has no voice. Never rejects and never stays pending.
      */
     speakText(utterance: Utterance): Promise<void>;
-    /** Also drops an utterance that is still waiting for the speech engine. */
-    stopSpeaking(): void;
+    /**
+     * Also drops an utterance that is still waiting for the speech engine. Resolves when the engine has stopped. Never
+     * rejects and never stays pending.
+     */
+    stopSpeaking(): Promise<void>;
     hasVoice(language: Language): Promise<boolean>;
 }

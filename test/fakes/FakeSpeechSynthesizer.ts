@@ -30,7 +30,7 @@ export class FakeSpeechSynthesizer implements SpeechSynthesizer {
         }
     }
 
-    stopSpeaking() {
+    async stopSpeaking() {
         this.finishUtterance();
     }
 

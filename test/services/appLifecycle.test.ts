@@ -59,3 +59,14 @@ it('stops reporting to a removed listener', () => {
 
     expect(listener).not.toHaveBeenCalled();
 });
+
+it('reports background on iOS while a permission request is pending', async () => {
+    setPlatform('ios');
+    const {permissions, listener} = setUpLifecycle();
+
+    const request = permissions.requestMicrophone();
+    emitAppState('background');
+    await request;
+
+    expect(listener).toHaveBeenCalledWith('background');
+});

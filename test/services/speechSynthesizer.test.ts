@@ -94,6 +94,22 @@ describe.each(['android', 'ios'] as const)('speech synthesizer on %s', platform 
         expect(ttsModule.stop).toHaveBeenCalledTimes(1);
     });
 
+    it.each([
+        {stopDelayMs: 100, expectedDelayMs: 100},
+        {stopDelayMs: 60000, expectedDelayMs: 500},
+    ])(
+        'resolves stopSpeaking after $expectedDelayMs ms when the engine takes $stopDelayMs ms',
+        async ({stopDelayMs, expectedDelayMs}) => {
+            ttsModule.stop.mockReturnValue(new Promise<void>(resolve => setTimeout(resolve, stopDelayMs)));
+            const startTime = Date.now();
+
+            const delay = synthesizer.stopSpeaking().then(() => Date.now() - startTime);
+            await jest.advanceTimersByTimeAsync(1000);
+
+            await expect(delay).resolves.toBe(expectedDelayMs);
+        },
+    );
+
     it('prefers the default region of the language', async () => {
         await speakText({language: 'en'});
 

@@ -1,4 +1,4 @@
-import {AppState} from 'react-native';
+import {AppState, Platform} from 'react-native';
 import type {AppLifecycle} from '../AppLifecycle';
 
 export function createAppLifecycle(isPermissionRequestPending: () => boolean): AppLifecycle {
@@ -6,7 +6,8 @@ export function createAppLifecycle(isPermissionRequestPending: () => boolean): A
         addListener: listener => {
             const subscription = AppState.addEventListener('change', state => {
                 // While the permission dialog is open, Android reports 'background' and iOS reports 'inactive'.
-                if (state === 'active' || (state === 'background' && !isPermissionRequestPending())) {
+                const isPermissionDialog = Platform.OS === 'android' && isPermissionRequestPending();
+                if (state === 'active' || (state === 'background' && !isPermissionDialog)) {
                     listener(state);
                 }
             });

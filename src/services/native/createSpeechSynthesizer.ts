@@ -15,6 +15,8 @@ type SpeechRequest = {
 const IOS_NORMAL_RATE = 0.5;
 const BASE_TIMEOUT_MS = 3000;
 const TIMEOUT_PER_CHARACTER_MS = 300;
+/** An engine that is still initialising holds up the queue. */
+const STOP_TIMEOUT_MS = 500;
 
 /** An upper bound on the duration, for an engine that never reports the end of an utterance. */
 function getTimeoutMs({text, rate}: Utterance): number {
@@ -51,15 +53,23 @@ export function createSpeechSynthesizer(): SpeechSynthesizer {
         }
     }
 
-    function stopSpeaking(): void {
+    function cancelUtterance(): void {
         if (pendingRequest) {
             finishRequest(pendingRequest);
         }
         queue.enqueueTask(() => Tts.stop(false));
     }
 
+    function stopSpeaking(): Promise<void> {
+        cancelUtterance();
+        return new Promise(resolve => {
+            queue.enqueueTask(resolve);
+            setTimeout(resolve, STOP_TIMEOUT_MS);
+        });
+    }
+
     function speakText(utterance: Utterance): Promise<void> {
-        stopSpeaking();
+        cancelUtterance();
         return new Promise(resolve => {
             const timer = setTimeout(() => finishRequest(request), getTimeoutMs(utterance));
             const request: SpeechRequest = {resolve, timer};

@@ -30,7 +30,7 @@ describe('attempts', () => {
         expect(getScreen().getByText('I’m listening...')).toBeOnTheScreen();
     });
 
-    it('keeps the app silent while listening', async () => {
+    it('stops the speech before it listens', async () => {
         const services = await startVoiceLevel();
         services.speechSynthesizer.holdUtterances();
         await pressControl('Listen: Say its name!');
@@ -38,15 +38,52 @@ describe('attempts', () => {
         await pressControl('Speak');
 
         expect(services.speechSynthesizer.isSpeaking).toBe(false);
+    });
+
+    it('disables the speaker while listening', async () => {
+        await startListening();
+
         expect(getScreen().getByLabelText('Listen: Say its name!')).toBeDisabled();
     });
 
-    it('shows what was heard and offers a second try', async () => {
+    it('does not listen when it is paused before the speech has stopped', async () => {
+        const services = await startVoiceLevel();
+        jest.spyOn(services.speechSynthesizer, 'stopSpeaking').mockReturnValue(
+            new Promise(resolve => setTimeout(resolve, 500)),
+        );
+
+        await pressControl('Speak');
+        await pressControl('Pause');
+
+        expect(services.speechRecognizer.requestedLanguages).toEqual([]);
+    });
+
+    it('stays silent when a miss arrives in the same frame as a pause', async () => {
+        const services = await startVoiceLevel();
+        services.speechRecognizer.scriptLateTranscripts(1000, 'tractor');
+        await pressControl('Speak');
+
+        await act(async () => {
+            await jest.advanceTimersByTimeAsync(1000);
+            services.appLifecycle.emitState('background');
+        });
+
+        expect(services.speechSynthesizer.spokenTexts).toEqual(['Say its name!']);
+    });
+
+    it('shows what was heard as plain text', async () => {
         const services = await startVoiceLevel();
 
         await speakTranscript(services, '<b>{{count}}</b> $t(home.settings)');
 
         expect(getScreen().getByText('<b>{{count}}</b> $t(home.settings)')).toBeOnTheScreen();
+    });
+
+    it('offers a second try after a miss', async () => {
+        const services = await startVoiceLevel();
+
+        await speakTranscript(services, 'tractor');
+
         expect(getScreen().getByText('Try 2 of 2')).toBeOnTheScreen();
         expect(getStoredSession(services).answers).toEqual([]);
     });
@@ -132,7 +169,9 @@ describe('the microphone is released', () => {
     });
 
     it('on timeout, which uses an attempt', async () => {
-        const services = await startListening();
+        const services = await startVoiceLevel();
+        services.speechRecognizer.scriptTimeout();
+        await pressControl('Speak');
 
         await advanceTime(5000);
 

@@ -18,12 +18,12 @@ import {useVoiceAttempts} from './useVoiceAttempts';
 const OUTCOMES: Partial<Record<AttemptStatus, Outcome>> = {correct: 'correct', missed: 'wrong', revealed: 'wrong'};
 
 export function VoiceBoard(props: BoardProps<VoiceQuestion>): ReactElement {
-    const {question, imageStyle} = props;
+    const {question, imageStyle, isPaused} = props;
     const {t} = useTranslation();
     const [state, dispatchVoice] = useVoiceAttempts(props);
     const {status, failedAttemptCount, transcript} = state;
 
-    useSpokenStatus(status);
+    useSpokenStatus(status, isPaused);
 
     if (isBlockingError(status)) {
         return (

@@ -1,4 +1,4 @@
-import {type Dispatch, useEffect} from 'react';
+import {useEffect, type Dispatch} from 'react';
 import type {Food} from '../../../../entities/Food';
 import type {VoiceAction} from '../../../../rules/voiceAttempts';
 import {useServices} from '../../../../services/useServices';
@@ -16,8 +16,12 @@ export function useRecognition(food: Food, isListening: boolean, dispatchVoice: 
         }
         let isPending = true;
 
-        narrator.stopSpeaking();
-        speechRecognizer.startListening(language).then(result => {
+        async function runAttempt(): Promise<void> {
+            await narrator.stopSpeaking();
+            if (!isPending) {
+                return;
+            }
+            const result = await speechRecognizer.startListening(language);
             if (isPending) {
                 isPending = false;
                 dispatchVoice(
@@ -26,7 +30,9 @@ export function useRecognition(food: Food, isListening: boolean, dispatchVoice: 
                         : {type: 'judgeTranscripts', transcripts: result.transcripts, food, language},
                 );
             }
-        });
+        }
+
+        runAttempt();
 
         return () => {
             if (isPending) {

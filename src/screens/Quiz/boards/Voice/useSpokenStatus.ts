@@ -8,7 +8,7 @@ import {useAppSelector} from '../../../../store/hooks';
 import {selectUiLanguage} from '../../../../store/profileSelectors';
 
 /** Tells a pre-reader and a screen reader about a second try or a blocking error. */
-export function useSpokenStatus(status: VoiceStatus): void {
+export function useSpokenStatus(status: VoiceStatus, isPaused: boolean): void {
     const {t} = useTranslation();
     const {accessibility} = useServices();
     const {narratePhrases} = useSpeech();
@@ -21,6 +21,9 @@ export function useSpokenStatus(status: VoiceStatus): void {
     }
 
     const announceStatus = useEffectEvent((newStatus: VoiceStatus) => {
+        if (isPaused) {
+            return;
+        }
         if (newStatus === 'missed') {
             playSound('wrong');
             announceText(t('voice.status.missed'));
