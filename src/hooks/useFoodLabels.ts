@@ -8,7 +8,7 @@ type FoodLabels = {
     /** The name in the target language. */
     name: Phrase;
     romanization?: string;
-    /** The name in the UI language. */
+    /** The name in the UI language, unless it equals `name`. */
     translation?: string;
 };
 
@@ -22,6 +22,10 @@ export function useFoodLabels(): (foodId: string) => FoodLabels {
         if (targetLanguage === uiLanguage) {
             return {name};
         }
-        return {name, romanization: romanizations[targetLanguage], translation: names[uiLanguage]};
+        return {
+            name,
+            romanization: romanizations[targetLanguage],
+            translation: names[uiLanguage] === name.text ? undefined : names[uiLanguage],
+        };
     };
 }

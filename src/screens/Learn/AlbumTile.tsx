@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {FoodImage} from '../../components/FoodImage';
 import {LearnedBadge} from '../../components/graphics/LearnedBadge';
 import {PressableCard} from '../../components/PressableCard';
+import {Romanization} from '../../components/Romanization';
 import {useScreenSize} from '../../hooks/useScreenSize';
 import {SPACING} from '../../styles/metrics';
 import {AlbumTileName} from './AlbumTileName';
@@ -12,7 +13,7 @@ type Props = {foodId: string; onPress: () => void};
 
 export function AlbumTile({foodId, onPress}: Props): ReactElement {
     const {scale} = useScreenSize();
-    const {name, label, imageStyle, isLearned} = useAlbumEntry(foodId);
+    const {name, romanization, label, imageStyle, isLearned} = useAlbumEntry(foodId);
 
     return (
         <PressableCard label={label} onPress={onPress} style={styles.tile} faceStyle={styles.face}>
@@ -21,6 +22,7 @@ export function AlbumTile({foodId, onPress}: Props): ReactElement {
             </View>
             <View style={styles.name}>
                 <AlbumTileName {...name} />
+                <Romanization text={romanization} numberOfLines={2} isCentered />
             </View>
             {isLearned && (
                 <View style={styles.badge}>

@@ -8,6 +8,7 @@ import {selectProfile} from '../../store/profileSelectors';
 
 type AlbumEntry = {
     name: Phrase;
+    romanization?: string;
     /** The name and whether the food is learned, for a screen reader. */
     label: string;
     imageStyle: ImageStyle;
@@ -20,7 +21,8 @@ export function useAlbumEntry(foodId: string): AlbumEntry {
     const imageStyle = useAppSelector(state => selectProfile(state).imageStyle);
     const isLearned = useAppSelector(state => selectLearnedFoodIds(state).has(foodId));
     const getFoodLabels = useFoodLabels();
-    const {name} = getFoodLabels(foodId);
+    const {name, romanization} = getFoodLabels(foodId);
 
-    return {name, label: isLearned ? t('learn.learnedFood', {name: name.text}) : name.text, imageStyle, isLearned};
+    const label = isLearned ? t('learn.learnedFood', {name: name.text}) : name.text;
+    return {name, romanization, label, imageStyle, isLearned};
 }

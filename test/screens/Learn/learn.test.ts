@@ -35,6 +35,14 @@ describe('the album', () => {
         expect(getScreen().getByLabelText('Orange')).toBeOnTheScreen();
     });
 
+    it('adds the romanisation to a name in another language', async () => {
+        await renderApp({profile: {targetLanguage: 'zh'}});
+
+        await openAlbum(/^Fruits/);
+
+        expect(getScreen().getByText('píngguǒ')).toBeOnTheScreen();
+    });
+
     it('opens Setup with its category selected', async () => {
         await renderApp();
         await openAlbum(/^Nuts/);
@@ -51,6 +59,12 @@ describe('a card', () => {
 
         expect(getScreen().getByText('píngguǒ')).toBeOnTheScreen();
         expect(getScreen().getByText('Apple')).toBeOnTheScreen();
+    });
+
+    it('omits a translation that equals the name', async () => {
+        await renderFruitCard('Orange', {targetLanguage: 'fr'});
+
+        expect(getScreen().getAllByText('Orange')).toHaveLength(1);
     });
 
     it('is spoken each time it is shown', async () => {

@@ -34,12 +34,14 @@ function getConnectRects(foodIds: string[]) {
 }
 
 it.each([
+    {board: 'a 4-piece jigsaw', rects: getPieceRects(2, 2)},
     {board: 'a 6-piece jigsaw', rects: getPieceRects(2, 3)},
     {board: 'a 9-piece jigsaw', rects: getPieceRects(3, 3)},
+    {board: 'a tray of 5 tiles', rects: getTileRects('apple')},
     {board: 'a tray of 10 tiles', rects: getTileRects('strawberry')},
     {board: '5 connections', rects: getConnectRects(['apple', 'kiwi', 'pear', 'plum', 'fig'])},
-])('gives $board touch targets of 48 dp or more on the smallest screen', ({rects}) => {
-    expect(Math.min(...rects.flatMap(({width, height}) => [width, height]))).toBeGreaterThanOrEqual(48);
+])('gives $board touch targets of 56 dp or more on the smallest screen', ({rects}) => {
+    expect(Math.min(...rects.flatMap(({width, height}) => [width, height]))).toBeGreaterThanOrEqual(56);
 });
 
 it('chooses the grid with the largest cells and centres its last row', () => {

@@ -7,7 +7,7 @@ const PICTURE_FRACTION = 0.62;
 /** A multiple of every row and column count, so that pieces have whole sizes and join without seams. */
 const PICTURE_SIZE_STEP = 6;
 const PIECE_TO_CELL_RATIO = 0.88;
-/** Tray cells widen by up to this factor, which spreads the pieces over a wide tray. */
+/** Tray cells widen to a square or by up to this factor, which spreads the pieces over a wide tray. */
 const MAX_CELL_STRETCH = 1.3;
 
 export type PieceLayout = {
@@ -46,7 +46,7 @@ export function getJigsawLayout(question: JigsawQuestion, area: Rect, gap: numbe
     const cellRects = getGridRects(insetRect(trayRect, gap / 2), {
         cellCount: trayPieceIndexes.length,
         gap: 0,
-        aspectRatio: {min: width / height, max: (width / height) * MAX_CELL_STRETCH},
+        aspectRatio: {min: width / height, max: Math.max(1, (width / height) * MAX_CELL_STRETCH)},
     });
 
     const pieces = Array.from({length: trayPieceIndexes.length}, (_, pieceIndex) => {

@@ -25,7 +25,7 @@ export function SequenceSummary({foodIds, imageStyle}: Props): ReactElement {
                     {foodIndex + 1}
                 </AppText>
                 <FoodImage foodId={foodId} variant={imageStyle} size={pictureSize} />
-                <FoodName foodId={foodId} variant={NAME_VARIANTS[sizeClass]} />
+                <FoodName foodId={foodId} variant={NAME_VARIANTS[sizeClass]} hasTranslation />
             </PopIn>
         ));
     }

@@ -9,6 +9,8 @@ import {LANGUAGE_NAMES} from '../../../../data/languages';
 import {useFoodLabels} from '../../../../hooks/useFoodLabels';
 import {useScreenSize} from '../../../../hooks/useScreenSize';
 import {MAX_ATTEMPT_COUNT, type AttemptStatus} from '../../../../rules/voiceAttempts';
+import {useAppSelector} from '../../../../store/hooks';
+import {selectUiLanguage} from '../../../../store/profileSelectors';
 import {COLORS, HUES} from '../../../../styles/colors';
 import {getHeadlineVariant} from '../../../../styles/getHeadlineVariant';
 import {SPACING} from '../../../../styles/metrics';
@@ -27,8 +29,8 @@ export function AttemptControls({foodId, status, attemptNumber, onSpeak}: Props)
     const {height, scale} = useScreenSize();
     const footerHeight = useFooterHeight();
     const getFoodLabels = useFoodLabels();
-    const {name, translation} = getFoodLabels(foodId);
-    const isForeignLanguage = translation !== undefined;
+    const {name} = getFoodLabels(foodId);
+    const isForeignLanguage = useAppSelector(selectUiLanguage) !== name.language;
     const microphoneSize = height * MICROPHONE_SCREEN_HEIGHT_RATIO;
     const minHeight = microphoneSize + TEXT_AREA_HEIGHT * scale;
 

@@ -1,8 +1,11 @@
 import type {WordQuestion, WordSlot} from '../../../../entities/Question';
-import {MIN_TOUCH_SIZE} from '../../../../styles/metrics';
+import {MIN_TOUCH_SIZE, SPACING} from '../../../../styles/metrics';
 import {getCellLength, type Rect} from '../Puzzle/geometry';
 import {getGridRects} from '../Puzzle/getGridRects';
 
+const MIN_TILE_WIDTH = 56;
+/** The longest name fills two rows of this many tiles. */
+const FULL_ROW_TILE_COUNT = 5;
 const TILE_ASPECT_RATIO = {min: 0.78, max: 1};
 /** An area this wide has no height to spare for a second row of tiles. */
 const LANDSCAPE_ASPECT_RATIO = 1.4;
@@ -38,10 +41,11 @@ function getSlotRow(slots: WordSlot[], rowWidth: number, maxSlotWidth: number): 
 
 /** From the top: the picture, the row of slots and the tray of tiles. */
 export function getWordLayout({slots, tiles}: WordQuestion, area: Rect, tileSize: number, gap: number): WordLayout {
-    const minTileWidth = Math.max(MIN_TOUCH_SIZE, tileSize * TILE_ASPECT_RATIO.min);
-    const fitsOneRow = getCellLength(area.width, tiles.length, gap) >= minTileWidth;
+    const tileGap = getCellLength(area.width, FULL_ROW_TILE_COUNT, gap) >= MIN_TILE_WIDTH ? gap : SPACING.tiny;
+    const minTileWidth = Math.max(MIN_TILE_WIDTH, tileSize * TILE_ASPECT_RATIO.min);
+    const fitsOneRow = getCellLength(area.width, tiles.length, tileGap) >= minTileWidth;
     const trayRowCount = fitsOneRow || area.width / area.height >= LANDSCAPE_ASPECT_RATIO ? 1 : 2;
-    const trayHeight = trayRowCount * (tileSize + gap) - gap;
+    const trayHeight = trayRowCount * (tileSize + tileGap) - tileGap;
     const trayRect = {...area, top: area.height - trayHeight, height: trayHeight};
     const slotRow = getSlotRow(slots, area.width, tileSize * MAX_SLOT_TO_TILE_RATIO);
     const slotTop = trayRect.top - 2 * gap - slotRow[0].height;
@@ -49,7 +53,7 @@ export function getWordLayout({slots, tiles}: WordQuestion, area: Rect, tileSize
     return {
         pictureRect: {...area, height: slotTop - 1.5 * gap},
         slotRects: slotRow.map(rect => ({...rect, top: slotTop})),
-        tileRects: getGridRects(trayRect, {cellCount: tiles.length, gap, aspectRatio: TILE_ASPECT_RATIO}),
+        tileRects: getGridRects(trayRect, {cellCount: tiles.length, gap: tileGap, aspectRatio: TILE_ASPECT_RATIO}),
         solutionRects: slotRow.map(rect => ({...rect, top: trayRect.top + (trayHeight - rect.height) / 2})),
     };
 }
