@@ -19,6 +19,10 @@ export function DeviceControls({services, onBack}: Props): ReactElement {
                 <input type="checkbox" onChange={event => services.permissions.setIsDenied(event.target.checked)} />
                 Deny the microphone
             </label>
+            <label>
+                <input type="checkbox" onChange={event => services.permissions.setIsAsking(event.target.checked)} />
+                Keep the permission dialog open
+            </label>
         </details>
     );
 }

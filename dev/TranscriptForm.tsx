@@ -1,4 +1,4 @@
-import {type ReactElement, useSyncExternalStore} from 'react';
+import {useSyncExternalStore, type ReactElement} from 'react';
 import type {TypedSpeechRecognizer} from './services/TypedSpeechRecognizer';
 
 type Props = {speechRecognizer: TypedSpeechRecognizer};
@@ -12,13 +12,7 @@ export function TranscriptForm({speechRecognizer}: Props): ReactElement | null {
 
     return (
         <form className="transcript" action={formData => speechRecognizer.submitText(String(formData.get('text')))}>
-            <input
-                name="text"
-                aria-label="Transcript"
-                placeholder="Type what you say, then Enter"
-                autoComplete="off"
-                autoFocus
-            />
+            <input name="text" aria-label="Transcript" placeholder="Type it, then Enter" autoComplete="off" autoFocus />
         </form>
     );
 }

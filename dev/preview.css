@@ -112,7 +112,7 @@ body {
 }
 
 .transcript input {
-    width: 250px;
+    width: min(250px, 100vw - 160px);
     padding: 8px;
     font: inherit;
 }

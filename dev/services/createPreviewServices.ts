@@ -2,14 +2,12 @@ import {v4 as createUuid} from 'uuid';
 import type {Accessibility} from '../../src/services/Accessibility';
 import type {LifecycleState} from '../../src/services/AppLifecycle';
 import type {KeyValueStorage} from '../../src/services/KeyValueStorage';
-import type {Permissions} from '../../src/services/Permissions';
 import type {Services} from '../../src/services/Services';
 import {SOUND_ASSETS} from '../../src/services/soundAssets';
 import {createBrowserSpeechSynthesizer} from './createBrowserSpeechSynthesizer';
 import {createEmitter, type Emitter} from './Emitter';
+import {createPreviewPermissions, type PreviewPermissions} from './PreviewPermissions';
 import {createTypedSpeechRecognizer, type TypedSpeechRecognizer} from './TypedSpeechRecognizer';
-
-type PreviewPermissions = Permissions & {setIsDenied: (isDenied: boolean) => void};
 
 export type PreviewServices = Services & {
     speechRecognizer: TypedSpeechRecognizer;
@@ -21,19 +19,6 @@ function createStorage(): KeyValueStorage {
     return {
         getItem: async key => localStorage.getItem(key),
         setMany: async entries => Object.entries(entries).forEach(([key, text]) => localStorage.setItem(key, text)),
-    };
-}
-
-function createPermissions(): PreviewPermissions {
-    let isGranted = true;
-
-    return {
-        checkMicrophone: async () => isGranted,
-        requestMicrophone: async () => isGranted,
-        openSettings: () => console.info('A phone opens its system settings here.'),
-        setIsDenied(isDenied) {
-            isGranted = !isDenied;
-        },
     };
 }
 
@@ -64,7 +49,7 @@ export function createPreviewServices(): PreviewServices {
         speechSynthesizer: createBrowserSpeechSynthesizer(),
         // Vite resolves an asset import to a URL, where Metro resolves it to a number.
         soundPlayer: {playSound: soundId => new Audio(String(SOUND_ASSETS[soundId])).play()},
-        permissions: createPermissions(),
+        permissions: createPreviewPermissions(),
         appLifecycle: createAppLifecycle(),
         locale: {getLanguageTags: () => [...navigator.languages]},
         wakeLock: {acquireLock: () => {}, releaseLock: () => {}},

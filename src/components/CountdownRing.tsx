@@ -1,14 +1,30 @@
-import {type ReactElement, type ReactNode, useEffect, useRef} from 'react';
+import {useEffect, useRef, type ReactElement, type ReactNode, type Ref} from 'react';
 import {Animated, Easing, StyleSheet, useAnimatedValue, View} from 'react-native';
 import Svg, {Circle, G} from 'react-native-svg';
-import {type Hue, HUES} from '../styles/colors';
+import {HUES, type Hue} from '../styles/colors';
 
 const STROKE_WIDTH = 7;
 const RADIUS = 50 - STROKE_WIDTH / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 const RING = {cx: 50, cy: 50, r: RADIUS, fill: 'none', strokeWidth: STROKE_WIDTH};
 
-const AnimatedCircle = Animated.createAnimatedComponent(Circle);
+type ArcProps = {stroke: string; strokeDashoffset: number; ref?: Ref<Circle>};
+
+/** Drops the `collapsable` prop that Animated adds, which is not an SVG attribute. */
+function Arc({stroke, strokeDashoffset, ref}: ArcProps): ReactElement {
+    return (
+        <Circle
+            {...RING}
+            ref={ref}
+            stroke={stroke}
+            strokeLinecap="round"
+            strokeDasharray={[CIRCUMFERENCE, CIRCUMFERENCE]}
+            strokeDashoffset={strokeDashoffset}
+        />
+    );
+}
+
+const AnimatedArc = Animated.createAnimatedComponent(Arc);
 
 type Props = {size: number; hue: Hue; durationMs: number; isPaused: boolean; children?: ReactNode};
 
@@ -35,13 +51,7 @@ export function CountdownRing({size, hue, durationMs, isPaused, children}: Props
             <Svg width={size} height={size} viewBox="0 0 100 100" style={StyleSheet.absoluteFill}>
                 <Circle {...RING} stroke={HUES[hue].border} />
                 <G transform="rotate(-90 50 50)">
-                    <AnimatedCircle
-                        {...RING}
-                        stroke={HUES[hue].fill}
-                        strokeLinecap="round"
-                        strokeDasharray={[CIRCUMFERENCE, CIRCUMFERENCE]}
-                        strokeDashoffset={dashOffset}
-                    />
+                    <AnimatedArc stroke={HUES[hue].fill} strokeDashoffset={dashOffset} />
                 </G>
             </Svg>
             {children}

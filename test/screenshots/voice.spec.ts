@@ -31,3 +31,9 @@ defineScene('voice denied', {}, async (app, saveScreenshot) => {
     await app.startQuiz('sayOutLoud');
     await saveScreenshot('voice-denied');
 });
+
+defineScene('voice permission request', {}, async (app, saveScreenshot) => {
+    await app.page.getByLabel('Keep the permission dialog open').dispatchEvent('click');
+    await app.startQuiz('sayOutLoud');
+    await saveScreenshot('voice-requesting-permission');
+});
