@@ -36,7 +36,8 @@ export function createNamePattern(food: Food, language: Language): RegExp {
     const prefix = createAlternation([...openings, ...determiners]);
     const name = createAlternation([food.names[language], ...food.acceptedSpoken[language]]);
     const suffix = createAlternation(endings);
-    return new RegExp(`^(?:${prefix}*${name}${suffix}*){1,2}$`);
+    // The repeat includes the endings: 파파야 (papaya) must not match as 파 (green onion) twice plus the ending 야.
+    return new RegExp(`^${prefix}*(${name}${suffix}*)(?:${prefix}*\\1)?$`);
 }
 
 export function matchesFoodName(transcript: string, food: Food, language: Language): boolean {
