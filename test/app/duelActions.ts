@@ -1,3 +1,4 @@
+import 'react-native-gesture-handler/jestSetup';
 import {act, within} from '@testing-library/react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import {fireGestureHandler} from 'react-native-gesture-handler/jest-utils';

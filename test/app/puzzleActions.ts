@@ -1,3 +1,4 @@
+import 'react-native-gesture-handler/jestSetup';
 import {act, fireEvent} from '@testing-library/react-native';
 import {StyleSheet} from 'react-native';
 import {State} from 'react-native-gesture-handler';
@@ -8,8 +9,6 @@ import {createFakeServices} from '../fakes/createFakeServices';
 import {createTargetRecords} from '../fixtures/createTargetRecords';
 import {advanceTime, getScreen, launchApp} from './renderApp';
 import {startQuiz} from './userActions';
-
-import 'react-native-gesture-handler/jestSetup';
 
 /** Launches the app and starts 5 questions of a mode, of which the first selected target is `foodId`. */
 export async function startQuizWithTarget(modeName: string, foodId: string) {
