@@ -15,14 +15,14 @@ jest.useFakeTimers();
 const LAYOUT_EVENT = {nativeEvent: {layout: {x: 0, y: 0, width: 390, height: 844}}};
 
 /** Jest has no layout engine, so every view that asks for its size is given a phone's. */
-function emitLayoutEvents() {
+async function emitLayoutEvents() {
     const views = screen.UNSAFE_root.findAll(node => typeof node.type === 'string' && node.props.onLayout);
-    act(() => views.forEach(view => view.props.onLayout(LAYOUT_EVENT)));
+    await act(async () => views.forEach(view => view.props.onLayout(LAYOUT_EVENT)));
 }
 
 export async function advanceTime(durationMs: number) {
     await act(() => jest.advanceTimersByTimeAsync(durationMs));
-    emitLayoutEvents();
+    await emitLayoutEvents();
 }
 
 /** Queries scoped to the screen on top; the covered ones stay mounted. */
