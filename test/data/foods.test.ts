@@ -3,6 +3,7 @@ import {FOODS, getCategoryFoods, getFood} from '../../src/data/foods';
 import shadowTargetIds from '../../src/data/shadowTargetIds.json';
 import {CATEGORY_IDS, type CategoryId} from '../../src/entities/Category';
 import {DIFFICULTIES, type Food} from '../../src/entities/Food';
+import {GROUP_IDS} from '../../src/entities/Group';
 import {LANGUAGES, type Language} from '../../src/entities/Language';
 import {normalizeTranscript} from '../../src/rules/transcript';
 
@@ -31,11 +32,19 @@ function findInvalidFoodIds(isValid: (food: Food) => boolean) {
     return FOODS.filter(food => !isValid(food)).map(food => food.id);
 }
 
+function getEasyFoods(categoryId: CategoryId) {
+    return getCategoryFoods(categoryId).filter(food => food.difficulty === 1);
+}
+
 function findDuplicates(values: string[]) {
     return values.filter((value, index) => values.indexOf(value) !== index);
 }
 
 describe('the catalog', () => {
+    it('has 121 foods', () => {
+        expect(FOODS).toHaveLength(121);
+    });
+
     it('has unique ids', () => {
         expect(findDuplicates(FOODS.map(food => food.id))).toEqual([]);
     });
@@ -52,8 +61,20 @@ describe('the catalog', () => {
         expect(findInvalidFoodIds(food => GROUPS_BY_CATEGORY[food.categoryId].includes(food.group))).toEqual([]);
     });
 
-    it.each(CATEGORY_IDS)('has a difficulty 1 food in %s', categoryId => {
-        expect(getCategoryFoods(categoryId).map(food => food.difficulty)).toContain(1);
+    it.each(CATEGORY_IDS)('has at least 5 difficulty 1 foods in %s', categoryId => {
+        expect(getEasyFoods(categoryId).length).toBeGreaterThanOrEqual(5);
+    });
+
+    it.each(GROUP_IDS)('has at least 3 foods in the group %s', groupId => {
+        expect(FOODS.filter(food => food.group === groupId).length).toBeGreaterThanOrEqual(3);
+    });
+
+    it('has at least 60 Shadow Quiz targets', () => {
+        expect(shadowTargetIds.length).toBeGreaterThanOrEqual(60);
+    });
+
+    it.each(CATEGORY_IDS)('has at least 3 difficulty 1 Shadow Quiz targets in %s', categoryId => {
+        expect(getEasyFoods(categoryId).filter(food => food.isShadowTarget).length).toBeGreaterThanOrEqual(3);
     });
 
     it.each(CATEGORIES)('has the icon food of $id in that category', category => {
