@@ -11,6 +11,9 @@ export class PreviewPage {
     /** The screen on top; the covered ones stay mounted. */
     readonly screen: Locator;
 
+    /** Every tap goes through this, so that a benchmark can replace it with a slower, human one. */
+    tapElement = (element: Locator) => element.tap();
+
     private constructor(
         readonly page: Page,
         readonly t: TFunction,
@@ -40,11 +43,11 @@ export class PreviewPage {
     }
 
     async tapButton(name: string) {
-        await this.getButton(name).tap();
+        await this.tapElement(this.getButton(name));
     }
 
     async selectChoice(name: string) {
-        await this.screen.getByRole('radio', {name, exact: true}).tap();
+        await this.tapElement(this.screen.getByRole('radio', {name, exact: true}));
     }
 
     async openSetup(modeId: ModeId) {

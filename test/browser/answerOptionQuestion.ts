@@ -25,6 +25,6 @@ export async function findOptions(app: PreviewPage, isCorrect: boolean, containe
 export async function answerOptionQuestion(app: PreviewPage, isCorrect: boolean) {
     const options = await findOptions(app, isCorrect);
     for (const option of isCorrect ? options : options.slice(0, 1)) {
-        await option.tap();
+        await app.tapElement(option);
     }
 }

@@ -25,7 +25,7 @@ export async function findDuelOption(app: PreviewPage, side: DuelSide, isCorrect
 export async function playDuel(app: PreviewPage, leftPointCount: number) {
     for (let questionIndex = 0; questionIndex < 10; questionIndex++) {
         const option = await findDuelOption(app, questionIndex < leftPointCount ? 'left' : 'right', true);
-        await option.tap();
+        await app.tapElement(option);
         await expect.poll(async () => (await app.getSession()).answers).toHaveLength(questionIndex + 1);
     }
 }

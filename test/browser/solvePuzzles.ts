@@ -24,8 +24,8 @@ export async function getCardFoodIds(app: PreviewPage) {
 
 export async function matchPair(app: PreviewPage, foodId: string) {
     const cardFoodIds = await getCardFoodIds(app);
-    await app.screen.getByTestId(`card-${cardFoodIds.indexOf(foodId)}`).tap();
-    await app.screen.getByTestId(`card-${cardFoodIds.lastIndexOf(foodId)}`).tap();
+    await app.tapElement(app.screen.getByTestId(`card-${cardFoodIds.indexOf(foodId)}`));
+    await app.tapElement(app.screen.getByTestId(`card-${cardFoodIds.lastIndexOf(foodId)}`));
 }
 
 export async function solveCards(app: PreviewPage) {
@@ -41,11 +41,12 @@ export async function getTargetTiles(app: PreviewPage) {
 
 export async function placeTiles(app: PreviewPage, tiles: string[]) {
     for (const tile of tiles) {
-        await app.screen
-            .getByTestId('tray-tile')
-            .and(app.screen.getByLabel(tile, {exact: true}))
-            .first()
-            .tap();
+        await app.tapElement(
+            app.screen
+                .getByTestId('tray-tile')
+                .and(app.screen.getByLabel(tile, {exact: true}))
+                .first(),
+        );
     }
 }
 
@@ -93,7 +94,7 @@ export async function getSequenceFoodIds(app: PreviewPage): Promise<string[]> {
 
 export async function tapPictures(app: PreviewPage, foodIds: string[]) {
     for (const foodId of foodIds) {
-        await app.screen.getByTestId(`picture-${foodId}`).tap();
+        await app.tapElement(app.screen.getByTestId(`picture-${foodId}`));
     }
 }
 

@@ -1,3 +1,4 @@
+import {enlargeFonts} from '../browser/enlargeFonts';
 import {rotateToLandscape} from '../browser/playTogether';
 import {PreviewPage, type Records} from '../browser/PreviewPage';
 import {test} from '../browser/test';
@@ -39,6 +40,9 @@ export function defineScene(
                 await devTools.send('Emulation.setSafeAreaInsetsOverride', {insets: portraitInsets});
                 const profile = {uiLanguage: language, targetLanguage: language, ...records?.profile};
                 const app = await PreviewPage.launchApp(page, {...records, profile});
+                if (process.env.SCREENSHOT_LARGE_FONT) {
+                    await enlargeFonts(page);
+                }
 
                 async function rotateDevice() {
                     await rotateToLandscape(app);
