@@ -30,11 +30,13 @@ body {
     inset: 0;
     display: flex;
     flex-direction: column;
+    contain: strict;
 }
 
 .layer[inert],
 .screen[inert] {
     visibility: hidden;
+    content-visibility: hidden;
 }
 
 .stacks {

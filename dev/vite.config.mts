@@ -1,10 +1,22 @@
+import {babel} from '@rollup/plugin-babel';
 import {defineConfig} from 'vite';
 
 // The .web extensions select the libraries' own web builds; src/ has no such file.
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 
+// The phone bundle gets the same compiler from babel.config.js.
+const reactCompiler = babel({
+    include: 'src/{app,screens,components,hooks}/**',
+    extensions: ['.ts', '.tsx'],
+    babelHelpers: 'bundled',
+    configFile: false,
+    parserOpts: {plugins: ['typescript', 'jsx']},
+    plugins: ['babel-plugin-react-compiler'],
+});
+
 export default defineConfig(({mode}) => ({
     root: import.meta.dirname,
+    plugins: [{...reactCompiler, enforce: 'pre'}],
     define: {__DEV__: JSON.stringify(mode !== 'production'), global: 'globalThis'},
     resolve: {alias: [{find: /^react-native$/, replacement: 'react-native-web'}], extensions},
     optimizeDeps: {rolldownOptions: {resolve: {extensions}}},

@@ -15,11 +15,20 @@ type Props = CardAppearance &
 
 /** A card that sinks onto its edge on touch-down. */
 export function PressableCard(props: Props): ReactElement {
-    const {label, isDisabled, onPress, variant, hue, radius, faceStyle, children, ...pressableProps} = props;
+    const {label, isDisabled, onPress, variant, hue, radius, faceStyle, children} = props;
+    const {role = 'button', testID, style, 'aria-checked': isChecked, 'aria-selected': isSelected} = props;
     const handlePress = useGuardedPress(onPress);
 
     return (
-        <Pressable role="button" aria-label={label} disabled={isDisabled} onPress={handlePress} {...pressableProps}>
+        <Pressable
+            role={role}
+            testID={testID}
+            aria-label={label}
+            disabled={isDisabled}
+            onPress={handlePress}
+            aria-checked={isChecked}
+            aria-selected={isSelected}
+            style={style}>
             {({pressed}) => (
                 <Card
                     variant={variant}

@@ -1,4 +1,5 @@
 import {useNavigator} from '../navigation/useNavigator';
+import {useStableHandler} from './useStableHandler';
 
 /**
  * Ignores a press during a screen transition. A double tap then neither opens a screen twice nor lands on a control
@@ -7,9 +8,9 @@ import {useNavigator} from '../navigation/useNavigator';
 export function useGuardedPress(onPress: () => void): () => void {
     const {isTransitioning} = useNavigator();
 
-    return () => {
+    return useStableHandler(() => {
         if (!isTransitioning()) {
             onPress();
         }
-    };
+    });
 }

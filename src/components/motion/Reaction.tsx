@@ -1,4 +1,4 @@
-import {useEffect, type ReactElement, type ReactNode} from 'react';
+import {useDeferredValue, useEffect, type ReactElement, type ReactNode} from 'react';
 import {Animated, Easing, useAnimatedValue, type StyleProp, type ViewStyle} from 'react-native';
 import type {Outcome} from '../../entities/Outcome';
 import {useIsReduceMotionEnabled} from '../../hooks/useAccessibility';
@@ -13,7 +13,8 @@ type Props = {outcome: Outcome | null; style?: StyleProp<ViewStyle>; children: R
 
 /** Bounces and sparkles when `outcome` turns 'correct', and shakes when it turns 'wrong'. */
 export function Reaction({outcome, style, children}: Props): ReactElement {
-    const animatedOutcome = useIsReduceMotionEnabled() ? null : outcome;
+    // Deferring the motion lets the outcome's colour paint first.
+    const animatedOutcome = useDeferredValue(useIsReduceMotionEnabled() ? null : outcome);
     const bounceProgress = useAnimatedValue(0);
     const shakeProgress = useAnimatedValue(0);
 

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useDeferredValue} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {getCompletedTargetCount} from '../../rules/sessionState';
@@ -15,10 +15,10 @@ type Props = {
 
 export function SessionProgress({isStacked}: Props): ReactElement {
     const {t} = useTranslation();
-    const completedCount = useAppSelector(state => getCompletedTargetCount(selectLiveSession(state)));
-    const totalCount = useAppSelector(state => selectLiveSession(state).session.questionIds.length);
-    const phase = useAppSelector(state => selectLiveSession(state).phase);
-    const questionNumber = phase === 'feedback' ? completedCount : completedCount + 1;
+    const liveSession = useDeferredValue(useAppSelector(selectLiveSession));
+    const completedCount = getCompletedTargetCount(liveSession);
+    const totalCount = liveSession.session.questionIds.length;
+    const questionNumber = liveSession.phase === 'feedback' ? completedCount : completedCount + 1;
 
     return (
         <View style={isStacked ? styles.column : styles.row}>

@@ -1,4 +1,4 @@
-import type {ReactElement, ReactNode} from 'react';
+import {type ReactElement, type ReactNode, useDeferredValue} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {PauseButton} from '../../components/play/PauseButton';
 import {SessionProgress} from '../../components/play/SessionProgress';
@@ -19,7 +19,7 @@ type Props = {
 
 export function DuelLayout({renderOptions, children}: Props): ReactElement {
     const {gap} = useScreenSize();
-    const scores = useAppSelector(selectDuelScores);
+    const scores = useDeferredValue(useAppSelector(selectDuelScores));
 
     function renderSide(side: DuelSide): ReactElement {
         return (

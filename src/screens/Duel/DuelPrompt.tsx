@@ -1,4 +1,4 @@
-import {memo, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {AppText} from '../../components/AppText';
@@ -16,7 +16,7 @@ import type {DuelQuestion} from './duelQuestion';
 
 type Props = {question: DuelQuestion; imageStyle: ImageStyle};
 
-export const DuelPrompt = memo(({question, imageStyle}: Props): ReactElement => {
+export function DuelPrompt({question, imageStyle}: Props): ReactElement {
     const {t} = useTranslation();
     const {sizeClass} = useScreenSize();
     const instruction = useInstruction(question);
@@ -41,7 +41,7 @@ export const DuelPrompt = memo(({question, imageStyle}: Props): ReactElement => 
             )}
         </>
     );
-});
+}
 
 const styles = StyleSheet.create({
     panel: {alignSelf: 'stretch', maxHeight: 440},

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useDeferredValue} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Grid} from '../../components/Grid';
 import type {OptionState} from '../../components/play/optionState';
@@ -26,17 +26,22 @@ type Props = {
 export function SideOptions({side, question, imageStyle, scorer, isPaused, onCorrectTap}: Props): ReactElement {
     const {kind, targetId, optionIds} = question;
     const {lockingOptionId, tapOption} = useSideTaps({targetId, isPaused, onCorrectTap});
-    const isLocked = lockingOptionId !== null && scorer === null;
+    // Deferring the other seven options lets the scoring one paint first.
+    const isClosed = useDeferredValue(scorer !== null);
+    const isLocked = lockingOptionId !== null && !isClosed;
     const optionIndexes = side === 'right' && kind === 'photo' ? MIRRORED_OPTION_ORDER : OPTION_ORDER;
 
     function getOptionState(foodId: string): OptionState {
         if (foodId === lockingOptionId) {
             return 'wrong';
         }
-        if (scorer !== null && foodId === targetId) {
-            return scorer === side ? 'correct' : 'revealed';
+        if (foodId === targetId && scorer === side) {
+            return 'correct';
         }
-        return isLocked || scorer !== null ? 'dimmed' : 'idle';
+        if (foodId === targetId && isClosed) {
+            return 'revealed';
+        }
+        return isLocked || isClosed ? 'dimmed' : 'idle';
     }
 
     return (

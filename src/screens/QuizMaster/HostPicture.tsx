@@ -27,8 +27,12 @@ export function HostPicture(): ReactElement {
 
     return (
         <View style={styles.frame}>
-            <PicturePanel key={foodId} hue="green" label={t('play.promptLabel.picture')}>
-                {size => <FoodImage foodId={foodId} variant={imageStyle} size={size} />}
+            <PicturePanel hue="green" label={t('play.promptLabel.picture')}>
+                {size => (
+                    <PopIn key={foodId}>
+                        <FoodImage foodId={foodId} variant={imageStyle} size={size} />
+                    </PopIn>
+                )}
             </PicturePanel>
             {isRevealed && (
                 <PopIn style={styles.caption}>

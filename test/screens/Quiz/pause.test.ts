@@ -76,12 +76,12 @@ it('announces the pause menu to a screen reader', async () => {
     expect(services.accessibility.announcements).toEqual(['Paused']);
 });
 
-it('keeps an option enabled that was tapped in the same frame as Pause', async () => {
+it('records an answer from the same frame as Pause after Resume', async () => {
     const services = await renderApp();
     await startQuiz('Find the Photo');
 
     await pressInOneFrame([getScreen().getByLabelText('Pause'), getOption(services, true)]);
     await pressControl('Resume');
 
-    expect(getOption(services, true)).toBeEnabled();
+    expect(getStoredSession(services).answers).toMatchObject([{correct: true}]);
 });

@@ -23,13 +23,12 @@ export function QuestionView({isPaused}: {isPaused: boolean}): ReactElement {
     useSpokenPrompt(question);
     useAutoAdvance({outcome: phase === 'feedback' ? outcome : null, isPaused, isSpeaking});
 
-    function handleAnswer(foodId: string, isCorrect: boolean): boolean {
+    function handleAnswer(foodId: string, isCorrect: boolean): void {
         const isAccepted = dispatch(recordAnswer(foodId, isCorrect));
         if (isAccepted) {
             // A matched pair is a success for the child even when earlier misses cost its point.
             playFeedback(foodId, isCorrect || question.kind === 'cards');
         }
-        return isAccepted;
     }
 
     return (

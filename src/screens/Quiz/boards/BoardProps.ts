@@ -9,6 +9,6 @@ export type BoardProps<BoardQuestion extends Question> = {
     imageStyle: ImageStyle;
     /** The options that hints removed. */
     removedOptionIds: string[];
-    /** Returns false when the session rejects the answer: it is paused, or `foodId` already has one. */
-    onAnswer: (foodId: string, isCorrect: boolean) => boolean;
+    /** The session ignores a call during a pause, and a second call for `foodId`. */
+    onAnswer: (foodId: string, isCorrect: boolean) => void;
 };

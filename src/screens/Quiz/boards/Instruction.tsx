@@ -1,4 +1,4 @@
-import {memo, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {SpeakerButton} from '../../../components/SpeakerButton';
@@ -8,7 +8,7 @@ import {SPACING} from '../../../styles/metrics';
 
 type Props = {question: Question; isSpeakerDisabled?: boolean};
 
-export const Instruction = memo(({question, isSpeakerDisabled}: Props): ReactElement => {
+export function Instruction({question, isSpeakerDisabled}: Props): ReactElement {
     const instruction = useInstruction(question);
 
     return (
@@ -19,7 +19,7 @@ export const Instruction = memo(({question, isSpeakerDisabled}: Props): ReactEle
             </AppText>
         </View>
     );
-});
+}
 
 const styles = StyleSheet.create({
     row: {flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.medium},

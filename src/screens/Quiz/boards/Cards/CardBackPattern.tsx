@@ -1,4 +1,4 @@
-import {memo, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import {IconBadge} from '../../../../components/IconBadge';
@@ -11,14 +11,16 @@ const DOTS_PATH = DOT_COORDINATES.flatMap(y =>
 ).join('');
 
 /** Dots around a leaf. It fills its card. */
-export const CardBackPattern = memo(({cardWidth}: {cardWidth: number}): ReactElement => (
-    <View style={[StyleSheet.absoluteFill, styles.pattern]}>
-        <Svg width="100%" height="100%" viewBox="0 0 100 100" style={StyleSheet.absoluteFill}>
-            <Path d={DOTS_PATH} fill={COLORS.surface} fillOpacity={0.2} />
-        </Svg>
-        <IconBadge icon="leaf" hue="green" variant="tint" size={cardWidth * 0.5} style={styles.badge} />
-    </View>
-));
+export function CardBackPattern({cardWidth}: {cardWidth: number}): ReactElement {
+    return (
+        <View style={[StyleSheet.absoluteFill, styles.pattern]}>
+            <Svg width="100%" height="100%" viewBox="0 0 100 100" style={StyleSheet.absoluteFill}>
+                <Path d={DOTS_PATH} fill={COLORS.surface} fillOpacity={0.2} />
+            </Svg>
+            <IconBadge icon="leaf" hue="green" variant="tint" size={cardWidth * 0.5} style={styles.badge} />
+        </View>
+    );
+}
 
 const styles = StyleSheet.create({
     pattern: {alignItems: 'center', justifyContent: 'center'},

@@ -2,18 +2,18 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {FoodName} from '../../../../components/FoodName';
-import {PopIn, STAGGER_MS} from '../../../../components/motion/PopIn';
+import {PopIn} from '../../../../components/motion/PopIn';
 import type {CardsQuestion} from '../../../../entities/Question';
 import {usePausableTimeout} from '../../../../hooks/usePausableTimeout';
 import {useScreenSize} from '../../../../hooks/useScreenSize';
 import {hasMismatch, INITIAL_CARDS_STATE, reduceCards} from '../../../../rules/puzzles/cards';
 import {findAnswer} from '../../../../rules/puzzles/PuzzleAnswer';
 import type {BoardProps} from '../BoardProps';
-import {getRectStyle, type Rect} from '../Puzzle/geometry';
+import type {Rect} from '../Puzzle/geometry';
 import {getGridRects} from '../Puzzle/getGridRects';
 import {PuzzleFrame} from '../Puzzle/PuzzleFrame';
 import {PuzzleTip} from '../Puzzle/PuzzleTip';
-import {usePuzzle} from '../Puzzle/usePuzzle';
+import {useBoardReducer} from '../useBoardReducer';
 import {FlipCard} from './FlipCard';
 
 const MISMATCH_DURATION_MS = 1300;
@@ -24,7 +24,7 @@ export function CardsBoard(props: BoardProps<CardsQuestion>): ReactElement {
     const {cardFoodIds} = question;
     const {t} = useTranslation();
     const {gap} = useScreenSize();
-    const [state, dispatch] = usePuzzle(props, reduceCards, INITIAL_CARDS_STATE);
+    const [state, dispatch] = useBoardReducer(props, reduceCards, INITIAL_CARDS_STATE);
     const lastMatchedId = state.answers.at(-1)?.foodId;
 
     usePausableTimeout(
@@ -33,20 +33,18 @@ export function CardsBoard(props: BoardProps<CardsQuestion>): ReactElement {
         isPaused,
     );
 
-    function renderCards(area: Rect): ReactElement[] {
-        const cardRects = getGridRects(area, {cellCount: cardFoodIds.length, gap, aspectRatio: CARD_ASPECT_RATIO});
+    function renderCards(cardRects: Rect[]): ReactElement[] {
         return cardFoodIds.map((foodId, cardIndex) => (
-            <PopIn key={cardIndex} delayMs={cardIndex * STAGGER_MS} style={getRectStyle(cardRects[cardIndex])}>
-                <FlipCard
-                    cardIndex={cardIndex}
-                    foodId={foodId}
-                    imageStyle={imageStyle}
-                    width={cardRects[cardIndex].width}
-                    isFlipped={state.faceUpIndexes.includes(cardIndex)}
-                    isMatched={findAnswer(state.answers, foodId) !== undefined}
-                    onFlip={() => dispatch({type: 'flipCard', cardIndex})}
-                />
-            </PopIn>
+            <FlipCard
+                key={cardIndex}
+                cardIndex={cardIndex}
+                foodId={foodId}
+                imageStyle={imageStyle}
+                rect={cardRects[cardIndex]}
+                isFlipped={state.faceUpIndexes.includes(cardIndex)}
+                isMatched={findAnswer(state.answers, foodId) !== undefined}
+                onFlip={() => dispatch({type: 'flipCard', cardIndex})}
+            />
         ));
     }
 
@@ -59,7 +57,11 @@ export function CardsBoard(props: BoardProps<CardsQuestion>): ReactElement {
     );
 
     return (
-        <PuzzleFrame question={question} phase={phase} footer={footer}>
+        <PuzzleFrame
+            question={question}
+            getLayout={area => getGridRects(area, {cellCount: cardFoodIds.length, gap, aspectRatio: CARD_ASPECT_RATIO})}
+            phase={phase}
+            footer={footer}>
             {renderCards}
         </PuzzleFrame>
     );

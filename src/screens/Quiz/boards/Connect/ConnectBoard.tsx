@@ -9,15 +9,14 @@ import {
     type ConnectItem,
 } from '../../../../rules/puzzles/connect';
 import type {BoardProps} from '../BoardProps';
-import type {Rect} from '../Puzzle/geometry';
 import {PuzzleFrame} from '../Puzzle/PuzzleFrame';
 import {PuzzleTip} from '../Puzzle/PuzzleTip';
 import {useMistakeTimeout} from '../Puzzle/useMistakeTimeout';
-import {usePuzzle} from '../Puzzle/usePuzzle';
+import {useBoardReducer} from '../useBoardReducer';
 import {useSpokenName} from '../Puzzle/useSpokenName';
 import {ConnectCard} from './ConnectCard';
 import {Connections} from './Connections';
-import {findDropTarget, getItemLayouts} from './connectLayout';
+import {findDropTarget, getItemLayouts, type ItemLayout} from './connectLayout';
 import {getItemState} from './getItemState';
 import {LineSource} from './LineSource';
 
@@ -25,7 +24,7 @@ export function ConnectBoard(props: BoardProps<ConnectQuestion>): ReactElement {
     const {question, phase, isPaused, imageStyle} = props;
     const {t} = useTranslation();
     const {gap} = useScreenSize();
-    const [state, dispatch] = usePuzzle(props, reduceConnect, INITIAL_CONNECT_STATE);
+    const [state, dispatch] = useBoardReducer(props, reduceConnect, INITIAL_CONNECT_STATE);
     const {selectedItem, wrongConnection} = state;
 
     useMistakeTimeout(dispatch, wrongConnection !== null, isPaused);
@@ -37,8 +36,7 @@ export function ConnectBoard(props: BoardProps<ConnectQuestion>): ReactElement {
         }
     }
 
-    function renderPuzzle(area: Rect): ReactElement {
-        const layouts = getItemLayouts(question, area, gap);
+    function renderPuzzle(layouts: ItemLayout[]): ReactElement {
         return (
             <>
                 <Connections layouts={layouts} state={state} />
@@ -62,7 +60,11 @@ export function ConnectBoard(props: BoardProps<ConnectQuestion>): ReactElement {
     }
 
     return (
-        <PuzzleFrame question={question} phase={phase} footer={<PuzzleTip text={t('puzzle.connect.tip')} />}>
+        <PuzzleFrame
+            question={question}
+            getLayout={area => getItemLayouts(question, area, gap)}
+            phase={phase}
+            footer={<PuzzleTip text={t('puzzle.connect.tip')} />}>
             {renderPuzzle}
         </PuzzleFrame>
     );

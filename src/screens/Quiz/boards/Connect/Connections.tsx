@@ -22,14 +22,16 @@ export function Connections({layouts, state}: Props): ReactElement {
     }
 
     return (
-        <LineLayer>
-            {state.answers.map(answer =>
-                renderLine({name: answer.foodId, picture: answer.foodId}, getAnsweredState(answer)),
-            )}
-            {state.wrongConnection && renderLine(state.wrongConnection, 'wrong')}
+        <>
+            <LineLayer>
+                {state.answers.map(answer =>
+                    renderLine({name: answer.foodId, picture: answer.foodId}, getAnsweredState(answer)),
+                )}
+                {state.wrongConnection && renderLine(state.wrongConnection, 'wrong')}
+            </LineLayer>{' '}
             {layouts.map(({item, anchor}, layoutIndex) => (
                 <Dot key={layoutIndex} center={anchor} color={getStateColor(getItemState(state, item))} />
             ))}
-        </LineLayer>
+        </>
     );
 }

@@ -1,12 +1,12 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import Svg, {Circle, Path} from 'react-native-svg';
+import Svg, {Path} from 'react-native-svg';
 import {useScreenSize} from '../../../../hooks/useScreenSize';
 import {COLORS} from '../../../../styles/colors';
-import type {Point} from '../../../../styles/metrics';
+import {type Point, RADII} from '../../../../styles/metrics';
 
 export const LINE_WIDTH = 7;
-const DOT_RADIUS = 9;
+const DOT_RADIUS = 10.5;
 
 /** An SVG canvas over all the cards, which takes no touches. */
 export function LineLayer({children}: {children: ReactNode}): ReactElement {
@@ -37,21 +37,15 @@ export function Curve({start, end, color}: {start: Point; end: Point; color: str
     );
 }
 
+/** A plain view: on Android, recolouring an SVG element redraws the whole canvas. */
 export function Dot({center, color}: {center: Point; color: string}): ReactElement {
-    const {scale} = useScreenSize();
+    const radius = DOT_RADIUS * useScreenSize().scale;
+    const frame = {left: center.x - radius, top: center.y - radius, width: 2 * radius, height: 2 * radius};
 
-    return (
-        <Circle
-            cx={center.x}
-            cy={center.y}
-            r={DOT_RADIUS * scale}
-            fill={color}
-            stroke={COLORS.surface}
-            strokeWidth={3}
-        />
-    );
+    return <View style={[styles.layer, styles.dot, frame, {backgroundColor: color}]} />;
 }
 
 const styles = StyleSheet.create({
+    dot: {position: 'absolute', borderWidth: 3, borderColor: COLORS.surface, borderRadius: RADII.round},
     layer: {zIndex: 1, pointerEvents: 'none'},
 });

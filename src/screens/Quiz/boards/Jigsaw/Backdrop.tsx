@@ -1,4 +1,4 @@
-import {memo, type ReactElement, useId} from 'react';
+import {type ReactElement, useId} from 'react';
 import {StyleSheet} from 'react-native';
 import Svg, {Circle, Defs, G, LinearGradient, Path, Rect, Stop} from 'react-native-svg';
 import {COLORS, HUES, SCENERY_COLORS} from '../../../../styles/colors';
@@ -18,7 +18,7 @@ const FLOWERS = [
 ];
 
 /** A landscape with a different detail in each ninth around the centre, so that no two pieces look alike. */
-export const Backdrop = memo(({viewBox}: {viewBox: string}): ReactElement => {
+export function Backdrop({viewBox}: {viewBox: string}): ReactElement {
     const gradientId = useId();
 
     return (
@@ -59,4 +59,4 @@ export const Backdrop = memo(({viewBox}: {viewBox: string}): ReactElement => {
             ))}
         </Svg>
     );
-});
+}

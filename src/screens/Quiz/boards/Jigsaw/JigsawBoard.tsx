@@ -6,12 +6,11 @@ import {useAnnouncement} from '../../../../hooks/useAnnouncement';
 import {useScreenSize} from '../../../../hooks/useScreenSize';
 import {INITIAL_JIGSAW_STATE, reduceJigsaw, type JigsawState} from '../../../../rules/puzzles/jigsaw';
 import type {BoardProps} from '../BoardProps';
-import type {Rect} from '../Puzzle/geometry';
 import type {ItemState} from '../Puzzle/itemState';
 import {PuzzleFrame} from '../Puzzle/PuzzleFrame';
 import {useMistakeTimeout} from '../Puzzle/useMistakeTimeout';
-import {usePuzzle} from '../Puzzle/usePuzzle';
-import {getJigsawLayout} from './getJigsawLayout';
+import {useBoardReducer} from '../useBoardReducer';
+import {getJigsawLayout, type JigsawLayout} from './getJigsawLayout';
 import {Piece} from './Piece';
 import {SlotGrid} from './SlotGrid';
 import {Tray} from './Tray';
@@ -34,7 +33,7 @@ export function JigsawBoard(props: BoardProps<JigsawQuestion>): ReactElement {
     const {targetId, trayPieceIndexes} = question;
     const {t} = useTranslation();
     const {gap} = useScreenSize();
-    const [state, dispatch] = usePuzzle(props, reduceJigsaw, INITIAL_JIGSAW_STATE);
+    const [state, dispatch] = useBoardReducer(props, reduceJigsaw, INITIAL_JIGSAW_STATE);
     const hasMistake = state.wrongSlotIndex !== null;
     const placedCount = state.placedIndexes.length;
     const pieceCount = trayPieceIndexes.length;
@@ -45,8 +44,7 @@ export function JigsawBoard(props: BoardProps<JigsawQuestion>): ReactElement {
         placedCount > 0 && placedCount < pieceCount ? t('puzzle.jigsaw.progress', {placedCount, pieceCount}) : null,
     );
 
-    function renderPuzzle(area: Rect): ReactElement {
-        const layout = getJigsawLayout(question, area, gap);
+    function renderPuzzle(layout: JigsawLayout): ReactElement {
         const picture = {foodId: targetId, imageStyle, size: layout.pictureRect.width};
         return (
             <>
@@ -83,7 +81,11 @@ export function JigsawBoard(props: BoardProps<JigsawQuestion>): ReactElement {
     );
 
     return (
-        <PuzzleFrame question={question} phase={phase} footer={skipButton}>
+        <PuzzleFrame
+            question={question}
+            getLayout={area => getJigsawLayout(question, area, gap)}
+            phase={phase}
+            footer={skipButton}>
             {renderPuzzle}
         </PuzzleFrame>
     );

@@ -22,7 +22,7 @@ export function PictureOption({foodId, optionIndex, state, onSelect, imageStyle,
                 {...OPTION_APPEARANCES[state]}
                 testID={`option-${optionIndex}`}
                 label={label}
-                isDisabled={state !== 'idle'}
+                isDisabled={state === 'dimmed'}
                 onPress={onSelect}
                 style={styles.card}>
                 <OptionPicture foodId={foodId} imageStyle={imageStyle} state={state} />

@@ -30,7 +30,7 @@ export function TextOption({foodId, optionIndex, state, onSelect}: Option): Reac
                 {...OPTION_APPEARANCES[state]}
                 testID={`option-${optionIndex}`}
                 label={label}
-                isDisabled={state !== 'idle'}
+                isDisabled={state === 'dimmed'}
                 onPress={onSelect}
                 style={[styles.card, {minHeight: MIN_HEIGHTS[sizeClass]}]}
                 faceStyle={[styles.face, {paddingLeft: SPACING.screen * scale, paddingRight: accessoryWidth}]}>

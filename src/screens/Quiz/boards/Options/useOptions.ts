@@ -1,30 +1,16 @@
-import {useState} from 'react';
 import type {OptionState} from '../../../../components/play/optionState';
 import type {OptionQuestion} from '../../../../entities/Question';
+import {INITIAL_OPTIONS_STATE, reduceOptions} from '../../../../rules/puzzles/options';
 import {getCorrectOptionIds} from '../../../../rules/questions';
 import type {BoardProps} from '../BoardProps';
+import {useBoardReducer} from '../useBoardReducer';
 
 export type Option = {foodId: string; optionIndex: number; state: OptionState; onSelect: () => void};
 
-/** A question is answered by the first wrong selection, or once all of its correct options are selected. */
 export function useOptions(props: BoardProps<OptionQuestion>): Option[] {
-    const {question, phase, isPaused, removedOptionIds, onAnswer} = props;
-    const [selectedIds, setSelectedIds] = useState<string[]>([]);
+    const {question, phase, removedOptionIds} = props;
+    const [{selectedIds}, dispatch] = useBoardReducer(props, reduceOptions, INITIAL_OPTIONS_STATE);
     const correctIds = getCorrectOptionIds(question);
-
-    function selectOption(foodId: string): void {
-        if (isPaused) {
-            return;
-        }
-        const nextSelectedIds = [...selectedIds, foodId];
-        const isCorrect = correctIds.includes(foodId);
-        const isPartialAnswer = isCorrect && correctIds.some(correctId => !nextSelectedIds.includes(correctId));
-        // `isPaused` is stale for a tap in the same frame as a pause, which the session rejects.
-        const isAccepted = isPartialAnswer || onAnswer(question.targetId, isCorrect);
-        if (isAccepted) {
-            setSelectedIds(nextSelectedIds);
-        }
-    }
 
     function getOptionState(foodId: string): OptionState {
         if (selectedIds.includes(foodId)) {
@@ -40,6 +26,6 @@ export function useOptions(props: BoardProps<OptionQuestion>): Option[] {
         foodId,
         optionIndex,
         state: getOptionState(foodId),
-        onSelect: () => selectOption(foodId),
+        onSelect: () => dispatch({type: 'selectOption', foodId}),
     }));
 }

@@ -10,12 +10,12 @@ import {INITIAL_SEQUENCE_STATE, isPreviewFinished, reduceSequence} from '../../.
 import {HUES} from '../../../../styles/colors';
 import {RADII, SPACING} from '../../../../styles/metrics';
 import type {BoardProps} from '../BoardProps';
-import {getRectStyle, type Rect} from '../Puzzle/geometry';
+import {getRectStyle} from '../Puzzle/geometry';
 import {PuzzleFrame} from '../Puzzle/PuzzleFrame';
 import {PuzzleTip} from '../Puzzle/PuzzleTip';
 import {useMistakeTimeout} from '../Puzzle/useMistakeTimeout';
-import {usePuzzle} from '../Puzzle/usePuzzle';
-import {getSequenceLayout} from './getSequenceLayout';
+import {useBoardReducer} from '../useBoardReducer';
+import {getSequenceLayout, type SequenceLayout} from './getSequenceLayout';
 import {NumberedSlots} from './NumberedSlots';
 import {PreviewStep} from './PreviewStep';
 import {RecallPictures} from './RecallPictures';
@@ -27,7 +27,7 @@ export function SequenceBoard(props: BoardProps<SequenceQuestion>): ReactElement
     const {t} = useTranslation();
     const {gap} = useScreenSize();
     const isSelfPaced = useIsScreenReaderEnabled();
-    const [state, dispatch] = usePuzzle(props, reduceSequence, INITIAL_SEQUENCE_STATE);
+    const [state, dispatch] = useBoardReducer(props, reduceSequence, INITIAL_SEQUENCE_STATE);
     const {answers, previewIndex, wrongFoodId} = state;
     const isRecalling = isPreviewFinished(state, question);
     const tip = t(isRecalling ? 'puzzle.sequence.recallTip' : 'puzzle.sequence.previewTip');
@@ -39,8 +39,7 @@ export function SequenceBoard(props: BoardProps<SequenceQuestion>): ReactElement
         dispatch({type: 'finishPreviewStep', previewIndex});
     }
 
-    function renderPuzzle(area: Rect): ReactElement {
-        const layout = getSequenceLayout(targetIds.length, area, gap);
+    function renderPuzzle(layout: SequenceLayout): ReactElement {
         return (
             <>
                 <NumberedSlots rects={layout.slotRects} currentIndex={isRecalling ? answers.length : previewIndex} />
@@ -81,7 +80,11 @@ export function SequenceBoard(props: BoardProps<SequenceQuestion>): ReactElement
         );
 
     return (
-        <PuzzleFrame question={question} phase={phase} footer={footer}>
+        <PuzzleFrame
+            question={question}
+            getLayout={area => getSequenceLayout(targetIds.length, area, gap)}
+            phase={phase}
+            footer={footer}>
             {renderPuzzle}
         </PuzzleFrame>
     );

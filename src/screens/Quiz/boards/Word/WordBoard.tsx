@@ -12,12 +12,12 @@ import {
     reduceWord,
 } from '../../../../rules/puzzles/word';
 import type {BoardProps} from '../BoardProps';
-import {getRectStyle, type Rect} from '../Puzzle/geometry';
+import {getRectStyle} from '../Puzzle/geometry';
 import type {ItemState} from '../Puzzle/itemState';
 import {MoveIn} from '../Puzzle/MoveIn';
 import {PuzzleFrame} from '../Puzzle/PuzzleFrame';
-import {usePuzzle} from '../Puzzle/usePuzzle';
-import {getWordLayout} from './getWordLayout';
+import {useBoardReducer} from '../useBoardReducer';
+import {getWordLayout, type WordLayout} from './getWordLayout';
 import {LetterTile} from './LetterTile';
 import {SlotRow} from './SlotRow';
 import {SolutionRow} from './SolutionRow';
@@ -31,7 +31,7 @@ export function WordBoard(props: BoardProps<WordQuestion>): ReactElement {
     const {targetId, slots, tiles} = question;
     const {t} = useTranslation();
     const {sizeClass, gap} = useScreenSize();
-    const [state, dispatch] = usePuzzle(props, reduceWord, INITIAL_WORD_STATE);
+    const [state, dispatch] = useBoardReducer(props, reduceWord, INITIAL_WORD_STATE);
     const answer = state.answers.at(0);
 
     function getPlacedTileState(placement: Placement): ItemState {
@@ -41,13 +41,7 @@ export function WordBoard(props: BoardProps<WordQuestion>): ReactElement {
         return answer && !isPlacementCorrect(placement, question) ? 'wrong' : 'selected';
     }
 
-    function renderPuzzle(area: Rect): ReactElement {
-        const {pictureRect, slotRects, tileRects, solutionRects} = getWordLayout(
-            question,
-            area,
-            TILE_SIZES[sizeClass],
-            gap,
-        );
+    function renderPuzzle({pictureRect, slotRects, tileRects, solutionRects}: WordLayout): ReactElement {
         return (
             <>
                 <View style={getRectStyle(pictureRect)}>
@@ -89,7 +83,11 @@ export function WordBoard(props: BoardProps<WordQuestion>): ReactElement {
     );
 
     return (
-        <PuzzleFrame question={question} phase={phase} footer={undoButton}>
+        <PuzzleFrame
+            question={question}
+            getLayout={area => getWordLayout(question, area, TILE_SIZES[sizeClass], gap)}
+            phase={phase}
+            footer={undoButton}>
             {renderPuzzle}
         </PuzzleFrame>
     );

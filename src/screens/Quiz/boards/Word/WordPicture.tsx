@@ -1,4 +1,4 @@
-import {memo, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {FoodImage} from '../../../../components/FoodImage';
@@ -11,7 +11,7 @@ import {SPACING} from '../../../../styles/metrics';
 type Props = {foodId: string; imageStyle: ImageStyle};
 
 /** The food to spell, with a button that speaks its name. Fills its parent. */
-export const WordPicture = memo(({foodId, imageStyle}: Props): ReactElement => {
+export function WordPicture({foodId, imageStyle}: Props): ReactElement {
     const {t} = useTranslation();
     const getFoodLabels = useFoodLabels();
 
@@ -25,7 +25,7 @@ export const WordPicture = memo(({foodId, imageStyle}: Props): ReactElement => {
             </View>
         </>
     );
-});
+}
 
 const styles = StyleSheet.create({
     speaker: {position: 'absolute', right: SPACING.medium, bottom: SPACING.medium},

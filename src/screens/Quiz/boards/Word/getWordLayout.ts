@@ -15,7 +15,7 @@ const MAX_SLOT_TO_TILE_RATIO = 0.88;
 const PREFILLED_SLOT_FRACTION = 0.35;
 const SLOT_GAP_FRACTION = 0.1;
 
-type WordLayout = {
+export type WordLayout = {
     pictureRect: Rect;
     slotRects: Rect[];
     tileRects: Rect[];
