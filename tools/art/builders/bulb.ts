@@ -26,6 +26,8 @@ export interface BulbOptions extends Pick<LatheOptions, 'profile' | 'resolution'
 export interface TunicFlap {
     uRange: Tuple2;
     vRange: Tuple2;
+    /** Height of the loose edge above the body. */
+    lift?: number;
 }
 
 export interface WholeBulbOptions {
@@ -90,7 +92,7 @@ export function createBulbBody(style: Style, options: BulbOptions): Body {
     };
 }
 
-function createFlap(body: Body, {uRange, vRange}: TunicFlap, flapColor: number): Mesh {
+function createFlap(body: Body, {uRange, vRange, lift = 0.012}: TunicFlap, flapColor: number): Mesh {
     const getRing = createLatheSurface(body);
     const getBodyCoordinates = (u: number, v: number): Tuple2 => {
         const tear = sampleNoise(vec3(u, v, uRange[0] * 9), {frequency: 2.2, octaves: 4});
@@ -107,7 +109,7 @@ function createFlap(body: Body, {uRange, vRange}: TunicFlap, flapColor: number):
         return {
             color: blendColors(color, [flapColor, 0.15 * vertex.u + 0.3 * curl]),
             roughness,
-            height: height + 0.002 + 0.003 * vertex.u + 0.012 * curl,
+            height: height + 0.002 + 0.003 * vertex.u + lift * curl,
         };
     });
 }

@@ -1,9 +1,10 @@
-import {MathUtils} from 'three';
+import {MathUtils, type Vector3} from 'three';
 import {blendColors} from '../geometry/color';
-import {mix, smoothstep, vec3} from '../geometry/math';
+import {evaluateGaussian, mix, smoothstep, vec3} from '../geometry/math';
 import {type Mesh, mergeMeshes} from '../geometry/mesh';
 import {getStreakPosition, sampleCells} from '../geometry/noise';
-import {transformMesh} from '../geometry/transform';
+import {createSiteSampler} from '../geometry/sites';
+import {type Transform, transformMesh} from '../geometry/transform';
 import type {Flesh} from '../parts/cutFace';
 import {type SeedOptions, createSeed} from '../parts/seed';
 import type {Style, Styled} from '../style';
@@ -32,9 +33,16 @@ export interface MelonSection {
     coarseness: number;
     cavity?: {radius: number; depth: number};
     seeds?: Styled<MelonSeeds>;
+    /** Scales the wet patches, fibers and seed pockets of the realistic flesh, from 0 to 1. */
+    juiciness?: number;
+}
+
+interface SeedSite extends Omit<Transform, 'position'> {
+    position: Vector3;
 }
 
 const SKIN_THICKNESS = {realistic: 0.014, toy: 0.075};
+const SEED_POCKET = {radius: 0.05, depth: 0.022};
 
 /** Returns the z of the vertex of `face` that is nearest to (`x`, `y`) in the XY plane. */
 function findFaceHeight({positions}: Mesh, x: number, y: number): number {
@@ -50,22 +58,29 @@ function findFaceHeight({positions}: Mesh, x: number, y: number): number {
     return height;
 }
 
-function createSeeds(style: Style, face: Mesh, seeds: MelonSeeds): Mesh {
-    const template = createSeed(seeds);
+function getSeedSites(style: Style, seeds: MelonSeeds): SeedSite[] {
     const getJitter = style.createJitter(4);
-    const createRow = ({radius, count}: SeedRow): Mesh[] =>
+    const createRow = ({radius, count}: SeedRow): SeedSite[] =>
         Array.from({length: count}, (_, index) => {
             const degrees = ((index + 0.5) / count - 0.5) * seeds.arc;
             const angle = MathUtils.degToRad(degrees);
             const site = vec3(Math.cos(angle), Math.sin(angle)).multiplyScalar(radius);
             site.addScaledVector(vec3(getJitter(), getJitter()), seeds.jitter);
-            return transformMesh(template, {
+            return {
                 scale: 1 + 0.2 * getJitter(),
                 rotation: [12 * getJitter(), 28 * getJitter(), degrees + 90 + 18 * getJitter()],
-                position: [site.x, site.y, findFaceHeight(face, site.x, site.y) + seeds.radii[2] / 3],
-            });
+                position: site,
+            };
         });
-    return mergeMeshes(seeds.rows.flatMap(createRow));
+    return seeds.rows.flatMap(createRow);
+}
+
+function createSeeds(style: Style, face: Mesh, seeds: MelonSeeds): Mesh {
+    const template = createSeed(seeds);
+    const meshes = getSeedSites(style, seeds).map(({position: {x, y}, ...transform}) =>
+        transformMesh(template, {...transform, position: [x, y, findFaceHeight(face, x, y) + seeds.radii[2] / 3]}),
+    );
+    return mergeMeshes(meshes);
 }
 
 export function createMelonFlesh(style: Style, section: MelonSection): Flesh {
@@ -75,6 +90,9 @@ export function createMelonFlesh(style: Style, section: MelonSection): Flesh {
     const {cavity = {radius: 0, depth: 0}, seeds} = section;
     const skinThickness = style.selectValue(SKIN_THICKNESS);
     const coarseness = realism * section.coarseness;
+    const juiciness = realism * (section.juiciness ?? 0);
+    const seedSites = seeds ? getSeedSites(style, style.selectValue(seeds)) : [];
+    const sampleSeeds = createSiteSampler(seedSites, {range: 4 * SEED_POCKET.radius});
     return {
         createDetails: face => (seeds ? [createSeeds(style, face, style.selectValue(seeds))] : []),
         shadeFace: ({position, u, v, depth}) => {
@@ -82,19 +100,29 @@ export function createMelonFlesh(style: Style, section: MelonSection): Flesh {
             const fiber = sampleNoise(getStreakPosition(u, v, {axialScale: 0.9}), {frequency: 5, octaves: 4});
             const granule = coarseness * (sampleCells(position, {frequency: 60}).id - 0.5);
             const flesh = smoothstep(-rindBlur, rindBlur, depth - rindThickness + 0.012 * (patch + fiber));
+            const pocket =
+                juiciness * evaluateGaussian(sampleSeeds(position).distance + 0.016 * fiber, SEED_POCKET.radius);
+            const wetness =
+                juiciness * smoothstep(-0.5, 0.7, sampleNoise(position, {frequency: 2.1, octaves: 4}) - 0.5 * fiber);
             const cavityInset = cavity.radius - v + 0.015 * fiber;
             const hollow = cavity.radius > 0 ? smoothstep(-0.02, 0.16, cavityInset) : 0;
             return {
                 color: blendColors(
                     palette.flesh,
                     [palette.lightFlesh, 0.45 * smoothstep(0.5, 0.9, v) + 0.22 * patch + 0.14 * fiber + 0.4 * granule],
-                    [palette.core, 0.4 * smoothstep(0.65, 0.25, v) - 0.2 * patch + hollow],
+                    [
+                        palette.core,
+                        0.4 * smoothstep(0.65, 0.25, v) - 0.2 * patch + hollow + 0.35 * wetness + 0.7 * pocket,
+                    ],
                     [palette.innerRind, 1 - flesh],
                     [palette.outerRind, smoothstep(0.75 * rindThickness, skinThickness, depth)],
                     [palette.skin, smoothstep(skinThickness + 0.012, skinThickness, depth)],
                 ),
-                roughness: mix(0.4, 0.27, flesh),
-                height: flesh * (0.0028 * granule + 0.005 * coarseness * patch) - cavity.depth * hollow,
+                roughness: mix(0.4, 0.27 - 0.17 * wetness, flesh),
+                height:
+                    flesh * (0.0028 * granule + 0.005 * coarseness * patch - 0.004 * wetness) -
+                    cavity.depth * hollow -
+                    SEED_POCKET.depth * pocket,
             };
         },
     };

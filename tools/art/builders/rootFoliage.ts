@@ -36,6 +36,8 @@ export interface FoliageOptions {
     /** `length` includes the midrib. The base of the blade is at `bladeStart`. */
     petiole: {length: number; radius: number; tipRadius: number; bladeStart?: number; baseColor: number; color: number};
     leaves: readonly LeafPlacement[];
+    /** Scales the ruffles, cupping and droop that make each realistic leaf different. */
+    curl?: number;
 }
 
 const SIDE_VEIN_COUNT = 14;
@@ -121,17 +123,39 @@ function createPetiole(style: Style, {length, radius, tipRadius, baseColor, colo
     });
 }
 
+/** Curls a `leaf` that points along +Z and faces -Y. */
+function curlLeaf(style: Style, leaf: Mesh[], {petiole, curl = 0}: FoliageOptions, seed: number): Mesh[] {
+    const getJitter = style.createJitter(seed);
+    const [cup, droop, sway] = [0.8 * getJitter(), 0.2 * getJitter(), 0.09 * getJitter()];
+    return leaf.map(mesh =>
+        deformMesh(mesh, point => {
+            const {x, z} = point;
+            const bladeZ = Math.max(0, z - (petiole.bladeStart ?? 0));
+            const noisePosition = vec3(0.4 * x, z - 0.5 * Math.abs(x), seed);
+            const ruffle = style.sampleNoise(noisePosition, {frequency: 1.9, octaves: 2});
+            const widening = 0.16 * style.sampleNoise(noisePosition, {frequency: 1.1, octaves: 3});
+            const offset = vec3(
+                widening * x + sway * bladeZ ** 2,
+                cup * x ** 2 + 0.42 * ruffle * Math.abs(x) ** 1.4 + droop * bladeZ ** 2,
+            );
+            return point.addScaledVector(offset, curl);
+        }),
+    );
+}
+
 /** Returns the leaves on the crown of a root. `blade` points along +X and faces +Z; without it, the tops are trimmed. */
-export function createFoliage(style: Style, {crown, petiole, leaves}: FoliageOptions, blade?: Mesh): Mesh[] {
+export function createFoliage(style: Style, options: FoliageOptions, blade?: Mesh): Mesh[] {
+    const {crown, petiole, leaves} = options;
     const straightLeaf = [createPetiole(style, petiole)];
     if (blade) {
         straightLeaf.push(transformMesh(blade, {rotation: [90, -90, 0], position: [0, 0, petiole.bladeStart ?? 0]}));
     }
     const getJitter = style.createJitter(leaves.length);
-    return leaves.flatMap(({lean, azimuth, scale}) => {
+    return leaves.flatMap(({lean, azimuth, scale}, index) => {
+        const curledLeaf = curlLeaf(style, straightLeaf, options, index);
         const curvature = (BEND_PER_LEAN * MathUtils.degToRad(lean)) / petiole.length;
         // Cancelling the azimuth here keeps each blade turned toward the camera.
-        const twistedLeaf = transformGroup(straightLeaf, {rotation: [0, 0, MAX_TWIST_DEGREES * getJitter() - azimuth]});
+        const twistedLeaf = transformGroup(curledLeaf, {rotation: [0, 0, MAX_TWIST_DEGREES * getJitter() - azimuth]});
         const bentLeaf = twistedLeaf.map(mesh => bendAxis(mesh, {curvature}));
         const angle = MathUtils.degToRad(azimuth);
         const position = [crown.radius * Math.cos(angle), crown.radius * Math.sin(angle), crown.z] as const;

@@ -16,8 +16,6 @@ export interface StoneFruit extends LatheOptions {
     roughness: number;
     /** The skin shows `ground` at pigment 0, `flush` at 0.6 and `darkFlush` at 1.2. */
     pigment: {mean: number; gradient: Tuple3; patchAmplitude: number; grainAmplitude: number};
-    /** Amplitude of smooth pigment patches in the toy style, for a species that they identify. */
-    toyPatchAmplitude?: number;
     /** Depth of the suture, which faces the camera. */
     creaseDepth: number;
     /** Opacity of the wax film. */
@@ -47,14 +45,12 @@ function createSkinShader(style: Style, fruit: StoneFruit): Shader {
     const palette = style.resolveValues(fruit.palette);
     const {mean, patchAmplitude, grainAmplitude} = fruit.pigment;
     const gradient = vec3(...fruit.pigment.gradient);
-    const toyPatchAmplitude = (1 - realism) * (fruit.toyPatchAmplitude ?? 0);
     const bloomOpacity = realism * (fruit.bloomOpacity ?? 0);
     return ({position, u, v}) => {
         const streak = sampleNoise(getStreakPosition(u, v, {axialScale: 0.8}), {frequency: 4, octaves: 3});
         const patch = sampleNoise(position, {frequency: 0.85, octaves: 5}) + 0.22 * streak;
         const grain = sampleNoise(position, {frequency: 27, octaves: 2});
-        const toyPatch = toyPatchAmplitude * sampleUnstyledNoise(position, {frequency: 1.1});
-        const pigment = mean + gradient.dot(position) + patchAmplitude * patch + grainAmplitude * grain + toyPatch;
+        const pigment = mean + gradient.dot(position) + patchAmplitude * patch + grainAmplitude * grain;
         const lenticel = sampleSpots(position, {frequency: 19, radius: 0.22});
         const bloomNoise = sampleNoise(position, {frequency: 1.4, octaves: 5}) + 0.2 * grain + 0.15 * streak;
         const bloom = bloomOpacity * smoothstep(-0.75, 0.55, bloomNoise);

@@ -25,9 +25,12 @@ export interface TaprootOptions extends Pick<LatheOptions, 'profile' | 'resoluti
     /** [u, z] centers of the grooves of the toy. */
     toyGrooves?: readonly Tuple2[];
     roughness: number;
+    /** Opacity of the soil that stays in the wrinkles of the realistic skin. */
+    soilOpacity?: number;
     tailBend: Required<AxisBend>;
 }
 
+const SOIL_COLOR = 0x987448;
 const RING_SCALE = vec3(0.09, 0.09, 1);
 const LENTICEL_SCALE = vec3(0.15, 0.15, 1);
 const ROOTLETS = {count: 400, length: 0.22, radius: 0.005, curl: -0.7};
@@ -41,7 +44,7 @@ function sampleToyGrooves({toyGrooves = []}: TaprootOptions, {position, u}: Vert
 
 function createSkinShader(style: Style, options: TaprootOptions): Shader {
     const {sampleNoise, sampleSpots} = style;
-    const {color, zones, palette, rings, roughness} = options;
+    const {color, zones, palette, rings, roughness, soilOpacity = 0} = options;
     return vertex => {
         const {position, u, v} = vertex;
         const patch = sampleNoise(position, {frequency: 1.8, octaves: 4});
@@ -67,6 +70,7 @@ function createSkinShader(style: Style, options: TaprootOptions): Shader {
                 pigment.multiplyScalar(1 + 0.1 * patch + 0.05 * streak),
                 [palette.groove, 0.65 * groove + 0.55 * sampleSpots(position, {frequency: 12, radius: 0.17})],
                 [palette.lenticel, rings.strength * (0.75 * lenticel - 0.2 * ring + 0.16 * grain + 0.1 * patch)],
+                [SOIL_COLOR, soilOpacity * smoothstep(0, 1, 0.6 * ring + 0.5 * patch + 0.35 * grain)],
             ),
             roughness: roughness + 0.08 * patch + 0.25 * lenticel,
             height:

@@ -1,25 +1,26 @@
-import {type MelonSection, createMelonFlesh} from '../../builders/melon';
+import {type MelonSection, type MelonSeeds, createMelonFlesh} from '../../builders/melon';
 import {blendColors} from '../../geometry/color';
 import {createOvalProfile} from '../../geometry/lathe';
 import {smoothstep} from '../../geometry/math';
 import type {Mesh} from '../../geometry/mesh';
 import {sampleCells, warpPosition} from '../../geometry/noise';
 import {poseAccessory, poseGroup} from '../../geometry/pose';
-import {type Body, createWedge, createWhole} from '../../parts/body';
+import {type Body, createCrosswiseHalf, createWedge, createWhole} from '../../parts/body';
+import {distortGroup} from '../../parts/distortion';
 import {GREEN_STEM, createStem, createTwig} from '../../parts/stem';
 import {addToyFace} from '../../parts/toyFace';
 import type {Style} from '../../style';
 
 const PALETTE = {
-    ground: {realistic: 0x76864a, toy: 0x9cc85c},
+    ground: {realistic: 0x748048, toy: 0x9cc85c},
     ripeGround: 0xa39a52,
-    net: {realistic: 0xd8cca0, toy: 0xeef4c0},
+    net: {realistic: 0xd4c498, toy: 0xeef4c0},
 };
 const OVAL = {radius: 1, halfHeight: 0.98, exponent: 2.05};
 const NET = {
     frequency: {realistic: 10, toy: 3.8},
     width: {realistic: 0.2, toy: 0.12},
-    height: {realistic: 0.008, toy: 0.008},
+    height: {realistic: 0.016, toy: 0.008},
 };
 const SECTION: MelonSection = {
     palette: {
@@ -32,8 +33,28 @@ const SECTION: MelonSection = {
     },
     rindThickness: {realistic: 0.1, toy: 0.16},
     rindBlur: {realistic: 0.055, toy: 0.015},
-    coarseness: 0.5,
+    coarseness: 0.4,
+    juiciness: 1,
 };
+const SEEDS: MelonSeeds = {
+    radii: [0.026, 0.058, 0.016],
+    color: 0xecb868,
+    material: 'wet',
+    rows: [
+        {radius: 0.33, count: 90},
+        {radius: 0.22, count: 50},
+    ],
+    arc: 360,
+    jitter: 0.1,
+};
+const HALF_SECTION: MelonSection = {
+    ...SECTION,
+    cavity: {radius: 0.54, depth: 0.24},
+    seeds: {realistic: SEEDS, toy: SEEDS},
+};
+const HALF_RESOLUTION = [600, 260] as const;
+const HALF_DISTORTION = {frequency: 0.9, octaves: 3, amplitude: 0.018};
+const HALF_POSE = {scale: 0.84, rotation: [47, 0, -10], position: [0.95, -1.45, 0]} as const;
 const STEM_COLORS = {...GREEN_STEM, palette: {base: 0x778a42, tip: 0x84904c, cut: 0xc0bc88}};
 const STEM = {
     path: [
@@ -55,11 +76,8 @@ const VINE = {
     nodeCount: 1,
 } as const;
 const WHOLE_POSE = {realistic: {rotation: [3, -5, 0]}, toy: {rotation: [2, -5, 0]}} as const;
-const CRESCENT = {angle: 56, hollow: 0.46};
-const CRESCENT_POSE = {
-    realistic: {scale: 0.95, rotation: [4, -3, 27], position: [0.72, -1.3, 0]},
-    toy: {scale: 0.72, rotation: [4, -10, 22], position: [0.8, -1.2, 0]},
-} as const;
+const TOY_CRESCENT = {angle: 56, hollow: 0.46};
+const TOY_CRESCENT_POSE = {scale: 0.72, rotation: [4, -10, 22], position: [0.8, -1.2, 0]} as const;
 const FACE = {expression: 'smile', offset: [-0.05, 0.12], roll: 5, blushColor: 0xff9478} as const;
 
 function createBody({realism, resolveValues, sampleNoise}: Style): Body {
@@ -68,7 +86,7 @@ function createBody({realism, resolveValues, sampleNoise}: Style): Body {
     return {
         profile: createOvalProfile(OVAL),
         resolution: [940, 500],
-        asymmetry: 0.018 * realism,
+        asymmetry: 0.04 * realism,
         material: 'matte',
         shadeSkin: ({position}) => {
             const warped = warpPosition(position, {frequency: 7, amplitude: 0.016 * realism});
@@ -89,11 +107,23 @@ function createBody({realism, resolveValues, sampleNoise}: Style): Body {
     };
 }
 
+function createCutPiece(style: Style, body: Body): Mesh[] {
+    if (style.isToy) {
+        const crescent = createWedge(style, body, {...createMelonFlesh(style, SECTION), ...TOY_CRESCENT});
+        return poseAccessory(crescent, TOY_CRESCENT_POSE);
+    }
+    const half = createCrosswiseHalf(
+        style,
+        {...body, resolution: HALF_RESOLUTION},
+        createMelonFlesh(style, HALF_SECTION),
+    );
+    return poseAccessory(distortGroup(style, half, HALF_DISTORTION), HALF_POSE);
+}
+
 export default function buildCantaloupe(style: Style): Mesh[] {
     const body = createBody(style);
     const stem = createStem(style, {...STEM_COLORS, ...style.resolveValues(STEM)});
     const vine = createTwig(style, {...STEM_COLORS, ...style.resolveValues(VINE)});
     const whole = poseGroup([createWhole(body), stem, vine], style.selectValue(WHOLE_POSE));
-    const crescent = createWedge(style, body, {...createMelonFlesh(style, SECTION), ...CRESCENT});
-    return [...addToyFace(style, whole, FACE), ...poseAccessory(crescent, style.selectValue(CRESCENT_POSE))];
+    return [...addToyFace(style, whole, FACE), ...createCutPiece(style, body)];
 }

@@ -7,6 +7,7 @@ import {createAxialStem} from '../../parts/axialStem';
 import {type Body, createLengthwiseHalf, createWhole} from '../../parts/body';
 import type {Flesh} from '../../parts/cutFace';
 import {type CutLayout, poseWithPiece} from '../../parts/cutLayout';
+import {distortGroup} from '../../parts/distortion';
 import {type MottledSkin, createMottledSkinShader} from '../../parts/mottledSkin';
 import {getRindCoverage} from '../../parts/rind';
 import {createSeed} from '../../parts/seed';
@@ -17,10 +18,11 @@ import type {Style} from '../../style';
 const PALETTE = {
     skin: {realistic: 0x3c2040, toy: 0x74389c},
     neck: {realistic: 0x8c9838, toy: 0x78c040},
-    pith: {realistic: 0xf0e4c0, toy: 0xfff4d8},
+    pith: {realistic: 0xecdcac, toy: 0xfff4d8},
     amber: {realistic: 0xdc8858, toy: 0xff98a0},
     pulp: {realistic: 0xa82028, toy: 0xec3c58},
     cavity: 0x500c14,
+    stain: 0x8c4860,
 };
 const SKIN: MottledSkin = {
     palette: {base: PALETTE.skin, patch: {realistic: 0x743448, toy: 0x9c48a4}, speck: 0xa08888, blemish: 0x747090},
@@ -42,18 +44,19 @@ const PROFILE = [
     [0, 1.48],
 ] as const;
 const RIB_COUNT = 13;
-const FLORET = {radii: [0.02, 0.085, 0.018], color: 0xdc5458, taper: -0.4, material: 'wet'} as const;
-const FLORET_SITE_COUNT = 1300;
+const FLORET = {radii: [0.03, 0.075, 0.02], color: 0xc8383c, taper: -0.4, material: 'polished'} as const;
+const FLORET_SITE_COUNT = 900;
 const SEED = {
     radii: {realistic: [0.014, 0.019, 0.036], toy: [0.032, 0.058, 0.025]},
     color: {realistic: 0xe4b45c, toy: 0xffe8a0},
 } as const;
-const SECTION = {seedSiteCount: {realistic: 430, toy: 85}, skinThickness: {realistic: 0.014, toy: 0.07}};
+const SECTION = {seedSiteCount: {realistic: 430, toy: 85}, skinThickness: {realistic: 0.001, toy: 0.07}};
 const STEM = {...GREEN_STEM, baseZ: 1.32, length: 0.34, radius: 0.085, lean: 0.35};
+const DISTORTION = {frequency: 1.2, octaves: 3, amplitude: 0.022};
 const LAYOUT: CutLayout = {
     wholePose: {realistic: {rotation: [0, -6, 0]}, toy: {rotation: [0, -5, 0]}},
     piecePose: {
-        realistic: {scale: 0.9, rotation: [54, 8, -8], position: [1.15, -1.5, 0]},
+        realistic: {scale: 0.9, rotation: [52, 8, -16], position: [1.15, -1.5, 0]},
         toy: {scale: 0.66, rotation: [62, 8, 0], position: [1.3, -1.1, 0]},
     },
     face: {expression: 'cat', offset: [-0.04, -0.28], roll: 5, blushColor: 0xff8cb0},
@@ -95,7 +98,7 @@ function createPulp(style: Style, face: Mesh): Mesh[] {
     if (style.isToy) {
         return [seeds];
     }
-    const florets = {sites: scatterInPulp(FLORET_SITE_COUNT), turn: 22, depth: 0.006, tint: 0xb87078};
+    const florets = {sites: scatterInPulp(FLORET_SITE_COUNT), turn: 55, depth: 0.012, tint: 0xb87868};
     return [seeds, createSeedLayer(style, createSeed(FLORET), florets)];
 }
 
@@ -107,18 +110,22 @@ function createFlesh(style: Style): Flesh {
         shadeFace: ({position, depth}) => {
             const grain = style.sampleNoise(position, {frequency: 9, octaves: 3});
             const fiber = style.sampleNoise(vec3(position.x, position.y).normalize(), {frequency: 11, octaves: 2});
-            const radius = getPulpRadius(position) + 0.06 * fiber + 0.02 * grain;
-            const cavity = style.realism * evaluateGaussian(radius, 0.16);
+            const patch = style.sampleNoise(position, {frequency: 1.7, octaves: 3});
+            const radius = getPulpRadius(position) + 0.04 * fiber + 0.03 * grain + 0.09 * patch;
+            const cavity =
+                style.realism * evaluateGaussian(Math.hypot(position.x + 0.1 * patch, 0.35 * position.y), 0.09);
             return {
                 color: blendColors(
                     palette.pith,
                     [palette.neck, 0.35 * smoothstep(0.1, 0, depth) + 0.08 * grain],
+                    [palette.stain, style.realism * smoothstep(0.07, -0.03, depth + 0.04 * patch)],
+                    [palette.amber, 0.25 * patch + 0.12 * grain],
                     [palette.amber, smoothstep(1.05, 0.93, radius)],
                     [palette.pulp, smoothstep(0.96, 0.8, radius)],
                     [palette.cavity, cavity],
                     [palette.skin, getRindCoverage(depth, skinThickness)],
                 ),
-                roughness: 0.3,
+                roughness: 0.16,
                 height: 0.003 * grain - 0.1 * cavity,
             };
         },
@@ -128,5 +135,6 @@ function createFlesh(style: Style): Flesh {
 export default function buildFig(style: Style): Mesh[] {
     const body = createBody(style);
     const whole = [createWhole(body), createAxialStem(style, STEM)];
-    return poseWithPiece(style, {whole, piece: createLengthwiseHalf(style, body, createFlesh(style))}, LAYOUT);
+    const piece = distortGroup(style, createLengthwiseHalf(style, body, createFlesh(style)), DISTORTION);
+    return poseWithPiece(style, {whole, piece}, LAYOUT);
 }

@@ -6,7 +6,8 @@ import {type Mesh, shadeMesh} from '../../geometry/mesh';
 import {createRandom} from '../../geometry/noise';
 import {poseGroup} from '../../geometry/pose';
 import {createInstance} from '../../geometry/scatter';
-import {transformMesh} from '../../geometry/transform';
+import {transformGroup, transformMesh} from '../../geometry/transform';
+import {distortGroup} from '../../parts/distortion';
 import {createPalmateLeaf} from '../../parts/palmateLeaf';
 import {createStem, createTube} from '../../parts/stem';
 import {addToyFace} from '../../parts/toyFace';
@@ -18,9 +19,9 @@ interface Berry {
 }
 
 const PALETTE = {
-    red: {realistic: 0x84204e, toy: 0x9c48d0},
-    purple: {realistic: 0x381244, toy: 0x7430b8},
-    bloom: 0x8c86b4,
+    red: {realistic: 0x882444, toy: 0x9c48d0},
+    purple: {realistic: 0x38103e, toy: 0x7430b8},
+    bloom: 0x9490b8,
     scar: 0x3a2414,
     pedicel: 0x7c8a38,
 };
@@ -33,7 +34,7 @@ const getBunchRadius = createRamp([
     [0.85, 0.32],
     [1, 0],
 ]);
-const BERRY_ELONGATION = {realistic: 1.1, toy: 1};
+const BERRY_ELONGATION = {realistic: 1.17, toy: 1};
 /** [x, y, z, radius] of each berry. The first one carries the face. */
 const TOY_BERRIES = [
     [0, -0.55, -1.02, 0.82],
@@ -74,16 +75,18 @@ const TENDRIL = {
     ],
     radius: {realistic: 0.024, toy: 0.05},
     tipRadius: {realistic: 0.012, toy: 0.04},
-    color: {realistic: 0x849a3a, toy: 0x54bc3c},
+    color: {realistic: 0x7c7034, toy: 0x54bc3c},
     smoothing: 0.03,
     resolution: [16, 160],
 } as const;
+const VINE_POSE = {realistic: {position: [0, -0.15, 0.3]}, toy: {}} as const;
 const LEAF = {length: {realistic: 1.5, toy: 1.05}, bend: 0.5, lobeDepth: 0.32};
+const LEAF_DISTORTION = {frequency: 0.8, octaves: 2, amplitude: 0.13};
 const LEAF_POSE = {
-    realistic: {rotation: [-88, -22, 180], position: [-0.55, 0.25, 0.22]},
+    realistic: {rotation: [-80, -18, 180], position: [-0.6, -0.1, 0.45]},
     toy: {rotation: [-75, -35, 180], position: [-0.35, 0.3, 0.5]},
 } as const;
-const POSE = {realistic: {rotation: [-20, 34, 0]}, toy: {rotation: [-6, 10, 0]}} as const;
+const POSE = {realistic: {rotation: [0, 71, 26]}, toy: {rotation: [-6, 10, 0]}} as const;
 const FACE = {size: 0.92, roll: -8, blushColor: 0xff86c4} as const;
 
 /** Pushes each overlapping pair of `berries` apart, in place. */
@@ -107,7 +110,7 @@ function packBerries(style: Style): Berry[] {
         const angle = index * GOLDEN_ANGLE + 0.3 * getJitter();
         return {
             position: vec3(distance * Math.cos(angle), 0.8 * distance * Math.sin(angle), -BUNCH.length * lengthRatio),
-            radius: BUNCH.berryRadius * (1 + 0.1 * getJitter()),
+            radius: BUNCH.berryRadius * (1 + 0.17 * getJitter()),
         };
     });
     for (let iteration = 0; iteration < BUNCH.relaxationCount; iteration++) {
@@ -130,16 +133,17 @@ function createBerry(style: Style, berry: Berry, ripeness: number): Mesh {
     const normal = getBranchPoint(berry).sub(berry.position);
     const shape = createInstance(template, {position: berry.position, normal, scale: berry.radius});
     return shadeMesh(shape, 'bloom', ({position, v}) => {
-        const bloom = realism * smoothstep(-0.65, 0.5, sampleNoise(position, {frequency: 3.2, octaves: 5}));
+        const smudge = smoothstep(0.12, 0.45, sampleNoise(position, {frequency: 2.4, octaves: 5}));
+        const bloom = (realism - smudge) * (0.8 + 0.25 * sampleNoise(position, {frequency: 9, octaves: 4}));
         return {
             color: blendColors(
                 palette.red,
                 [palette.purple, ripeness + realism * (0.75 - v) + 0.25 * sampleNoise(position, {frequency: 2})],
-                [palette.bloom, 0.36 * bloom],
+                [palette.bloom, 0.4 * bloom],
                 [palette.scar, realism * smoothstep(0.03, 0.01, v)],
             ),
-            roughness: 0.22 + 0.26 * bloom,
-            height: 0.008 * sampleNoise(position, {frequency: 1.8}),
+            roughness: 0.18 + 0.34 * bloom,
+            height: 0.014 * sampleNoise(position, {frequency: 1.8}),
         };
     });
 }
@@ -160,6 +164,8 @@ function createBunch(style: Style): Mesh[] {
 export default function buildGrapes(style: Style): Mesh[] {
     const stem = createStem(style, style.resolveValues(STEM));
     const tendril = createTube(style.resolveValues(TENDRIL));
+    const vine = transformGroup([stem, tendril], style.selectValue(VINE_POSE));
     const leaf = transformMesh(createPalmateLeaf(style, style.resolveValues(LEAF)), style.selectValue(LEAF_POSE));
-    return addToyFace(style, poseGroup([...createBunch(style), stem, tendril, leaf], style.selectValue(POSE)), FACE);
+    const cluster = [...createBunch(style), ...vine, ...distortGroup(style, [leaf], LEAF_DISTORTION)];
+    return addToyFace(style, poseGroup(cluster, style.selectValue(POSE)), FACE);
 }

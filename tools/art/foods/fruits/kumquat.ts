@@ -1,8 +1,8 @@
-import {CITRUS_LEAF, type CitrusPeel, createWholeCitrus} from '../../builders/citrus';
+import {CITRUS_LEAF, type Citrus, type CitrusPeel, createCitrusHalf, createWholeCitrus} from '../../builders/citrus';
 import {createFruitingTwig} from '../../builders/fruitingTwig';
 import {createOvalProfile} from '../../geometry/lathe';
 import type {Mesh} from '../../geometry/mesh';
-import {poseGroup} from '../../geometry/pose';
+import {poseAccessory, poseGroup} from '../../geometry/pose';
 import {GREEN_STEM} from '../../parts/stem';
 import type {Style} from '../../style';
 
@@ -14,6 +14,21 @@ const KUMQUAT: CitrusPeel = {
     lumpHeight: 0.002,
     cavityDepth: 0.01,
 };
+const TOY_HALF: Citrus = {
+    ...KUMQUAT,
+    palette: {
+        ...KUMQUAT.palette,
+        peelPatch: 0xff9410,
+        pith: 0xfff0c0,
+        pulp: 0xffa010,
+        lightPulp: 0xffc030,
+        darkPulp: 0xf08808,
+    },
+    profile: createOvalProfile({radius: 1, halfHeight: 1.3}),
+    segmentCount: 5,
+    rindThickness: 0.22,
+};
+const TOY_HALF_POSE = {scale: 0.48, rotation: [62, 0, 6], position: [0.66, -0.9, 0]} as const;
 const TWIG = {
     ...GREEN_STEM,
     path: [
@@ -51,5 +66,8 @@ export default function buildKumquat(style: Style): Mesh[] {
         leafPoses: LEAF_POSES,
         fruits: FRUITS.map(attachment => ({...attachment, mesh: fruit[0]})),
     });
-    return [...twig, ...poseGroup(fruit, LOOSE_FRUIT_POSE)];
+    const loosePiece = style.isToy
+        ? poseAccessory(createCitrusHalf(style, TOY_HALF), TOY_HALF_POSE)
+        : poseGroup(fruit, LOOSE_FRUIT_POSE);
+    return [...twig, ...loosePiece];
 }

@@ -6,15 +6,18 @@ import {
 } from '../../builders/stoneFruit';
 import type {Mesh} from '../../geometry/mesh';
 import {poseAccessory, poseGroup} from '../../geometry/pose';
+import {transformMesh} from '../../geometry/transform';
 import {createWedge, createWhole} from '../../parts/body';
+import {createLeaf} from '../../parts/leaf';
+import {createStem} from '../../parts/stem';
 import {addToyFace} from '../../parts/toyFace';
 import type {Style} from '../../style';
 
 const NECTARINE: StoneFruit = {
     palette: {
-        ground: {realistic: 0xf4ac28, toy: 0xffb42c},
+        ground: {realistic: 0xf4ac28, toy: 0xffc424},
         flush: {realistic: 0xd8341a, toy: 0xf84c2c},
-        darkFlush: {realistic: 0x860e1a, toy: 0xd81e34},
+        darkFlush: {realistic: 0x860e1a, toy: 0xc4142c},
         lenticel: 0xe8843c,
     },
     profile: [
@@ -43,6 +46,17 @@ const SECTION: StoneFruitSection = {
     },
     stoneRadii: [0.37, 0.34, 0.2],
 };
+const TOY_PIGMENT = {...NECTARINE.pigment, mean: 0.56, gradient: [-0.28, 0.1, 0.72]} as const;
+const TOY_STEM = {
+    path: [
+        [0, 0, 0.7],
+        [0, 0, 1],
+        [-0.06, -0.06, 1.2],
+    ],
+    radius: 0.065,
+} as const;
+const TOY_LEAF = {length: 1.2, width: 0.42, bend: 1};
+const TOY_LEAF_POSE = {rotation: [50, -36, 58], position: [0, 0, 1]} as const;
 const WEDGE = {angle: 60, hollow: 0.36};
 const WHOLE_POSE = {realistic: {rotation: [30, -16, 8]}, toy: {rotation: [12, 4, -44]}} as const;
 const WEDGE_POSE = {
@@ -52,8 +66,11 @@ const WEDGE_POSE = {
 const FACE = {expression: 'joy', offset: [0.04, 0.04], size: 0.95, roll: 4, blushColor: 0xffa08a} as const;
 
 export default function buildNectarine(style: Style): Mesh[] {
-    const body = createStoneFruitBody(style, NECTARINE);
-    const whole = poseGroup([createWhole(body)], style.selectValue(WHOLE_POSE));
+    const body = createStoneFruitBody(style, style.isToy ? {...NECTARINE, pigment: TOY_PIGMENT} : NECTARINE);
+    const sprig = style.isToy
+        ? [createStem(style, TOY_STEM), transformMesh(createLeaf(style, TOY_LEAF), TOY_LEAF_POSE)]
+        : [];
+    const whole = poseGroup([createWhole(body), ...sprig], style.selectValue(WHOLE_POSE));
     const wedge = createWedge(style, body, {...createStoneFruitFlesh(style, SECTION), ...WEDGE});
     return [...addToyFace(style, whole, FACE), ...poseAccessory(wedge, style.selectValue(WEDGE_POSE))];
 }

@@ -2,6 +2,7 @@ import {createFruitingTwig} from '../../builders/fruitingTwig';
 import {type StoneFruit, createStoneFruitBody} from '../../builders/stoneFruit';
 import type {Mesh} from '../../geometry/mesh';
 import {createWhole} from '../../parts/body';
+import {distortGroup} from '../../parts/distortion';
 import type {Style} from '../../style';
 
 const GREEN_OLIVE: StoneFruit = {
@@ -23,8 +24,9 @@ const GREEN_OLIVE: StoneFruit = {
         [0, 1.29],
     ],
     resolution: [400, 260],
-    material: 'polished',
-    roughness: 0.26,
+    material: 'waxy',
+    roughness: 0.3,
+    bloomOpacity: 0.1,
     pigment: {mean: 0.6, gradient: [0, 0, -0.18], patchAmplitude: 0.28, grainAmplitude: 0.12},
     creaseDepth: 0,
     asymmetry: 0.045,
@@ -38,6 +40,13 @@ const BLACK_OLIVE: StoneFruit = {
         lenticel: 0x4c3438,
     },
 };
+const RIPENING_OLIVE: StoneFruit = {
+    ...GREEN_OLIVE,
+    palette: {...GREEN_OLIVE.palette, ground: 0x9ca030, flush: 0x84602c, darkFlush: 0x54202c},
+    pigment: {mean: 0.4, gradient: [0.1, 0, -0.5], patchAmplitude: 0.35, grainAmplitude: 0.22},
+    asymmetry: 0.09,
+};
+const DISTORTION = {frequency: 0.9, octaves: 2, amplitude: 0.022};
 const TWIG = {
     path: [
         [-1.45, 0.6, 1.3],
@@ -53,7 +62,8 @@ const LEAF = {
     width: {realistic: 0.28, toy: 0.32},
     widestAt: 0.52,
     roundness: 0.3,
-    bend: 0.4,
+    bend: {realistic: 1, toy: 0.4},
+    twist: {realistic: 0.9, toy: 0},
     veinCount: 0,
     midribWidth: 0.035,
     palette: {dark: 0x3c5a2c, light: 0x6c8850, vein: 0xb8c490},
@@ -67,6 +77,11 @@ const LEAF_POSES = [
     {twigRatio: 0.84, rotation: [45, -6, -8], scale: 0.95},
     {twigRatio: 0.98, rotation: [60, -70, 25], scale: 0.75},
     {twigRatio: 0.98, rotation: [50, -34, 0], scale: 0.8},
+] as const;
+const EXTRA_LEAF_POSES = [
+    {twigRatio: 0.32, rotation: [-110, -40, 200], scale: 0.85},
+    {twigRatio: 0.62, rotation: [10, -24, -42], scale: 0.9},
+    {twigRatio: 0.72, rotation: [150, -64, 120], scale: 0.8},
 ] as const;
 const LEFT_FRUIT = {
     twigRatio: 0.36,
@@ -83,14 +98,16 @@ const RIGHT_FRUIT = {twigRatio: 0.76, pose: {scale: 0.46, rotation: [-8, -42, 0]
 export default function buildOlive(style: Style): Mesh[] {
     const greenOlive = createWhole(createStoneFruitBody(style, GREEN_OLIVE));
     const blackOlive = createWhole(createStoneFruitBody(style, BLACK_OLIVE));
-    return createFruitingTwig(style, {
+    const rightOlive = style.isToy ? greenOlive : createWhole(createStoneFruitBody(style, RIPENING_OLIVE));
+    const sprig = createFruitingTwig(style, {
         twig: style.resolveValues(TWIG),
         leaf: style.resolveValues(LEAF),
-        leafPoses: LEAF_POSES,
+        leafPoses: style.isToy ? LEAF_POSES : [...LEAF_POSES, ...EXTRA_LEAF_POSES],
         fruits: [
             {...LEFT_FRUIT, mesh: greenOlive},
             {...MIDDLE_FRUIT, mesh: blackOlive},
-            {...RIGHT_FRUIT, mesh: greenOlive},
+            {...RIGHT_FRUIT, mesh: rightOlive},
         ],
     });
+    return distortGroup(style, sprig, DISTORTION);
 }

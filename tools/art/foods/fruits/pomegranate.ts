@@ -1,15 +1,18 @@
 import {blendColors} from '../../geometry/color';
+import {createGrid} from '../../geometry/grid';
 import {createEllipsoid} from '../../geometry/lathe';
-import {TAU, smoothstep, vec3} from '../../geometry/math';
+import {TAU, clamp, computeSmoothMin, evaluateGaussian, mix, smoothstep, vec3} from '../../geometry/math';
 import {type Mesh, type Vertex, mergeMeshes, shadeMesh} from '../../geometry/mesh';
 import {poseAccessory} from '../../geometry/pose';
 import {createInstance, scatterEvenly} from '../../geometry/scatter';
 import {sampleSectors} from '../../geometry/sectors';
+import {createSiteSampler} from '../../geometry/sites';
 import {deformMesh} from '../../geometry/transform';
 import {type Body, createCrosswiseHalf, createWhole} from '../../parts/body';
 import {createBract} from '../../parts/bract';
 import type {Flesh} from '../../parts/cutFace';
 import {type CutLayout, poseWithPiece} from '../../parts/cutLayout';
+import {distortGroup} from '../../parts/distortion';
 import {type MottledSkin, createMottledSkinShader} from '../../parts/mottledSkin';
 import {fractureRim, getRindCoverage} from '../../parts/rind';
 import {createSeedLayer} from '../../parts/seedLayer';
@@ -54,7 +57,9 @@ const SEPAL = {
     tipExponent: {realistic: 0.8, toy: 0.5},
 };
 const ARIL = {radii: {realistic: [0.078, 0.095, 0.066], toy: [0.095, 0.115, 0.085]}, segmentCount: 24} as const;
-const SECTION = {siteCount: {realistic: 230, toy: 66}, skinThickness: {realistic: 0.025, toy: 0.07}};
+const TOY_SECTION = {siteCount: 66, skinThickness: 0.07};
+const PACKED_ARILS = {siteCount: 200, height: 0.05};
+const CROWN_DISTORTION = {frequency: 3, octaves: 3, amplitude: 0.035};
 const LOOSE_ARIL_POSES = [
     {scale: 1.15, rotation: [0, 0, 60], position: [-0.05, -1.35, 0]},
     {scale: 1.15, rotation: [0, 30, -70], position: [-0.3, -1.62, 0]},
@@ -97,9 +102,8 @@ function createAril(style: Style): Mesh {
     }));
 }
 
-function getChamberCoverage(style: Style, {position, u, v}: Vertex): number {
-    const turns = u + 0.025 * style.sampleNoise(position, {frequency: 1.8});
-    const {edgeDistance, offset} = sampleSectors(turns, v, {count: CHAMBER_COUNT, irregularity: 0.1 * style.realism});
+function getToyChamberCoverage({u, v}: Vertex): number {
+    const {edgeDistance, offset} = sampleSectors(u, v, {count: CHAMBER_COUNT});
     return (
         smoothstep(0.92, 0.86, v + 0.3 * offset ** 2) *
         smoothstep(0.12, 0.18, v) *
@@ -107,44 +111,86 @@ function getChamberCoverage(style: Style, {position, u, v}: Vertex): number {
     );
 }
 
-function createFlesh(style: Style, aril: Mesh): Flesh {
+/** Returns a face whose arils are Voronoi cells, so that they press each other into facets. */
+function createPackedFlesh(style: Style): Flesh {
     const palette = style.resolveValues(PALETTE);
-    const {siteCount, skinThickness} = style.resolveValues(SECTION);
+    const square = createGrid({resolution: [300, 300]}, (u, v) => vec3(2 * u - 1, 2 * v - 1));
+    const sites = scatterEvenly(square, {count: PACKED_ARILS.siteCount});
+    const sampleSites = createSiteSampler(
+        sites.filter(({position}) => Math.abs(position.length() - 0.51) < 0.34),
+        {range: 0.3},
+    );
     return {
-        material: 'satin',
-        createDetails: face => {
-            const sites = scatterEvenly(face, {count: siteCount}).filter(site => getChamberCoverage(style, site) === 1);
-            return [createSeedLayer(style, aril, {sites, turn: 45, depth: 0.02, tint: 0xa89090})];
-        },
-        shadeFace: vertex => {
-            const grain = style.sampleNoise(vertex.position, {frequency: 12, octaves: 3});
+        shadeFace: ({position, u, v, depth}) => {
+            const grain = style.sampleNoise(position, {frequency: 12, octaves: 3});
+            const patch = style.sampleNoise(position, {frequency: 1.8, octaves: 2});
+            const {index, distance, secondDistance} = sampleSites(position);
+            const ripeness = style.sampleNoise(vec3(index), {frequency: 3});
+            const {edgeDistance} = sampleSectors(u + 0.02 * patch, v, {count: CHAMBER_COUNT, irregularity: 0.1});
+            const wallInset = Math.min(
+                edgeDistance - mix(0.035, -0.002, v) - 0.02 * patch,
+                mix(0.16, 0.098, smoothstep(0.74, 0.84, v)) - distance,
+            );
+            const inset = computeSmoothMin(wallInset, (secondDistance - distance) / 2, 0.025);
+            const dome = Math.sqrt(1 - (1 - clamp(inset / 0.06)) ** 2);
+            const coverage = smoothstep(-0.006, 0.002, wallInset);
+            const arilColor = blendColors(
+                palette.aril,
+                [palette.arilBase, (0.45 - 0.5 * ripeness) * evaluateGaussian(distance, 0.035)],
+                [palette.chamber, 0.5 * ripeness + 1.1 - dome],
+            );
             return {
                 color: blendColors(
                     palette.pith,
-                    [palette.chamber, getChamberCoverage(style, vertex) ** 3],
-                    [palette.skin, getRindCoverage(vertex.depth + 0.008 * grain, skinThickness) + 0.15 * grain],
+                    [palette.skin, smoothstep(0.05, 0.01, depth + 0.012 * grain) + 0.12 * grain + 0.2 * patch],
+                    [arilColor, coverage],
                 ),
-                roughness: 0.6,
-                height: 0.007 * grain,
+                roughness: mix(0.7, 0.1, coverage),
+                height: mix(
+                    0.02 + 0.008 * grain,
+                    PACKED_ARILS.height * dome * (1 + 0.4 * ripeness - 40 * distance ** 2),
+                    coverage,
+                ),
             };
         },
+    };
+}
+
+function createToyFlesh(style: Style, aril: Mesh): Flesh {
+    const palette = style.resolveValues(PALETTE);
+    return {
+        createDetails: face => {
+            const sites = scatterEvenly(face, {count: TOY_SECTION.siteCount}).filter(
+                site => getToyChamberCoverage(site) === 1,
+            );
+            return [createSeedLayer(style, aril, {sites, turn: 0, depth: 0})];
+        },
+        shadeFace: vertex => ({
+            color: blendColors(
+                palette.pith,
+                [palette.chamber, getToyChamberCoverage(vertex) ** 3],
+                [palette.skin, getRindCoverage(vertex.depth, TOY_SECTION.skinThickness)],
+            ),
+        }),
     };
 }
 
 export default function buildPomegranate(style: Style): Mesh[] {
     const body: Body = {
         profile: PROFILE,
-        resolution: [560, 320],
+        resolution: style.selectValue({realistic: [900, 260], toy: [560, 320]}),
         asymmetry: 0.025 * style.realism,
         getSectionScale: u => 1 + 0.018 * style.realism * Math.cos(CHAMBER_COUNT * u * TAU),
         material: 'waxy',
         shadeSkin: createMottledSkinShader(style, SKIN),
     };
     const aril = createAril(style);
-    const half = createCrosswiseHalf(style, body, {...createFlesh(style, aril), level: CUT_LEVEL});
+    const flesh = style.isToy ? createToyFlesh(style, aril) : createPackedFlesh(style);
+    const crown = distortGroup(style, [createCrown(style)], CROWN_DISTORTION);
+    const half = createCrosswiseHalf(style, body, {...flesh, level: CUT_LEVEL});
     const piece = fractureRim(style, half, {amplitude: 0.06});
     return [
-        ...poseWithPiece(style, {whole: [createWhole(body), createCrown(style)], piece}, LAYOUT),
+        ...poseWithPiece(style, {whole: [createWhole(body), ...crown], piece}, LAYOUT),
         ...LOOSE_ARIL_POSES.flatMap(pose => poseAccessory([aril], pose)),
     ];
 }

@@ -1,11 +1,12 @@
-import {type Pome, createPomeBody} from '../../builders/pome';
+import {type Pome, type PomeSection, createPomeBody, createPomeFlesh} from '../../builders/pome';
 import {TAU, evaluateGaussian, smoothstep} from '../../geometry/math';
 import type {Mesh} from '../../geometry/mesh';
-import {poseGroup} from '../../geometry/pose';
+import {poseAccessory, poseGroup} from '../../geometry/pose';
 import {transformMesh} from '../../geometry/transform';
-import {createWhole} from '../../parts/body';
+import {createLengthwiseHalf, createWhole} from '../../parts/body';
 import {createHairs} from '../../parts/hairs';
 import {createLeaf} from '../../parts/leaf';
+import {createSeed} from '../../parts/seed';
 import {createStem} from '../../parts/stem';
 import {addToyFace} from '../../parts/toyFace';
 import type {Style} from '../../style';
@@ -41,6 +42,33 @@ const QUINCE: Pome = {
     asymmetry: 0.07,
     lumpHeight: 0.032,
 };
+const TOY_QUINCE: Pome = {
+    ...QUINCE,
+    profile: [
+        [0, -0.66],
+        [0.16, -0.74],
+        [0.45, -0.84],
+        [0.84, -0.62],
+        [1.04, -0.15],
+        [1, 0.35],
+        [0.78, 0.72],
+        [0.52, 0.9],
+        [0.4, 1.1],
+        [0.22, 1.16],
+        [0, 1.02],
+    ],
+    getSectionScale: (u, v) =>
+        1 +
+        Math.cos(7 * (u - 0.75) * TAU) * (0.13 - 0.115 * evaluateGaussian(v - 0.46, 0.2)) +
+        0.035 * Math.sin(3 * u * TAU + 12 * v),
+};
+const TOY_SECTION: PomeSection = {
+    palette: {flesh: 0xf8e4a0, lightFlesh: 0xfcf0c4, core: 0xe0b458, skin: 0xf6cc20},
+    coreRadii: [0.42, 0.5],
+};
+const TOY_SEED = {radii: [0.07, 0.13, 0.05], color: 0x6c3014} as const;
+const TOY_SEED_OFFSETS = [-0.19, 0, 0.19];
+const TOY_HALF_POSE = {scale: 0.6, rotation: [64, 0, 8], position: [1.12, -1.15, 0]} as const;
 const FUZZ = {count: 42000, length: 0.04, radius: 0.0013, color: 0xf4ead8, spread: 3};
 const STEM = {
     path: [
@@ -59,7 +87,7 @@ const LEAF = {
 };
 const LEAF_POSE = {rotation: [52, -30, 12], position: [0, 0, 1.3]} as const;
 const POSE = {realistic: {rotation: [12, -14, 0]}, toy: {rotation: [4, -5, 0]}} as const;
-const FACE = {expression: 'surprise', offset: [0, -0.14], roll: 5, blushColor: 0xff8a5c} as const;
+const FACE = {expression: 'surprise', offset: [-0.04, -0.04], roll: 5, blushColor: 0xff8a5c} as const;
 
 /** Five uneven ribs, which are shallowest at the equator. */
 function getRibScale(u: number, v: number): number {
@@ -75,10 +103,20 @@ function createFuzz({sampleNoise}: Style, fruit: Mesh): Mesh {
     });
 }
 
+function createToyHalf(style: Style): Mesh[] {
+    const half = createLengthwiseHalf(style, createPomeBody(style, TOY_QUINCE), createPomeFlesh(style, TOY_SECTION));
+    const seed = createSeed(TOY_SEED);
+    const seeds = TOY_SEED_OFFSETS.flatMap(y =>
+        [-1, 1].map(side => transformMesh(seed, {rotation: [0, 0, 65 * side], position: [0.17 * side, y, 0.08]})),
+    );
+    return poseAccessory([...half, ...seeds], TOY_HALF_POSE);
+}
+
 export default function buildQuince(style: Style): Mesh[] {
-    const fruit = createWhole(createPomeBody(style, QUINCE));
+    const fruit = createWhole(createPomeBody(style, style.isToy ? TOY_QUINCE : QUINCE));
     const fuzz = style.isToy ? [] : [createFuzz(style, fruit)];
     const stem = createStem(style, style.resolveValues(STEM));
     const leaf = transformMesh(createLeaf(style, style.resolveValues(LEAF)), LEAF_POSE);
-    return addToyFace(style, poseGroup([fruit, ...fuzz, stem, leaf], style.selectValue(POSE)), FACE);
+    const whole = addToyFace(style, poseGroup([fruit, ...fuzz, stem, leaf], style.selectValue(POSE)), FACE);
+    return style.isToy ? [...whole, ...createToyHalf(style)] : whole;
 }

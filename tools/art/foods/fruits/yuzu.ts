@@ -1,8 +1,11 @@
-import {type Citrus, createCitrusHalf, createWholeCitrus} from '../../builders/citrus';
+import {type Citrus, createCitrusBody, createCitrusHalf, createWholeCitrus} from '../../builders/citrus';
+import {blendColors} from '../../geometry/color';
 import type {Mesh} from '../../geometry/mesh';
 import {getStreakPosition, sampleNoise} from '../../geometry/noise';
 import {poseAccessory, poseGroup} from '../../geometry/pose';
 import {transformMesh} from '../../geometry/transform';
+import {createWhole} from '../../parts/body';
+import {getReliefWeight} from '../../parts/faceArea';
 import {createSeed} from '../../parts/seed';
 import {addToyFace} from '../../parts/toyFace';
 import type {Style} from '../../style';
@@ -13,7 +16,7 @@ const YUZU: Citrus = {
         peelPatch: 0xf6cc1c,
         pore: 0xd49608,
         pith: {realistic: 0xeee0ac, toy: 0xfff6d4},
-        pulp: {realistic: 0xe0b430, toy: 0xf2bc20},
+        pulp: {realistic: 0xe0b430, toy: 0xf8d030},
         lightPulp: 0xeed058,
         darkPulp: 0xc4961c,
     },
@@ -36,12 +39,19 @@ const YUZU: Citrus = {
     lumpHeight: 0.017,
     cavityDepth: 0.04,
 };
-const SEED = {radii: [0.1, 0.17, 0.07], color: 0xe8d6a0, taper: 0.35, material: 'satin'} as const;
+const SEED = {
+    radii: [0.1, 0.17, 0.07],
+    color: {realistic: 0xe8d6a0, toy: 0xb87c30},
+    taper: 0.35,
+    material: 'satin',
+} as const;
 const SEED_RING = {
     radius: 0.42,
     height: {realistic: 0.01, toy: 0.11},
     angles: {realistic: [16, 88, 128, 196, 268, 308], toy: [30, 90, 150, 210, 270, 330]},
 };
+const TOY_KNOBS = {frequency: 3.4, height: 0.028, valleyColor: 0xe89c08};
+const FACE_AREA = {radii: [0.55, 0.36], centerZ: 0.2} as const;
 const WHOLE_POSE = {realistic: {rotation: [18, -8, 0]}, toy: {rotation: [5, -4, 0]}} as const;
 const HALF_POSE = {
     realistic: {scale: 0.84, rotation: [44, 0, -12], position: [1, -1.55, 0]},
@@ -53,7 +63,7 @@ function createSeeds(style: Style): Mesh[] {
     const {radius, height, angles} = style.resolveValues(SEED_RING);
     const getJitter = style.createJitter(2);
     return angles.map(angle => {
-        const seed = transformMesh(createSeed(SEED), {
+        const seed = transformMesh(createSeed(style.resolveValues(SEED)), {
             scale: 1 + 0.18 * getJitter(),
             rotation: [14 * getJitter(), 20 * getJitter(), 90 + 12 * getJitter()],
             position: [radius + 0.06 * getJitter(), 0, height],
@@ -62,8 +72,28 @@ function createSeeds(style: Style): Mesh[] {
     });
 }
 
+function createKnobblyToyPeel(style: Style): Mesh {
+    const body = createCitrusBody(style, YUZU);
+    return createWhole({
+        ...body,
+        shadeSkin: vertex => {
+            const {color, height = 0} = body.shadeSkin(vertex);
+            const knob = sampleNoise(vertex.position, TOY_KNOBS) * getReliefWeight(style, vertex.position, FACE_AREA);
+            return {
+                color: blendColors(color, [TOY_KNOBS.valleyColor, -0.7 * knob]),
+                height: height + TOY_KNOBS.height * knob,
+            };
+        },
+    });
+}
+
+function createWholeYuzu(style: Style): Mesh[] {
+    const [peel, ...stemParts] = createWholeCitrus(style, YUZU, {hasLeaf: true});
+    return [style.isToy ? createKnobblyToyPeel(style) : peel, ...stemParts];
+}
+
 export default function buildYuzu(style: Style): Mesh[] {
-    const whole = poseGroup(createWholeCitrus(style, YUZU, {hasLeaf: true}), style.selectValue(WHOLE_POSE));
+    const whole = poseGroup(createWholeYuzu(style), style.selectValue(WHOLE_POSE));
     const half = [...createCitrusHalf(style, YUZU), ...createSeeds(style)];
     return [...addToyFace(style, whole, FACE), ...poseAccessory(half, style.selectValue(HALF_POSE))];
 }

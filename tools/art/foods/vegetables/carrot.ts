@@ -4,8 +4,9 @@ import {blendColors} from '../../geometry/color';
 import {createGrid} from '../../geometry/grid';
 import {mix, vec3} from '../../geometry/math';
 import {type Mesh, mergeMeshes, shadeMesh} from '../../geometry/mesh';
-import {poseGroup} from '../../geometry/pose';
+import {poseAccessory, poseGroup, poseOnSupports} from '../../geometry/pose';
 import {transformMesh} from '../../geometry/transform';
+import {distortGroup} from '../../parts/distortion';
 import {createLeaf} from '../../parts/leaf';
 import {addToyFace} from '../../parts/toyFace';
 import type {Style} from '../../style';
@@ -14,13 +15,14 @@ const FROND_PALETTE = {base: 0x7cb038, tip: 0x529628};
 const ROOT = {
     profile: {
         realistic: [
-            [0, -2.75],
-            [0.016, -2.7],
-            [0.04, -2.3],
-            [0.15, -1.95],
-            [0.29, -1.1],
-            [0.42, 0],
-            [0.51, 1],
+            [0, -2.6],
+            [0.014, -2.55],
+            [0.035, -2.25],
+            [0.17, -2.02],
+            [0.27, -1.6],
+            [0.35, -0.9],
+            [0.45, 0],
+            [0.49, 0.9],
             [0.5, 1.45],
             [0.37, 1.7],
             [0.17, 1.74],
@@ -60,10 +62,10 @@ const FOLIAGE = {
     crown: {z: 1.7, radius: 0.09},
     petiole: {
         realistic: {
-            length: 2.2,
+            length: 2.1,
             radius: 0.036,
             tipRadius: 0.008,
-            bladeStart: 0.85,
+            bladeStart: 0.6,
             baseColor: 0xa8b450,
             color: 0x78a434,
         },
@@ -71,15 +73,16 @@ const FOLIAGE = {
     },
     leaves: {
         realistic: [
-            {lean: 25, azimuth: 185, scale: 0.92},
-            {lean: 14, azimuth: 150, scale: 1.05},
-            {lean: 5, azimuth: 70, scale: 1.05},
-            {lean: 13, azimuth: 15, scale: 1},
-            {lean: 25, azimuth: -10, scale: 0.88},
-            {lean: 19, azimuth: 110, scale: 1},
-            {lean: 20, azimuth: 45, scale: 1},
-            {lean: 14, azimuth: -65, scale: 0.8},
-            {lean: 15, azimuth: -130, scale: 0.84},
+            {lean: 52, azimuth: 185, scale: 1},
+            {lean: 36, azimuth: 165, scale: 1.02},
+            {lean: 27, azimuth: 195, scale: 1.08},
+            {lean: 20, azimuth: 150, scale: 1},
+            {lean: 10, azimuth: 200, scale: 0.85},
+            {lean: 14, azimuth: 70, scale: 0.9},
+            {lean: 13, azimuth: -20, scale: 0.72},
+            {lean: 32, azimuth: 10, scale: 0.75},
+            {lean: 32, azimuth: 125, scale: 1.1},
+            {lean: 24, azimuth: -120, scale: 0.7},
         ],
         toy: [
             {lean: 26, azimuth: 185, scale: 0.9},
@@ -87,8 +90,15 @@ const FOLIAGE = {
             {lean: 26, azimuth: -5, scale: 0.9},
         ],
     },
+    curl: 0.8,
 } as const;
-const FROND = {length: 1.75, pairCounts: [6, 3, 1]};
+const TRIMMED_TOP = {
+    crown: FOLIAGE.crown,
+    petiole: {...FOLIAGE.petiole.realistic, length: 0.4, tipRadius: 0.03},
+    leaves: FOLIAGE.leaves.realistic.map(leaf => ({...leaf, lean: leaf.lean / 2})),
+};
+const FROND = {length: 1.9, pairCounts: [5, 3, 1]};
+const DISTORTION = {frequency: 0.4, octaves: 3, amplitude: 0.075};
 const TOY_LEAFLET = {length: 0.6, width: 0.34, widestAt: 0.6, roundness: 1, bend: 0};
 const TOY_LEAFLET_POSES = [
     {rotation: [0, 0, 48], position: [0.22, 0, 0], scale: 0.85},
@@ -97,11 +107,12 @@ const TOY_LEAFLET_POSES = [
     {rotation: [0, 0, -40], position: [0.56, 0, 0], scale: 0.85},
     {position: [0.74, 0, 0]},
 ] as const;
-const POSE = {realistic: {scale: [1.12, 1.12, 1], rotation: [-34, 55, 0]}, toy: {rotation: [0, 24, 0]}} as const;
+const POSE = {realistic: {scale: [1.12, 1.12, 1], rotation: [0, 67, 30]}, toy: {rotation: [0, 24, 0]}} as const;
+const SUPPORT_POSE = {scale: [1, 1, 0.88], rotation: [0, 84, -22], position: [1.2, -0.1, 0]} as const;
 const FACE = {expression: 'laugh', offset: [0.08, 0.48], size: 0.95, roll: -18, blushColor: 0xff6a70} as const;
 
 function createLobe(length: number): Mesh {
-    const halfWidth = Math.min(0.017, 0.18 * length);
+    const halfWidth = Math.min(0.021, 0.15 * length);
     const sheet = createGrid({resolution: [6, 3]}, (u, v) => {
         const y = (2 * v - 1) * halfWidth * Math.sin(Math.PI * mix(0.1, 1, u));
         return vec3(u * length, y, 0.4 * Math.abs(y));
@@ -118,9 +129,9 @@ function createFrond(length: number, pairCounts: readonly number[], getJitter: (
     const pinnae = Array.from({length: 2 * pairCount}, (_, index) => {
         const progress = ((Math.floor(index / 2) + 0.6) / (pairCount + 0.6)) ** 0.85;
         const side = index % 2 === 0 ? 1 : -1;
-        const pinnaLength = 0.07 + 0.4 * length * (1 - progress) * (1 + 0.2 * getJitter());
+        const pinnaLength = 0.1 + 0.42 * length * (1 - progress) * (1 + 0.2 * getJitter());
         return transformMesh(createFrond(pinnaLength, childPairCounts, getJitter), {
-            rotation: [25 * getJitter(), 18 * getJitter(), side * (mix(52, 30, progress) + 7 * getJitter())],
+            rotation: [35 * getJitter(), 24 * getJitter(), side * (mix(46, 24, progress) + 7 * getJitter())],
             position: [progress * length, 0, 0],
         });
     });
@@ -138,5 +149,15 @@ export default function buildCarrot(style: Style): Mesh[] {
         ? createToyFrond(style)
         : createFrond(FROND.length, FROND.pairCounts, style.createJitter(1));
     const foliage = createFoliage(style, style.resolveValues(FOLIAGE), frond);
-    return addToyFace(style, poseGroup([...root, ...foliage], style.selectValue(POSE)), FACE);
+    if (style.isToy) {
+        return addToyFace(style, poseGroup([...root, ...foliage], POSE.toy), FACE);
+    }
+    const support = poseAccessory(
+        distortGroup(style, [...root, ...createFoliage(style, TRIMMED_TOP)], DISTORTION, 3),
+        SUPPORT_POSE,
+    );
+    return [
+        ...poseOnSupports(distortGroup(style, [...root, ...foliage], DISTORTION), support, POSE.realistic),
+        ...support,
+    ];
 }

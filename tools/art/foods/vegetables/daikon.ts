@@ -2,6 +2,7 @@ import {createCrinkledBlade, createFoliage} from '../../builders/rootFoliage';
 import {createTaproot} from '../../builders/taproot';
 import type {Mesh} from '../../geometry/mesh';
 import {poseGroup} from '../../geometry/pose';
+import {distortGroup} from '../../parts/distortion';
 import {addToyFace} from '../../parts/toyFace';
 import type {Style} from '../../style';
 
@@ -41,13 +42,14 @@ const ROOT = {
         toy: [{color: 0x98d450, range: [0.8, 1.8]}],
     },
     palette: {groove: 0xb8a884, lenticel: 0xe8dcc0},
-    rings: {frequency: 5, strength: 0.42},
+    rings: {frequency: 5, strength: 0.7},
     toyGrooves: [
         [0.6, -0.5],
         [0.88, -0.85],
         [0.64, -1.2],
     ],
     roughness: 0.38,
+    soilOpacity: 0.16,
     tailBend: {curvature: -0.7, maxZ: -2.45},
 } as const;
 const BLADE = {
@@ -63,20 +65,34 @@ const FOLIAGE = {
         realistic: {length: 2.7, radius: 0.07, tipRadius: 0.01, bladeStart: 0.55, baseColor: 0xc0d488, color: 0xa0c460},
         toy: {length: 0.9, radius: 0.1, tipRadius: 0.05, bladeStart: 0.3, baseColor: 0x88d048, color: 0x48b43c},
     },
-    leaves: [
-        {lean: 22, azimuth: 185, scale: 0.9},
-        {lean: 12, azimuth: 135, scale: 1.02},
-        {lean: 11, azimuth: 40, scale: 1.05},
-        {lean: 22, azimuth: -5, scale: 0.9},
-        {lean: 10, azimuth: -85, scale: 0.8},
-    ],
+    curl: 0.9,
+    leaves: {
+        realistic: [
+            {lean: 58, azimuth: 180, scale: 0.95},
+            {lean: 38, azimuth: 160, scale: 1.1},
+            {lean: 28, azimuth: 215, scale: 1.05},
+            {lean: 21, azimuth: 150, scale: 1},
+            {lean: 20, azimuth: 255, scale: 0.8},
+            {lean: 12, azimuth: 70, scale: 0.85},
+            {lean: 11, azimuth: -25, scale: 0.68},
+        ],
+        toy: [
+            {lean: 22, azimuth: 185, scale: 0.9},
+            {lean: 12, azimuth: 135, scale: 1.02},
+            {lean: 11, azimuth: 40, scale: 1.05},
+            {lean: 22, azimuth: -5, scale: 0.9},
+            {lean: 10, azimuth: -85, scale: 0.8},
+        ],
+    },
 } as const;
-const POSE = {realistic: {rotation: [-32, 52, 0]}, toy: {rotation: [0, 22, 0]}} as const;
+const POSE = {realistic: {rotation: [0, 84, 44]}, toy: {rotation: [0, 22, 0]}} as const;
+const DISTORTION = {frequency: 0.35, octaves: 3, amplitude: 0.06};
 const FACE = {expression: 'calm', offset: [0.02, 0.15], size: 0.98, roll: -18} as const;
 
 export default function buildDaikon(style: Style): Mesh[] {
     const root = createTaproot(style, style.resolveValues(ROOT));
     const blade = createCrinkledBlade(style, style.resolveValues(BLADE));
     const foliage = createFoliage(style, style.resolveValues(FOLIAGE), blade);
-    return addToyFace(style, poseGroup([...root, ...foliage], style.selectValue(POSE)), FACE);
+    const plant = distortGroup(style, [...root, ...foliage], DISTORTION);
+    return addToyFace(style, poseGroup(plant, style.selectValue(POSE)), FACE);
 }

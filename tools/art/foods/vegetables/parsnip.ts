@@ -1,7 +1,8 @@
 import {createFoliage} from '../../builders/rootFoliage';
 import {createTaproot} from '../../builders/taproot';
 import type {Mesh} from '../../geometry/mesh';
-import {poseGroup} from '../../geometry/pose';
+import {poseGroup, poseOnSupports} from '../../geometry/pose';
+import {distortGroup} from '../../parts/distortion';
 import {addToyFace} from '../../parts/toyFace';
 import type {Style} from '../../style';
 
@@ -48,12 +49,13 @@ const ROOT = {
         [0.84, -0.8],
     ],
     roughness: 0.58,
+    soilOpacity: 0.55,
     tailBend: {curvature: -0.2, maxZ: -0.9},
 } as const;
 const TRIMMED_TOP = {
     crown: {z: 1.62, radius: 0.14},
     petiole: {
-        realistic: {length: 0.42, radius: 0.075, tipRadius: 0.052, baseColor: 0xb4b060, color: 0x9cac4c},
+        realistic: {length: 0.42, radius: 0.105, tipRadius: 0.06, baseColor: 0x6c5430, color: 0x94904c},
         toy: {length: 0.48, radius: 0.1, tipRadius: 0.11, baseColor: 0x88d048, color: 0x58bc3c},
     },
     leaves: [
@@ -65,13 +67,14 @@ const TRIMMED_TOP = {
     ],
 } as const;
 const LARGE_POSE = {
-    realistic: {rotation: [-42, 52, 0], position: [0, 0.35, 0]},
+    realistic: {rotation: [0, 57, 40], position: [0, 0.1, 0]},
     toy: {rotation: [0, -10, 0], position: [-0.6, -0.3, 0]},
 } as const;
 const SMALL_POSE = {
-    realistic: {scale: [0.86, 0.86, 0.92], rotation: [79, 0, 110], position: [0.6, -0.6, 0]},
+    realistic: {scale: [0.86, 0.86, 0.92], rotation: [77, 0, 68], position: [0.55, 0.15, 0]},
     toy: {scale: 0.88, rotation: [0, 17, 0], position: [0.45, 0.3, 0]},
 } as const;
+const DISTORTION = {frequency: 0.42, octaves: 3, amplitude: 0.08};
 const FACE = {expression: 'joy', offset: [0, 0.72], size: 0.88, roll: 9} as const;
 
 export default function buildParsnip(style: Style): Mesh[] {
@@ -79,8 +82,8 @@ export default function buildParsnip(style: Style): Mesh[] {
         ...createTaproot(style, style.resolveValues(ROOT)),
         ...createFoliage(style, style.resolveValues(TRIMMED_TOP)),
     ];
-    return [
-        ...addToyFace(style, poseGroup(plant, style.selectValue(LARGE_POSE)), FACE),
-        ...poseGroup(plant, style.selectValue(SMALL_POSE)),
-    ];
+    const small = poseGroup(distortGroup(style, plant, DISTORTION, 2), style.selectValue(SMALL_POSE));
+    const supports = style.isToy ? [] : small;
+    const large = poseOnSupports(distortGroup(style, plant, DISTORTION), supports, style.selectValue(LARGE_POSE));
+    return [...addToyFace(style, large, FACE), ...small];
 }

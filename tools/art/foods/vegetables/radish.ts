@@ -2,6 +2,7 @@ import {createCrinkledBlade, createFoliage} from '../../builders/rootFoliage';
 import {createTaproot} from '../../builders/taproot';
 import type {Mesh} from '../../geometry/mesh';
 import {poseGroup} from '../../geometry/pose';
+import {distortGroup} from '../../parts/distortion';
 import {addToyFace} from '../../parts/toyFace';
 import type {Style} from '../../style';
 
@@ -32,14 +33,14 @@ const ROOT = {
         ],
     },
     resolution: [240, 320],
-    color: {realistic: 0xcc1c3c, toy: 0xe81c44},
+    color: {realistic: 0xc41634, toy: 0xe81c44},
     zones: [
         {color: 0xe8648a, range: [-0.52, -0.76]},
         {color: 0xf4ece0, range: [-0.64, -0.86]},
     ],
     palette: {groove: 0x90283a, lenticel: 0xf0c0bc},
-    rings: {frequency: 7, strength: 0.42},
-    roughness: 0.36,
+    rings: {frequency: 7, strength: 0.58},
+    roughness: 0.42,
     tailBend: {curvature: -0.8, maxZ: -0.9},
 } as const;
 const BLADE = {
@@ -53,29 +54,40 @@ const FOLIAGE = {
     crown: {z: 0.74, radius: 0.1},
     petiole: {
         realistic: {
-            length: 3.05,
-            radius: 0.055,
-            tipRadius: 0.008,
-            bladeStart: 0.8,
-            baseColor: 0xb85058,
+            length: 2.9,
+            radius: 0.085,
+            tipRadius: 0.006,
+            bladeStart: 0.65,
+            baseColor: 0xa83c4c,
             color: 0xa4c060,
         },
         toy: {length: 0.8, radius: 0.085, tipRadius: 0.05, bladeStart: 0.35, baseColor: 0x7cd048, color: 0x48b43c},
     },
-    leaves: [
-        {lean: 19, azimuth: 175, scale: 0.88},
-        {lean: 8, azimuth: 85, scale: 1.05},
-        {lean: 19, azimuth: -20, scale: 0.8},
-    ],
+    leaves: {
+        realistic: [
+            {lean: 30, azimuth: 125, scale: 0.88},
+            {lean: 14, azimuth: 130, scale: 0.92},
+            {lean: 22, azimuth: -130, scale: 1.05},
+            {lean: 24, azimuth: -65, scale: 0.84},
+            {lean: 30, azimuth: -95, scale: 0.55},
+        ],
+        toy: [
+            {lean: 19, azimuth: 175, scale: 0.88},
+            {lean: 8, azimuth: 85, scale: 1.05},
+            {lean: 19, azimuth: -20, scale: 0.8},
+        ],
+    },
+    curl: 0.75,
 } as const;
+const DISTORTION = {frequency: 0.55, octaves: 2, amplitude: 0.08};
 const FRONT_POSE = {
-    realistic: {rotation: [-58, 22, 0], position: [-0.05, -0.8, 0]},
+    realistic: {scale: 1.04, rotation: [-62, 0, -44], position: [-0.15, -0.95, 0]},
     toy: {position: [0, -0.3, 0]},
 } as const;
 const SIDE_POSES = {
     realistic: [
-        {rotation: [-48, 40, 0], position: [-1.35, 0.3, 0]},
-        {scale: 0.92, rotation: [-54, -18, 0], position: [1.3, 0.15, 0]},
+        {scale: [0.9, 0.9, 1.02], rotation: [-62, 0, -32], position: [-1.58, 0.15, 0]},
+        {scale: [0.9, 0.9, 0.82], rotation: [-64, 0, 34], position: [1.45, -0.55, 0]},
     ],
     toy: [
         {scale: 0.88, rotation: [0, 6, 0], position: [-1.3, 0.75, 0]},
@@ -92,6 +104,8 @@ export default function buildRadish(style: Style): Mesh[] {
     ];
     return [
         ...addToyFace(style, poseGroup(plant, style.selectValue(FRONT_POSE)), FACE),
-        ...style.selectValue(SIDE_POSES).flatMap(pose => poseGroup(plant, pose)),
+        ...style
+            .selectValue(SIDE_POSES)
+            .flatMap((pose, index) => poseGroup(distortGroup(style, plant, DISTORTION, index), pose)),
     ];
 }

@@ -1,14 +1,15 @@
-import {addWarts, createGourdBody, createGourdStem} from '../../builders/gourd';
+import {createGourdBody, createGourdStem} from '../../builders/gourd';
 import {bendAxis} from '../../geometry/axisBend';
 import {blendColors} from '../../geometry/color';
 import {createGrid} from '../../geometry/grid';
 import {TAU, createRamp, evaluateGaussian, fract, mix, smoothstep, vec3} from '../../geometry/math';
 import {type Mesh, shadeMesh} from '../../geometry/mesh';
 import {getStreakPosition, sampleNoise, warpPosition} from '../../geometry/noise';
-import {poseGroup} from '../../geometry/pose';
+import {poseAccessory, poseGroup} from '../../geometry/pose';
 import {transformGroup} from '../../geometry/transform';
-import {createWhole} from '../../parts/body';
+import {type Body, createSlice, createWhole} from '../../parts/body';
 import {createCalyx} from '../../parts/calyx';
+import {getRindCoverage} from '../../parts/rind';
 import {addToyFace} from '../../parts/toyFace';
 import type {Style} from '../../style';
 
@@ -38,8 +39,8 @@ const GOURD = {
         ],
     },
     resolution: [420, 640],
-    color: {realistic: 0x2a5218, toy: 0x1c682c},
-    stripeColor: {realistic: 0x6c9038, toy: 0x64b848},
+    color: {realistic: 0x2a5218, toy: 0x247830},
+    stripeColor: {realistic: 0x6c9038, toy: 0x84cc50},
     palette: {dark: 0x122c10, light: 0x386420, fleck: 0xa8c070},
     ribs: {count: 8, depth: -0.04},
     stripes: {
@@ -52,7 +53,12 @@ const GOURD = {
     flecks: {frequency: 26, radius: 0.52},
     roughness: 0.3,
 } as const;
-const TOY_SPECKLES = {count: 260, radius: 0.034, height: 0, tipColor: 0x64b450};
+const TOY_SLICE = {level: 0.42, thickness: 0.3};
+const TOY_SLICE_PALETTE = {flesh: 0xfcf0c0, core: 0xf0d880, skin: 0x247830};
+const TOY_SLICE_POSES = [
+    {scale: 0.9, rotation: [72, 0, -8], position: [1.65, -0.45, 0]},
+    {scale: 0.85, rotation: [60, 0, 8], position: [0.55, -1, 0]},
+] as const;
 const STEM = {
     path: [
         [0, 0, 1.8],
@@ -82,8 +88,8 @@ const COROLLA = {
 } as const;
 const TOY_COROLLA = {
     count: PETAL_COUNT,
-    length: 1.3,
-    width: 0.7,
+    length: 1.5,
+    width: 0.85,
     widestAt: 0.6,
     lift: 78,
     bend: 1.1,
@@ -101,9 +107,9 @@ const BLOSSOM_POSE = {rotation: [160, 0, 0], position: [0, 0, -1.82]} as const;
 const BEND = {curvature: 0.08};
 const POSE = {
     realistic: {scale: [1.1, 1.1, 1], rotation: [0, -118, 38]},
-    toy: {scale: [0.9, 0.9, 0.95], rotation: [0, -142, 0]},
+    toy: {scale: [1.02, 1.02, 0.98], rotation: [0, -144, 0]},
 } as const;
-const FACE = {expression: 'laugh', offset: [0.1, 0.2], size: 0.8, roll: -22} as const;
+const FACE = {expression: 'laugh', offset: [0.2, 0.4], size: 1.04, roll: -24, lineColor: 0xfff4d8} as const;
 
 /** Returns a crumpled trumpet of fused, pointed petals that opens toward +Z. */
 function createCorolla(): Mesh {
@@ -138,10 +144,26 @@ function createBlossom(style: Style): Mesh[] {
     return transformGroup([corolla, createCalyx(style, style.resolveValues(SEPALS))], BLOSSOM_POSE);
 }
 
+function createToySlices(style: Style, body: Body): Mesh[] {
+    const {flesh, core, skin} = TOY_SLICE_PALETTE;
+    const slice = createSlice(style, body, {
+        ...TOY_SLICE,
+        shadeFace: ({u, v, depth}) => ({
+            color: blendColors(
+                flesh,
+                [core, smoothstep(0.5, 0.42, v + 0.04 * Math.cos(6 * u * TAU))],
+                [skin, getRindCoverage(depth, 0.07)],
+            ),
+        }),
+    });
+    return TOY_SLICE_POSES.flatMap(pose => poseAccessory(slice, pose));
+}
+
 export default function buildZucchini(style: Style): Mesh[] {
     const body = createGourdBody(style, style.resolveValues(GOURD));
-    const fruit = createWhole(style.isToy ? addWarts(style, body, TOY_SPECKLES) : body);
+    const fruit = createWhole(body);
     const stem = createGourdStem(style, style.resolveValues(STEM));
     const whole = [fruit, stem, ...createBlossom(style)].map(mesh => bendAxis(mesh, BEND));
-    return addToyFace(style, poseGroup(whole, style.selectValue(POSE)), FACE);
+    const slices = style.isToy ? createToySlices(style, body) : [];
+    return [...addToyFace(style, poseGroup(whole, style.selectValue(POSE)), FACE), ...slices];
 }
