@@ -29,12 +29,14 @@ const VEIN_WIDTH = {realistic: 0.02, toy: 0.045};
 const REMNANT_TIP_COLOR = 0xa8845a;
 
 function sampleBloom(style: Style, {position}: Vertex): number {
-    const smudge = smoothstep(-0.35, 0.95, style.sampleNoise(position, {frequency: 1.2, octaves: 6}));
+    const haze = style.sampleNoise(position, {frequency: 1.1, octaves: 4});
+    const wear = style.sampleNoise(position.clone().multiply(vec3(1, 1, 2.2)), {frequency: 9, octaves: 3});
+    const scuff = smoothstep(0.45, 0.72, 0.75 * haze + 0.45 * wear);
     const scratchLine = evaluateGaussian(style.sampleNoise(position, {frequency: 1.9, octaves: 2}), 0.025);
     const scratch = scratchLine * smoothstep(0.25, 0.6, style.sampleNoise(position, {frequency: 2.7}));
     const speck = style.sampleSpots(position, {frequency: 9, radius: 0.24, density: 0.4});
     const powder = style.sampleNoise(position, {frequency: 17, octaves: 3});
-    return style.realism * (0.8 + 0.1 * powder - 0.6 * smudge - 0.45 * scratch - 0.5 * speck);
+    return style.realism * (0.55 + 0.15 * powder - 0.22 * haze - 0.3 * scuff - 0.5 * scratch - 0.5 * speck);
 }
 
 function sampleVein(style: Style, {position, u, v}: Vertex, count: number): number {
@@ -68,7 +70,7 @@ function createSkinShader(style: Style, berry: Berry): Shader {
                 [veins?.color ?? palette.skin, vein],
                 [palette.scar, scar * (0.85 + 0.3 * mottle) + 0.45 * speck],
             ),
-            roughness: mix(berry.roughness + 0.04 * mottle, 0.75, Math.max(bloom, scar)),
+            roughness: mix(berry.roughness + 0.04 * mottle, 0.75, Math.max(0.7 * bloom, scar)),
             height: 0.006 * style.sampleNoise(position, {frequency: 2.2, octaves: 2}) + 0.012 * scar * mottle,
         };
     };

@@ -16,8 +16,8 @@ export interface NutSkin {
     grooves: {frequency: Styled<number>; axialScale: number; depth: number; opacity: number};
     /** Height of the fine, undirected relief. */
     grainHeight?: number;
-    /** The rough attachment scar, which covers v from 0 to `level`. */
-    hilum?: {level: number; color: number};
+    /** The rough attachment scar, which covers v from 0 to `level`. Its edge deviates by up to `waviness`. */
+    hilum?: {level: number; color: number; waviness?: number};
     /** Matte down or a stain at the tip, which covers v from `level` to 1. */
     down?: {level: number; color: number};
     /** Ragged patches of another color, such as a partly peeled seed coat. `coverage` is in [0, 1]. */
@@ -49,7 +49,7 @@ export function createNutShader(style: Style, skin: NutSkin): Shader {
         });
         const fiber = style.sampleNoise(streakPosition, {frequency: 3.3 * frequency, octaves: 2});
         const speck = style.sampleSpots(position, {frequency: 11, radius: 0.22, density: 0.25});
-        const hilumDistance = v - hilum.level + 0.006 * waver;
+        const hilumDistance = v - hilum.level + 0.006 * waver + (skin.hilum?.waviness ?? 0) * patch;
         const scar = smoothstep(0.006, -0.006, hilumDistance);
         const fuzz = style.realism * smoothstep(0, DOWN_FADE_LENGTH, v - down.level + 0.03 * (fiber + grain));
         const blotchNoise = sampleNoise(vec3(position.x, position.y, 0.45 * position.z), blotchOptions);

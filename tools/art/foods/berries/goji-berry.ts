@@ -1,8 +1,12 @@
 import {type Berry, createBerry} from '../../builders/berry';
 import {createBerryString, createStemLeaves} from '../../builders/berryString';
-import type {Mesh} from '../../geometry/mesh';
-import {poseGroup} from '../../geometry/pose';
-import {transformMesh} from '../../geometry/transform';
+import {blendColors} from '../../geometry/color';
+import {createLathe} from '../../geometry/lathe';
+import {vec3} from '../../geometry/math';
+import {type Mesh, shadeMesh} from '../../geometry/mesh';
+import {sampleNoise, warpPosition} from '../../geometry/noise';
+import {poseOnSupports} from '../../geometry/pose';
+import {deformMesh, transformMesh} from '../../geometry/transform';
 import {createCalyx} from '../../parts/calyx';
 import {createTwig} from '../../parts/stem';
 import {addToyFace} from '../../parts/toyFace';
@@ -21,7 +25,7 @@ const BERRY: Berry = {
     ],
     resolution: [170, 170],
     material: 'peel',
-    roughness: 0.2,
+    roughness: 0.32,
     palette: {skin: {realistic: 0xe2340c, toy: 0xf8481c}, light: 0xf46414, dark: 0xcc200c, scar: 0x7c2c10},
     scarLength: 0.012,
 };
@@ -36,7 +40,7 @@ const CALYX = {
     irregularity: 0.15,
     fold: -0.3,
 };
-const CALYX_POSE = {scale: 4, rotation: [180, 0, 0], position: [0, 0, -2.06]} as const;
+const CALYX_POSE = {scale: 2.7, rotation: [180, 0, 0], position: [0, 0, -2]} as const;
 const TWIG = {
     path: [
         [-1.7, 0, 2.75],
@@ -60,16 +64,18 @@ const STRING = {
             [1.52, 0.25, 0.55, 0.27],
         ],
         toy: [
-            [-0.15, -0.3, 1.2, 0.58],
-            [-1.25, 0, 1.75, 0.36],
-            [0.88, -0.2, 0.95, 0.4],
-            [1.45, 0.45, 0.8, 0.38],
+            [-0.3, -0.3, 1.25, 0.5],
+            [-1.55, 0, 1.95, 0.22],
+            [-1.08, 0.1, 1.7, 0.24],
+            [0.42, 0, 1.55, 0.23],
+            [0.92, -0.1, 1.3, 0.24],
+            [1.42, 0, 1.15, 0.21],
         ],
     },
     pedicelOffset: 0.07,
-    pedicel: {realistic: {radius: 0.017, color: 0x7c9c3c}, toy: {radius: 0.05, color: 0x54bc3c}},
+    pedicel: {realistic: {radius: 0.017, color: 0x7c9c3c}, toy: {radius: 0.034, color: 0x54bc3c}},
 } as const;
-const LEAF = {length: {realistic: 1.1, toy: 0.95}, width: {realistic: 0.3, toy: 0.38}, roundness: 0.4, veinCount: 5};
+const LEAF = {length: {realistic: 1.1, toy: 0.95}, width: {realistic: 0.3, toy: 0.28}, roundness: 0.4, veinCount: 5};
 const LEAF_SITES = [
     [0.12, 110],
     [0.2, 48],
@@ -78,7 +84,51 @@ const LEAF_SITES = [
     [0.74, 58],
     [0.92, 36],
 ] as const;
-const FACE = {expression: 'cat', size: 0.74, offset: [0, 0.05], blushColor: 0xffac98} as const;
+const DRIED_PALETTE = {ridge: {realistic: 0xc83814, toy: 0xec4420}, furrow: {realistic: 0x7c160a, toy: 0xa81c10}};
+const DRIED_WRINKLE = {frequency: 1.5, octaves: {realistic: 3, toy: 1}};
+/** [x, y, azimuth] of each dried berry. It rests on the floor or on the berries that precede it. */
+const DRIED_SITES = [
+    [-1.35, -0.5, 48],
+    [-0.95, -1.15, -28],
+    [-0.75, -0.5, -50],
+    [-1.05, -0.55, 8],
+    [-0.15, -1.3, 34],
+    [0.75, -1.2, -14],
+] as const;
+const FACE = {expression: 'cat', size: 0.68, offset: [0, 0.05], blushColor: 0xffac98} as const;
+
+function createDriedBerry(style: Style, seed: number): Mesh {
+    const palette = style.resolveValues(DRIED_PALETTE);
+    const wrinkleOptions = style.resolveValues(DRIED_WRINKLE);
+    return shadeMesh(createLathe(BERRY), 'satin', ({position, v}) => {
+        const wrinkle = sampleNoise(
+            position
+                .clone()
+                .multiply(vec3(1, 1, 0.25))
+                .addScalar(seed),
+            wrinkleOptions,
+        );
+        return {
+            color: blendColors(palette.ridge, [palette.furrow, 0.25 - 0.7 * wrinkle]),
+            height: 0.24 * wrinkle * Math.sin(v * Math.PI),
+        };
+    });
+}
+
+function createDriedHeap(style: Style): Mesh[] {
+    const heap: Mesh[] = [];
+    DRIED_SITES.forEach(([x, y, azimuth], index) => {
+        const berry = {...createDriedBerry(style, index), isAccessory: true};
+        heap.push(
+            ...poseOnSupports([berry], heap, {
+                scale: [0.13, 0.18, 0.21],
+                rotation: [0, 90, azimuth],
+                position: [x, y, 0],
+            }),
+        );
+    });
+    return heap;
+}
 
 export default function buildGojiBerry(style: Style): Mesh[] {
     const berry = [...createBerry(style, BERRY), transformMesh(createCalyx(style, CALYX), CALYX_POSE)];
@@ -87,5 +137,8 @@ export default function buildGojiBerry(style: Style): Mesh[] {
         ...createStemLeaves(style, TWIG.path, LEAF_SITES, style.resolveValues(LEAF)),
         createTwig(style, style.resolveValues(TWIG)),
     ];
-    return addToyFace(style, poseGroup(sprig), FACE);
+    // One warp of the whole sprig bends the pedicels and gives each berry its own shape.
+    const warpOptions = {frequency: 0.9, octaves: 2, amplitude: 0.055 * style.realism};
+    const warpedSprig = sprig.map(mesh => deformMesh(mesh, point => warpPosition(point, warpOptions)));
+    return [...addToyFace(style, warpedSprig, FACE), ...createDriedHeap(style)];
 }

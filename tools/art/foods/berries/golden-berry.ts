@@ -15,8 +15,8 @@ import type {Style} from '../../style';
 const BERRY: Berry = {
     profile: createOvalProfile({radius: 1, halfHeight: 1}),
     resolution: [300, 180],
-    material: 'polished',
-    roughness: 0.24,
+    material: 'peel',
+    roughness: 0.3,
     palette: {
         skin: {realistic: 0xee9006, toy: 0xffa010},
         light: 0xf2a810,
@@ -28,17 +28,18 @@ const BERRY: Berry = {
 /** The toy's blossom end is turned away from its face. */
 const BERRY_POSE = {realistic: {}, toy: {rotation: [-90, 0, 0]}} as const;
 const HUSK_PALETTE = {
-    paper: {realistic: 0xf0d094, toy: 0xe4bc70},
+    paper: {realistic: 0xf8dca4, toy: 0xe4bc70},
     light: 0xfcecc4,
-    vein: {realistic: 0xb08040, toy: 0xc89c58},
+    vein: {realistic: 0xc49858, toy: 0xc89c58},
 };
 const SEPAL = {
     midrib: [
-        [0, 0, -1.08],
-        [0.8, 0, -0.9],
-        [1.42, 0, -0.4],
-        [1.88, 0, 0.1],
-        [2.3, 0, 0.3],
+        [0, 0, 0],
+        [0.8, 0, 0.12],
+        [1.28, 0, 0.85],
+        [1.25, 0, 1.7],
+        [0.85, 0, 2.5],
+        [0.55, 0, 3.2],
     ],
     halfWidths: [
         [0, 0.05],
@@ -47,9 +48,17 @@ const SEPAL = {
         [0.8, 0.36],
         [1, 0.005],
     ],
-    azimuths: [20, 88, 160, 236, 308],
+    baseZ: -1.05,
     ribCount: 4,
 } as const;
+/** Degrees about the axis, and degrees by which the sepal is folded away from the berry. */
+const SEPAL_POSES = [
+    {azimuth: 24, opening: 16},
+    {azimuth: 90, opening: 3},
+    {azimuth: 152, opening: 10},
+    {azimuth: 205, opening: 30},
+    {azimuth: 338, opening: 28},
+];
 const TOY_HUSK = {
     count: 5,
     lift: 26,
@@ -83,9 +92,9 @@ const LANTERN_STALK = {
     radius: {realistic: 0.035, toy: 0.08},
 } as const;
 const ARRANGEMENT: Arrangement = {
-    mainPose: {realistic: {rotation: [52, 0, -14]}, toy: {rotation: [68, 0, 0]}},
+    mainPose: {realistic: {rotation: [8, 12, -6]}, toy: {rotation: [68, 0, 0]}},
     accessoryPoses: {
-        realistic: [{scale: 0.7, rotation: [0, 42, 14], position: [1.7, -2.7, 0]}],
+        realistic: [{scale: 1.2, rotation: [-10, 38, 0], position: [-2.1, 3.2, 0]}],
         toy: [{scale: 0.62, rotation: [0, 18, 0], position: [1.75, -1.7, 0]}],
     },
     face: {expression: 'joy', size: 1.08, blushColor: 0xff6a50},
@@ -112,16 +121,18 @@ function createHuskShader(style: Style, ribCount: number): Shader {
 }
 
 /** u runs across the sepal and v from its base to its tip. */
-function createSepal(style: Style, azimuth: number): Mesh {
+function createSepal(style: Style, {azimuth, opening}: {azimuth: number; opening: number}): Mesh {
     const midrib = createPathCurve(SEPAL.midrib);
     const getHalfWidth = createRamp(SEPAL.halfWidths);
     const sheet = createGrid({resolution: [150, 240]}, (u, v) => {
         const lateral = (2 * u - 1) * getHalfWidth(v);
         const point = midrib.getPoint(v);
-        return point.set(point.x - 0.25 * lateral ** 2, lateral, point.z + 0.4 * lateral ** 2 + 0.12 * lateral);
+        return point.set(point.x - 0.4 * lateral ** 2, lateral, point.z + 0.12 * lateral);
     });
-    const crumpled = deformMesh(transformMesh(sheet, {rotation: [0, 0, azimuth]}), point =>
-        warpPosition(point, {frequency: 0.6, octaves: 3, amplitude: 0.17 * smoothstep(1, 2.2, point.length())}),
+    const crumpled = deformMesh(
+        transformMesh(sheet, {rotation: [0, opening, azimuth], position: [0, 0, SEPAL.baseZ]}),
+        point =>
+            warpPosition(point, {frequency: 0.6, octaves: 4, amplitude: 0.15 * smoothstep(1, 2.2, point.length())}),
     );
     return shadeMesh(crumpled, 'papery', createHuskShader(style, SEPAL.ribCount));
 }
@@ -129,7 +140,7 @@ function createSepal(style: Style, azimuth: number): Mesh {
 function createOpenHusk(style: Style): Mesh[] {
     return style.isToy
         ? [transformMesh(createCalyx(style, TOY_HUSK), TOY_HUSK_POSE)]
-        : SEPAL.azimuths.map(azimuth => createSepal(style, azimuth));
+        : SEPAL_POSES.map(pose => createSepal(style, pose));
 }
 
 function createLantern(style: Style): Mesh[] {

@@ -5,6 +5,7 @@ import {GOLDEN_ANGLE, mix, vec3} from '../../geometry/math';
 import type {Mesh} from '../../geometry/mesh';
 import {poseGroup} from '../../geometry/pose';
 import {createPathCurve} from '../../geometry/sweep';
+import {transformGroup} from '../../geometry/transform';
 import {createTwig} from '../../parts/stem';
 import {addToyFace} from '../../parts/toyFace';
 import type {Style} from '../../style';
@@ -24,65 +25,78 @@ const BRANCH = {
         [0.1, 0, 1.5],
         [0.7, 0, 2.3],
     ],
-    radius: {realistic: 0.065, toy: 0.12},
+    radius: {realistic: 0.065, toy: 0.1},
 } as const;
 const CLUSTER = {
-    count: {realistic: 44, toy: 19},
-    radius: {realistic: 0.2, toy: 0.3},
-    distance: {realistic: 0.4, toy: 0.5},
+    count: {realistic: 44, toy: 30},
+    radius: 0.2,
+    distance: {realistic: 0.4, toy: 0.36},
     startV: 0.22,
-    endV: 0.84,
+    endV: {realistic: 0.84, toy: 0.9},
 };
-const TOY_FACE_SITE: BerrySite = [-0.3, -0.62, 0.85, 0.56];
+/** The blossom scar points down and away from the camera, clear of the face. */
+const TOY_FACE_BERRY_POSE = {scale: 0.42, rotation: [-165, 0, 0], position: [-0.35, -0.85, 1.15]} as const;
 const PEDICEL = {radius: 0.014, color: 0x8a6a34};
-const PEDICEL_OFFSET = {realistic: 0.03, toy: 0.24};
+const PEDICEL_OFFSET = 0.03;
 const LEAF = {
-    length: {realistic: 1.3, toy: 1.2},
-    width: {realistic: 0.2, toy: 0.3},
+    length: {realistic: 1.3, toy: 1.25},
+    width: {realistic: 0.2, toy: 0.28},
     roundness: 0.5,
     veinCount: 0,
     midribWidth: 0.06,
     palette: {dark: 0x6c8860, light: 0xa8bc9c, vein: 0xd0d8c0},
     toyPalette: {dark: 0x6ca484, light: 0xb4d8bc, vein: 0x5c9474},
 };
-const LEAF_SITES = [
-    [1, 52],
-    [0.99, 84],
-    [0.98, 20],
-    [0.94, 118],
-    [0.92, -8],
-    [0.86, 150],
-    [0.78, -30],
-    [0.68, 140],
-    [0.58, -34],
-    [0.42, 134],
-] as const;
-const FACE = {expression: 'laugh', size: 0.62, blushColor: 0xff6a50} as const;
+const LEAF_SITES = {
+    realistic: [
+        [1, 52],
+        [0.99, 84],
+        [0.98, 20],
+        [0.94, 118],
+        [0.92, -8],
+        [0.86, 150],
+        [0.78, -30],
+        [0.68, 140],
+        [0.58, -34],
+        [0.42, 134],
+    ],
+    toy: [
+        [0.97, 8],
+        [0.88, 112],
+        [0.8, -24],
+        [0.68, 134],
+        [0.58, -30],
+        [0.42, 136],
+        [0.34, -28],
+    ],
+} as const;
+const FACE = {expression: 'laugh', size: 0.58, blushColor: 0xff6a50} as const;
 
 function createSites(style: Style): BerrySite[] {
     const {count, radius, distance, startV, endV} = style.resolveValues(CLUSTER);
     const curve = createPathCurve(BRANCH.path);
     const getJitter = style.createJitter(3);
-    const sites = Array.from({length: count}, (_, index): BerrySite => {
+    return Array.from({length: count}, (_, index): BerrySite => {
         const v = mix(startV, endV, index / (count - 1));
         const direction = vec3(0, 1, 0).applyAxisAngle(curve.getTangent(v), index * GOLDEN_ANGLE + 0.3 * getJitter());
         const {x, y, z} = curve.getPoint(v).addScaledVector(direction, distance * (1 + 0.2 * getJitter()));
         return [x, y, z, radius * (1 + 0.12 * getJitter())];
     });
-    return style.isToy ? [TOY_FACE_SITE, ...sites] : sites;
 }
 
 export default function buildSeaBuckthorn(style: Style): Mesh[] {
     const berry = createBerry(style, {...BERRY, resolution: style.selectValue(BERRY_RESOLUTION)});
+    const faceBerry = style.isToy ? transformGroup(berry, TOY_FACE_BERRY_POSE) : [];
     const sprig = [
+        ...faceBerry,
         ...createBerryString({
             berry,
             path: BRANCH.path,
             sites: createSites(style),
             pedicel: PEDICEL,
-            pedicelOffset: style.selectValue(PEDICEL_OFFSET),
+            pedicelOffset: PEDICEL_OFFSET,
         }),
-        ...createStemLeaves(style, BRANCH.path, LEAF_SITES, style.resolveValues(LEAF)),
+        ...createStemLeaves(style, BRANCH.path, style.selectValue(LEAF_SITES), style.resolveValues(LEAF)),
         createTwig(style, style.resolveValues(BRANCH)),
     ];
     return addToyFace(style, poseGroup(sprig), FACE);

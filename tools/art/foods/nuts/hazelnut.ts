@@ -22,19 +22,19 @@ const NUT: Nut = {
     ],
     thicknessRatio: 0.92,
     palette: {
-        base: {realistic: 0xa85c22, toy: 0xc47430},
-        light: {realistic: 0xcc8a40, toy: 0xd88c40},
-        dark: {realistic: 0x5c2810, toy: 0xa85c24},
+        base: {realistic: 0x985428, toy: 0xc47430},
+        light: {realistic: 0xb0703a, toy: 0xd88c40},
+        dark: {realistic: 0x703818, toy: 0xa85c24},
     },
     material: 'waxy',
-    roughness: 0.37,
-    grooves: {frequency: {realistic: 3, toy: 1.8}, axialScale: 0.15, depth: 0.007, opacity: 0.45},
-    hilum: {level: 0.33, color: 0xccac7c},
-    down: {level: 0.74, color: 0xc8ac88},
+    roughness: 0.46,
+    grooves: {frequency: {realistic: 4.4, toy: 1.8}, axialScale: 0.15, depth: 0.007, opacity: 0.45},
+    hilum: {level: 0.33, color: 0xccac7c, waviness: 0.035},
+    down: {level: 0.68, color: 0xc8ac88},
 };
 const HUSK_PALETTE = {
-    green: {realistic: 0x98b840, toy: 0x48b038},
-    pale: {realistic: 0xd0dc7c, toy: 0x90d848},
+    green: {realistic: 0x98ac50, toy: 0x48b038},
+    pale: {realistic: 0xd4d490, toy: 0x90d848},
     furrow: 0x587820,
     dry: 0x9c7434,
 };
@@ -48,14 +48,14 @@ const HUSK = {
         [1.25, 0, 0.5],
         [1.65, 0, 0.85],
     ],
-    toothCount: {realistic: 21, toy: 12},
-    toothDepth: {realistic: 0.2, toy: 0.14},
+    toothCount: {realistic: 15, toy: 12},
+    toothDepth: {realistic: 0.13, toy: 0.14},
     toyThickness: 0.07,
 } as const;
 const ARRANGEMENT: Arrangement = {
-    mainPose: {realistic: {rotation: [20, -20, 0]}, toy: {rotation: [19, -6, 0]}},
+    mainPose: {realistic: {scale: [0.96, 0.96, 1.1], rotation: [14, -24, 0]}, toy: {rotation: [19, -6, 0]}},
     accessoryPoses: {
-        realistic: [{scale: 0.85, rotation: [-26, 30, 0], position: [1.4, -1.7, 0]}],
+        realistic: [{scale: [0.8, 0.78, 0.9], rotation: [-22, 56, 0], position: [1.4, -1.7, 0]}],
         toy: [{scale: 0.66, rotation: [-20, 16, 0], position: [1.3, -1.7, 0]}],
     },
     face: {expression: 'laugh', size: 0.88, offset: [0, 0.1], roll: 5},
@@ -68,15 +68,17 @@ function createHuskSheet(style: Style): Mesh {
     return createGrid({resolution: [720, 110], isPeriodic: true}, (u, v) => {
         const direction = vec3(Math.cos(u * TAU), Math.sin(u * TAU));
         const phase = (u * toothCount + 0.5 * style.sampleNoise(direction, {frequency: 1.7, octaves: 2})) * Math.PI;
-        const notch = style.isToy ? Math.sin(phase) ** 4 : Math.abs(Math.sin(phase));
+        const notch = Math.sin(phase) ** 4;
         const frontGap = 0.27 * evaluateGaussian(1 + direction.y, 0.45);
         const extent =
-            (1 - frontGap) * (0.95 - toothDepth * notch + 0.05 * style.sampleNoise(direction, {frequency: 3}));
+            (1 - frontGap) *
+            (0.95 - toothDepth * notch + 0.04 * style.sampleNoise(direction, {frequency: 5, octaves: 2}));
         const {x, z} = curve.getPoint(Math.sin((v * Math.PI) / 2) * extent);
         const pleat = 0.035 * v * Math.cos(2 * phase);
         return warpPosition(direction.multiplyScalar(x + pleat).setZ(z), {
-            frequency: 1.8,
-            amplitude: 0.07 * style.realism * v ** 3,
+            frequency: 1.3,
+            octaves: 3,
+            amplitude: 0.08 * style.realism * v ** 3,
         });
     });
 }
@@ -94,7 +96,7 @@ function createHusk(style: Style): Mesh[] {
                     palette.green,
                     [palette.pale, 0.5 * v + 0.4 * (rib + patch)],
                     [palette.furrow, -0.5 * rib],
-                    [palette.dry, style.realism * smoothstep(0.72, 1.05, v + 0.2 * patch)],
+                    [palette.dry, style.realism * smoothstep(0.6, 1.05, v + 0.25 * patch)],
                 ),
                 roughness: 0.6,
                 height: style.isToy ? HUSK.toyThickness * Math.sqrt(1 - v ** 4) : 0.012 * rib * v,

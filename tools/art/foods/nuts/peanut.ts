@@ -1,12 +1,16 @@
 import {type Nut, createNut} from '../../builders/nut';
 import {blendColors} from '../../geometry/color';
+import {createOvalProfile} from '../../geometry/lathe';
 import {evaluateGaussian, smoothstep, vec3} from '../../geometry/math';
 import type {Mesh, Shader, Vertex} from '../../geometry/mesh';
 import {getStreakPosition} from '../../geometry/noise';
+import {poseAccessory, poseGroup} from '../../geometry/pose';
 import {deformMesh} from '../../geometry/transform';
-import {type Arrangement, arrangePieces} from '../../parts/arrangement';
-import {createWhole} from '../../parts/body';
+import {type Body, createLengthwiseHalf, createWhole} from '../../parts/body';
 import {type FaceArea, getReliefWeight} from '../../parts/faceArea';
+import {createHairs} from '../../parts/hairs';
+import {offsetNoise} from '../../parts/noiseOffset';
+import {addToyFace} from '../../parts/toyFace';
 import type {Style} from '../../style';
 
 const SHELL_PALETTE = {
@@ -28,7 +32,11 @@ const SHELL_PROFILE = [
     [0.3, 1.78],
     [0, 1.86],
 ] as const;
-const NET = {columnCount: {realistic: 26, toy: 14}, rowCount: {realistic: 25, toy: 15}, depth: 0.032};
+const NET = {
+    columnCount: {realistic: 30, toy: 14},
+    rowCount: {realistic: 27, toy: 15},
+    depth: {realistic: 0.027, toy: 0.032},
+};
 const BEAK_POSITION = vec3(0.25, 0, 1.82);
 const FACE_AREA: FaceArea = {radii: [0.6, 0.42], centerZ: 0.92};
 const KERNEL: Nut = {
@@ -43,29 +51,35 @@ const KERNEL: Nut = {
     ],
     resolution: [240, 130],
     palette: {
-        base: {realistic: 0xb86040, toy: 0xd0603e},
-        light: {realistic: 0xd89468, toy: 0xe07c54},
+        base: {realistic: 0xac5a3e, toy: 0xd0603e},
+        light: {realistic: 0xd08c70, toy: 0xe07c54},
         dark: {realistic: 0x742c1c, toy: 0xb04a30},
     },
     material: 'matte',
     roughness: 0.5,
-    grooves: {frequency: {realistic: 2, toy: 1}, axialScale: 0.9, depth: 0.005, opacity: 0.35},
+    grooves: {frequency: {realistic: 0.45, toy: 1}, axialScale: 0.9, depth: 0.005, opacity: 0.35},
     grainHeight: 0.0015,
 };
-const ARRANGEMENT: Arrangement = {
-    mainPose: {realistic: {rotation: [-14, 56, 8]}, toy: {scale: [1.2, 1.1, 0.9], rotation: [-6, -12, 0]}},
-    accessoryPoses: {
-        realistic: [
-            {rotation: [0, 84, -24], position: [0.25, -1.4, 0]},
-            {rotation: [20, -70, -50], position: [1.2, -0.1, 0]},
-        ],
-        toy: [
-            {scale: 1.05, rotation: [0, 24, 0], position: [1.5, -0.4, 0]},
-            {rotation: [0, -62, 10], position: [-1.15, -0.7, 0]},
-        ],
-    },
-    face: {expression: 'laugh', size: 0.88, roll: 10, offset: [-0.19, 0.78]},
-};
+const SHELL_FIBERS = {count: 900, length: 0.09, radius: 0.0028, color: 0xf4e2c0, spread: 4};
+/** A kernel is blunt where it pressed against its neighbor in the shell. */
+const BLUNT_KERNEL_PROFILE = createOvalProfile({radius: 0.41, halfHeight: 0.6, exponent: 2.35});
+const COTYLEDON_PALETTE = {cream: 0xecd6a4, toasted: 0xcca060};
+const COTYLEDON_POSE = {rotation: [10, -22, 62], position: [1.3, -1.55, 0]} as const;
+const SHELL_POSE = {
+    realistic: {rotation: [-14, 64, 20]},
+    toy: {scale: [1.2, 1.1, 0.9], rotation: [-6, -12, 0]},
+} as const;
+const KERNEL_POSES = {
+    realistic: [
+        {rotation: [0, 86, -24], position: [0.05, -1.85, 0]},
+        {scale: [1.04, 1, 0.92], rotation: [20, -80, -20], position: [0.9, 0.45, 0]},
+    ],
+    toy: [
+        {scale: 1.05, rotation: [0, 24, 0], position: [1.5, -0.4, 0]},
+        {rotation: [0, -62, 10], position: [-1.15, -0.7, 0]},
+    ],
+} as const;
+const FACE = {expression: 'laugh', size: 0.88, roll: 10, offset: [-0.19, 0.78]} as const;
 
 /** Returns the coverage of the pits, and of the lengthwise ridge that follows every second column of pits. */
 function sampleNet(style: Style, {position, u, v}: Vertex): {pit: number; ridge: number} {
@@ -84,13 +98,14 @@ function sampleNet(style: Style, {position, u, v}: Vertex): {pit: number; ridge:
 
 function createShellShader(style: Style): Shader {
     const palette = style.resolveValues(SHELL_PALETTE);
+    const netDepth = style.selectValue(NET.depth);
     return vertex => {
         const {position, u, v} = vertex;
         const {pit, ridge} = sampleNet(style, vertex);
         const mask = getReliefWeight(style, position, FACE_AREA) * smoothstep(0.01, 0.09, Math.min(v, 1 - v));
         const patch = style.sampleNoise(position, {frequency: 1.1, octaves: 4});
         const grain = style.sampleNoise(position, {frequency: 24, octaves: 2});
-        const fiber = style.sampleNoise(getStreakPosition(u, v, {axialScale: 1.6}), {frequency: 22});
+        const fiber = style.sampleNoise(getStreakPosition(u, v, {axialScale: 1}), {frequency: 17});
         const speck = style.sampleSpots(position, {frequency: 13, radius: 0.25, density: 0.3});
         const beak = style.realism * evaluateGaussian(position.distanceTo(BEAK_POSITION), 0.17);
         return {
@@ -98,10 +113,10 @@ function createShellShader(style: Style): Shader {
                 palette.shell,
                 [palette.ridge, 0.6 * mask * ridge + 0.3 * (grain + fiber)],
                 [palette.pit, 0.6 * mask * pit + 0.3 * patch - 0.15 * grain],
-                [palette.soil, 0.5 * speck + 0.3 * beak + 0.35 * pit * patch],
+                [palette.soil, 0.5 * speck + 0.3 * beak + 0.5 * pit * patch - 0.12 * fiber],
             ),
             roughness: 0.75,
-            height: mask * NET.depth * (0.45 * style.realism * ridge - pit) + 0.002 * (grain + fiber) + 0.11 * beak,
+            height: mask * netDepth * (1.1 * style.realism * ridge - pit) + 0.003 * grain + 0.005 * fiber + 0.11 * beak,
         };
     };
 }
@@ -109,7 +124,7 @@ function createShellShader(style: Style): Shader {
 function createShell(style: Style): Mesh {
     const shell = createWhole({
         profile: SHELL_PROFILE,
-        resolution: [440, 460],
+        resolution: [600, 500],
         asymmetry: 0.05 * style.realism,
         material: 'matte',
         shadeSkin: createShellShader(style),
@@ -117,6 +132,39 @@ function createShell(style: Style): Mesh {
     return deformMesh(shell, point => point.setX(point.x + 0.05 * style.realism * point.z ** 2));
 }
 
+/** Returns half of a skinned kernel, with its central groove and the germ at one end. */
+function createCotyledon(style: Style): Mesh[] {
+    const {cream, toasted} = COTYLEDON_PALETTE;
+    const body: Body = {
+        profile: BLUNT_KERNEL_PROFILE,
+        resolution: [240, 100],
+        asymmetry: 0.06,
+        material: 'satin',
+        shadeSkin: () => ({color: cream}),
+    };
+    return createLengthwiseHalf(style, body, {
+        material: 'satin',
+        shadeFace: ({position, depth}) => {
+            const patch = style.sampleNoise(position, {frequency: 3, octaves: 4});
+            const groove = evaluateGaussian(position.x + 0.015 * patch, 0.06) * smoothstep(0.05, 0.3, depth);
+            const germ = smoothstep(0.13, 0.05, Math.hypot(1.8 * position.x, position.y + 0.46));
+            return {
+                color: blendColors(cream, [toasted, 0.15 + 0.2 * patch + 0.4 * groove]),
+                roughness: 0.45,
+                height: 0.06 * germ - 0.04 * groove - 0.08 * depth + 0.003 * patch,
+            };
+        },
+    });
+}
+
 export default function buildPeanut(style: Style): Mesh[] {
-    return arrangePieces(style, ARRANGEMENT, [createShell(style)], [createNut(style, KERNEL)]);
+    const shell = poseGroup([createShell(style)], style.selectValue(SHELL_POSE));
+    const kernel = style.isToy ? KERNEL : {...KERNEL, profile: BLUNT_KERNEL_PROFILE, asymmetry: 0.08};
+    const kernels = style
+        .selectValue(KERNEL_POSES)
+        .flatMap((pose, index) => poseAccessory([createNut(offsetNoise(style, index), kernel)], pose));
+    const details = style.isToy
+        ? []
+        : [createHairs(shell[0], SHELL_FIBERS), ...poseAccessory(createCotyledon(style), COTYLEDON_POSE)];
+    return [...addToyFace(style, shell, FACE), ...kernels, ...details];
 }

@@ -4,7 +4,7 @@ import {TAU, type Tuple3, clamp, mix, smoothstep, vec3} from '../../geometry/mat
 import {type Mesh, mergeMeshes} from '../../geometry/mesh';
 import {createRandom, getStreakPosition, sampleNoise} from '../../geometry/noise';
 import {poseAccessory, poseGroup} from '../../geometry/pose';
-import {createInstance, scatterEvenly, scatterRandomly} from '../../geometry/scatter';
+import {createInstance, packDirections, scatterEvenly, scatterRandomly} from '../../geometry/scatter';
 import {transformMesh} from '../../geometry/transform';
 import {type Body, createCrosswiseHalf, createWhole} from '../../parts/body';
 import type {Flesh} from '../../parts/cutFace';
@@ -16,9 +16,9 @@ import {addToyFace} from '../../parts/toyFace';
 import type {Style} from '../../style';
 
 const PALETTE = {
-    shell: {realistic: 0x744626, toy: 0x92562c},
+    shell: {realistic: 0x744626, toy: 0x9c6234},
     darkShell: 0x34190c,
-    fiber: {realistic: 0xd09e68, toy: 0xb87840},
+    fiber: {realistic: 0xd09e68, toy: 0xbc8248},
     darkFiber: 0x8c5630,
     meat: 0xf4f1e8,
     cavity: {realistic: 0xeee9dc, toy: 0xeae4d8},
@@ -27,14 +27,15 @@ const OVAL = {radius: 1, halfHeight: {realistic: 1.12, toy: 1}, exponent: {reali
 const PORES = {count: 3, ringRadius: 0.21, radius: 0.105};
 const FIBERS = {count: 5200, variantCount: 60, maxLevel: 0.88};
 const LOOSE_FIBERS = {count: 900, length: 0.13, radius: 0.004, color: 0xe0b27c, spread: 1.8, curl: -1.8};
-const TOY_FIBER_COUNT = 150;
+const TOY_FIBERS = {count: 620, length: 0.42, radius: 0.022, tipRadius: 0.007};
+const TOY_TUFT = {count: 16, minZ: 0.72};
 const SECTION = {
     shellThickness: {realistic: 0.07, toy: 0.12},
     cavityRatio: {realistic: 0.72, toy: 0.64},
     cavityDepth: 0.66,
 };
-const FACE_AREA = {radii: [0.78, 0.44], centerZ: 0.22} as const;
-const PORE_POSE = {realistic: {rotation: [42, -26, 0]}, toy: {rotation: [32, 0, 0]}} as const;
+const FACE_AREA = {radii: [0.76, 0.56], centerZ: 0.34} as const;
+const PORE_POSE = {realistic: {rotation: [42, -26, 0]}, toy: {rotation: [-70, 0, 0]}} as const;
 const HALF_POSE = {
     realistic: {scale: 0.92, rotation: [42, 0, -14], position: [1.1, -1.5, 0]},
     toy: {scale: 0.62, rotation: [44, 0, -4], position: [1.12, -1, 0]},
@@ -109,11 +110,27 @@ function createHusk(shell: Mesh, {coverage}: {coverage: number}): Mesh[] {
 }
 
 function createToyHusk(style: Style, shell: Mesh): Mesh[] {
-    const path = createFiberPath(0.22, () => 0.016);
-    const fiber = createTube({path, radius: 0.028, color: PALETTE.fiber.toy, capLength: 0.3});
-    return scatterEvenly(shell, {count: TOY_FIBER_COUNT})
-        .filter(({position, v}) => v < 0.84 && getReliefWeight(style, position, FACE_AREA) > 0.5)
-        .map(site => createInstance(fiber, site));
+    const {count, length, ...radii} = TOY_FIBERS;
+    const random = createRandom(2);
+    const colors = {color: PALETTE.darkFiber, tipColor: PALETTE.fiber.realistic};
+    const fiber = createTube({...radii, ...colors, path: createFiberPath(length, () => 0.018), resolution: [8, 16]});
+    const fibers = scatterEvenly(shell, {count})
+        .filter(({position}) => getReliefWeight(style, position, FACE_AREA) > 0.5)
+        .map(site => createInstance(transformMesh(fiber, {rotation: [0, 0, 24 * (random() - 0.5)]}), site));
+    const strand = createTube({
+        ...colors,
+        path: [
+            [0, 0, 0],
+            [0, 0, 0.24],
+            [0, -0.08, 0.44],
+        ],
+        radius: 0.06,
+        tipRadius: 0.014,
+    });
+    const tuft = packDirections(TOY_TUFT).map(normal =>
+        createInstance(strand, {position: vec3(0, 0, 0.92), normal, scale: mix(0.75, 1.1, random())}),
+    );
+    return [mergeMeshes([...fibers, ...tuft])];
 }
 
 function createMeat(style: Style): Flesh {

@@ -17,12 +17,12 @@ import {createSeedLayer} from '../../parts/seedLayer';
 import type {Style} from '../../style';
 
 const PALETTE = {
-    pink: {realistic: 0xe42c62, toy: 0xf8307c},
+    pink: {realistic: 0xdc2c5c, toy: 0xf8307c},
     yellow: {realistic: 0xc4b844, toy: 0xc8dc48},
     green: {realistic: 0x76a02a, toy: 0x5cc83c},
     dry: 0x7a5a2a,
     rind: {realistic: 0xc80e5c, toy: 0xf8307c},
-    flesh: {realistic: 0xe8e4de, toy: 0xfffaf4},
+    flesh: {realistic: 0xf0e8dc, toy: 0xfffaf4},
     seedShadow: 0x77727a,
 };
 const SKIN: MottledSkin = {
@@ -37,20 +37,20 @@ const OVAL = {radius: 1, halfHeight: {realistic: 1.25, toy: 1.14}};
 const BRACTS = {
     count: {realistic: 32, toy: 24},
     width: {realistic: 0.72, toy: 0.7},
-    thickness: {realistic: 0.07, toy: 0.2},
-    tipExponent: {realistic: 1.3, toy: 0.65},
+    thickness: {realistic: 0.045, toy: 0.2},
+    tipExponent: {realistic: 1.1, toy: 0.65},
     bottomLength: {realistic: 0.72, toy: 0.72},
     topLength: {realistic: 1.02, toy: 0.8},
 };
 /** Over `length`, the base of a bract blends into the oval scaled by `ovalScale`. */
 const FILLET = {length: 0.5, ovalScale: 0.96};
 const SEED = {radii: {realistic: [0.013, 0.022, 0.009], toy: [0.036, 0.05, 0.022]}, color: 0x120e10} as const;
-const SECTION = {seedCount: {realistic: 620, toy: 75}, rindThickness: {realistic: 0.1, toy: 0.16}};
+const SECTION = {seedCount: {realistic: 520, toy: 75}, rindThickness: {realistic: 0.1, toy: 0.16}};
 const FACE_AREA = {radii: [0.85, 0.9], centerZ: -0.2} as const;
 const LAYOUT: CutLayout = {
-    wholePose: {realistic: {rotation: [0, -24, 0]}, toy: {rotation: [0, -6, 0]}},
+    wholePose: {realistic: {rotation: [0, -36, 0]}, toy: {rotation: [0, -6, 0]}},
     piecePose: {
-        realistic: {scale: 0.88, rotation: [52, 14, -10], position: [1.2, -1.6, 0]},
+        realistic: {scale: 0.88, rotation: [42, 16, -20], position: [1, -1.85, 0]},
         toy: {scale: 0.6, rotation: [60, 10, -4], position: [1.28, -1.15, 0]},
     },
     face: {expression: 'wink', offset: [-0.02, -0.04], roll: 6, blushColor: 0xffa8b8},
@@ -84,7 +84,10 @@ function createBracts(style: Style, sites: Vertex[]): Mesh {
             curl: 0.7 + 0.9 * getJitter(),
             cup: 0.16,
         });
-        return attachBract(style, bract, site);
+        const twist = 1.1 * getJitter();
+        const sway = 0.16 * getJitter();
+        const twistedBract = deformMesh(bract, ({x, y, z}) => vec3(x + sway * y ** 3, y, z + twist * x * y * y));
+        return attachBract(style, twistedBract, site);
     });
     return shadeMesh(mergeMeshes(bracts), 'waxy', ({position, u, v}) => {
         const streak = style.sampleNoise(getStreakPosition(u, v, {axialScale: 0.3}), {frequency: 4, octaves: 2});
@@ -94,10 +97,10 @@ function createBracts(style: Style, sites: Vertex[]): Mesh {
                 palette.pink,
                 [palette.yellow, smoothstep(0.28, 0.5, level)],
                 [palette.green, smoothstep(0.42, 0.62, level)],
-                [palette.dry, style.realism * smoothstep(0.76, 0.92, level)],
+                [palette.dry, style.realism * smoothstep(0.68, 0.88, level)],
             ),
             roughness: 0.36,
-            height: (0.004 * streak + 0.008 * style.sampleNoise(position, {frequency: 5})) * (1 - v),
+            height: (0.009 * streak + 0.012 * style.sampleNoise(position, {frequency: 5})) * (1 - v),
         };
     });
 }
@@ -113,18 +116,24 @@ function createFlesh(style: Style): Flesh {
         },
         shadeFace: ({position, depth}) => {
             const grain = style.sampleNoise(position, {frequency: 9, octaves: 4});
+            const rindDepth =
+                depth +
+                0.024 * style.sampleNoise(position, {frequency: 1.6, octaves: 3}) -
+                0.1 * style.realism * smoothstep(0.7, 1.2, position.y);
+            const lump = style.sampleNoise(position, {frequency: 3.4, octaves: 2});
             const submergedSeed = style.sampleSpots(position, {frequency: 15, radius: 0.45});
             return {
                 color: blendColors(
                     palette.flesh,
-                    [palette.seedShadow, 0.4 * submergedSeed + 0.12 * grain],
+                    [palette.seedShadow, 0.4 * submergedSeed + 0.12 * (grain + lump)],
                     [
                         palette.rind,
-                        0.4 * smoothstep(0.17, 0.1, depth) + getRindCoverage(depth + 0.008 * grain, rindThickness),
+                        0.4 * smoothstep(0.17, 0.1, rindDepth) +
+                            getRindCoverage(rindDepth + 0.008 * grain, rindThickness),
                     ],
                 ),
                 roughness: 0.28,
-                height: 0.003 * grain,
+                height: 0.005 * grain + 0.008 * lump,
             };
         },
     };

@@ -1,47 +1,55 @@
+import type {Vector3} from 'three';
 import {blendColors} from '../../geometry/color';
-import {createBranch, createSmoothUnion} from '../../geometry/implicit';
-import {createLathe, createOvalProfile} from '../../geometry/lathe';
-import {TAU, evaluateGaussian, smoothstep, vec3} from '../../geometry/math';
-import {type Mesh, mergeMeshes, shadeMesh} from '../../geometry/mesh';
+import {createEllipsoid, createLathe, createOvalProfile} from '../../geometry/lathe';
+import {TAU, type Tuple3, evaluateGaussian, smoothstep, vec3} from '../../geometry/math';
+import {type Mesh, shadeMesh} from '../../geometry/mesh';
 import {getStreakPosition} from '../../geometry/noise';
 import {scatterEvenly} from '../../geometry/scatter';
+import {deformMesh} from '../../geometry/transform';
 import {createAxialStem} from '../../parts/axialStem';
 import {type Body, createLengthwiseHalf, createWhole} from '../../parts/body';
 import type {Flesh} from '../../parts/cutFace';
 import {type CutLayout, poseWithPiece} from '../../parts/cutLayout';
 import {getReliefWeight} from '../../parts/faceArea';
-import {getRindCoverage} from '../../parts/rind';
+import {fractureRim, getRindCoverage} from '../../parts/rind';
 import {createTubercleSampler} from '../../parts/tubercles';
 import type {Style} from '../../style';
 
+interface Chamber {
+    /** -1 left of the core and 1 right of it. */
+    side: number;
+    radii: Tuple3;
+    /** The y of the boundary between its two lobes of pulp. */
+    creaseY: number;
+}
+
 const PALETTE = {
-    green: {realistic: 0x8ea038, toy: 0x84b82c},
-    ochre: {realistic: 0xc8b050, toy: 0xc8d444},
+    green: {realistic: 0x84943a, toy: 0x84b82c},
+    ochre: {realistic: 0xbca858, toy: 0xc8d444},
     tip: 0x7a4e20,
-    pith: {realistic: 0xeadfbc, toy: 0xfff6dc},
+    pith: {realistic: 0xeee4c6, toy: 0xfff6dc},
     pithShadow: 0xc8ac6c,
-    pulp: {realistic: 0xeec038, toy: 0xffcc1c},
-    lightPulp: 0xf4d870,
+    pulp: {realistic: 0xeac23e, toy: 0xffcc1c},
+    lightPulp: 0xf2dc84,
 };
 const OVAL = {radius: 1, halfHeight: {realistic: 1.2, toy: 1.08}};
 const SPIKES = {
     count: {realistic: 470, toy: 105},
     range: {realistic: 0.3, toy: 0.6},
-    height: {realistic: 0.21, toy: 0.26},
+    height: {realistic: 0.24, toy: 0.26},
 };
 const TOY_SPIKE_RADIUS = 0.115;
-/** Each lobe runs from [x, y] to [x, y] on the cut face. */
-const LOBES = [
-    {start: [-0.06, 0.5], end: [0.08, 0.58], radius: 0.38},
-    {start: [-0.2, -0.06], end: [0.2, 0.08], radius: 0.44},
-    {start: [-0.08, -0.56], end: [0.1, -0.46], radius: 0.4},
-] as const;
+const CHAMBERS: Chamber[] = [
+    {side: -1, radii: [0.35, 0.9, 0.36], creaseY: 0.08},
+    {side: 1, radii: [0.34, 0.86, 0.32], creaseY: -0.16},
+];
+const CHAMBER_DEPTH = {realistic: 0.24, toy: 0.1};
 const STEM = {baseZ: 1, length: 0.8, radius: 0.1, lean: -0.2};
 const FACE_AREA = {radii: [0.78, 0.5], centerZ: 0.2} as const;
 const LAYOUT: CutLayout = {
     wholePose: {realistic: {rotation: [4, -12, 0]}, toy: {rotation: [0, -5, 0]}},
     piecePose: {
-        realistic: {scale: 0.86, rotation: [42, 24, -24], position: [1.2, -1.7, 0]},
+        realistic: {scale: [0.9, 1.04, 0.9], rotation: [30, 30, -36], position: [1.15, -1.95, 0]},
         toy: {scale: 0.6, rotation: [56, 14, -8], position: [1.32, -1.2, 0]},
     },
     face: {expression: 'surprise', offset: [0, -0.03], roll: 5, blushColor: 0xff8870},
@@ -55,7 +63,10 @@ function createBody(style: Style): Body {
         resolution: [800, 420] as const,
         getSectionScale: (u: number): number => 1 + 0.035 * style.realism * Math.sin(5 * u * TAU),
     };
-    const sites = scatterEvenly(createLathe(shape), spikes);
+    const sites = scatterEvenly(createLathe(shape), {
+        ...spikes,
+        getSpacing: ({position}) => 1 + 0.25 * style.sampleNoise(position, {frequency: 1.1}),
+    });
     const sampleSpike = createTubercleSampler(sites, spikes);
     return {
         ...shape,
@@ -69,7 +80,7 @@ function createBody(style: Style): Body {
                 Math.round(getReliefWeight(style, center, FACE_AREA)) * smoothstep(0.01, 0.09, Math.min(v, 1 - v));
             const spike = style.isToy
                 ? evaluateGaussian(offset.length(), TOY_SPIKE_RADIUS) * toyWeight
-                : elevation ** 1.15 * (0.85 + 0.4 * id);
+                : elevation ** 1.3 * (0.7 + 0.6 * id + 0.25 * patch);
             return {
                 color: blendColors(
                     palette.green,
@@ -86,30 +97,31 @@ function createBody(style: Style): Body {
     };
 }
 
-function createPulp(style: Style): Mesh {
+/** Returns the x of the center line of a chamber, which curves around the core. */
+function getChamberX({side}: Chamber, y: number): number {
+    return side * (0.45 - 0.27 * y * y);
+}
+
+/** Returns 0 at the center of a chamber and 1 on the outline of its pulp. */
+function getChamberDistance(chamber: Chamber, {x, y}: Vector3): number {
+    return Math.hypot((x - getChamberX(chamber, y)) / chamber.radii[0], y / chamber.radii[1]);
+}
+
+function createPulp(style: Style, chamber: Chamber): Mesh {
     const palette = style.resolveValues(PALETTE);
-    const lobes = LOBES.map(({start, end, radius}) => {
-        const metaballs = createBranch({
-            start: vec3(...start),
-            end: vec3(...end),
-            startRadius: radius,
-            endRadius: radius,
-        });
-        return createSmoothUnion(metaballs, {blendRadius: 0.04});
-    });
-    return shadeMesh(mergeMeshes(lobes), 'satin', ({position}) => {
-        const lump = style.sampleNoise(position, {frequency: 2.4, octaves: 2});
-        const wrinkle = style.sampleNoise(
-            position
-                .clone()
-                .multiply(vec3(1, 0.3, 1))
-                .addScalar(0.08 * lump),
-            {frequency: 10, octaves: 3},
-        );
+    const crescent = deformMesh(createEllipsoid({radii: chamber.radii, segmentCount: 300}), point =>
+        point.setX(point.x + getChamberX(chamber, point.y)),
+    );
+    return shadeMesh(crescent, 'peel', ({position}) => {
+        const {x, y, z} = position;
+        const lump = style.sampleNoise(position, {frequency: 1.9, octaves: 2});
+        const wrinkle = style.sampleNoise(vec3(x + 0.06 * lump, 0.22 * y, z), {frequency: 11, octaves: 3});
+        const creaseY = y + 0.5 * (x - getChamberX(chamber, y)) + 0.04 * lump;
+        const crease = Math.exp(-Math.abs(creaseY - chamber.creaseY) / 0.06);
         return {
-            color: blendColors(palette.pulp, [palette.lightPulp, 0.3 + 0.4 * lump + 0.3 * wrinkle]),
-            roughness: 0.4,
-            height: 0.018 * lump + 0.007 * Math.abs(wrinkle),
+            color: blendColors(palette.pulp, [palette.lightPulp, 0.4 + 0.4 * lump + 0.25 * wrinkle - 0.6 * crease]),
+            roughness: 0.42,
+            height: 0.02 + 0.024 * lump + 0.008 * Math.abs(wrinkle) - 0.11 * crease,
         };
     });
 }
@@ -118,18 +130,26 @@ function createFlesh(style: Style): Flesh {
     const palette = style.resolveValues(PALETTE);
     return {
         material: 'satin',
-        createDetails: () => [createPulp(style)],
+        createDetails: () => CHAMBERS.map(chamber => createPulp(style, chamber)),
         shadeFace: ({position, u, v, depth}) => {
             const fiber = style.sampleNoise(getStreakPosition(u, v, {axialScale: 0.6}), {frequency: 9, octaves: 3});
-            const cavity = smoothstep(1.05, 0.8, Math.hypot(position.x / 0.72, position.y));
+            const coreFiber = style.sampleNoise(vec3(position.x, 0.15 * position.y), {frequency: 20, octaves: 2});
+            const stain = style.sampleNoise(position, {frequency: 2.2, octaves: 4});
+            const core = evaluateGaussian(position.x, 0.07);
+            const cavity = smoothstep(
+                1.14,
+                0.9,
+                Math.min(...CHAMBERS.map(chamber => getChamberDistance(chamber, position))),
+            );
             return {
                 color: blendColors(
                     palette.pith,
                     [palette.pithShadow, 0.3 * fiber + style.realism * smoothstep(0.16, 0.02, depth)],
+                    [palette.pithShadow, 0.4 * stain + core * (0.4 + 0.6 * coreFiber)],
                     [palette.green, getRindCoverage(depth + 0.02 * fiber, 0.04)],
                 ),
                 roughness: 0.7,
-                height: 0.006 * fiber - 0.16 * cavity,
+                height: 0.012 * fiber * v + 0.012 * core * coreFiber - style.selectValue(CHAMBER_DEPTH) * cavity,
             };
         },
     };
@@ -138,5 +158,6 @@ function createFlesh(style: Style): Flesh {
 export default function buildDurian(style: Style): Mesh[] {
     const body = createBody(style);
     const whole = [createWhole(body), createAxialStem(style, STEM)];
-    return poseWithPiece(style, {whole, piece: createLengthwiseHalf(style, body, createFlesh(style))}, LAYOUT);
+    const piece = fractureRim(style, createLengthwiseHalf(style, body, createFlesh(style)), {amplitude: 0.025});
+    return poseWithPiece(style, {whole, piece}, LAYOUT);
 }

@@ -3,6 +3,7 @@ import {blendColors} from '../../geometry/color';
 import {createEllipsoid, createLathe, createOvalProfile} from '../../geometry/lathe';
 import {evaluateGaussian, smoothstep, vec3} from '../../geometry/math';
 import {type Mesh, mergeMeshes, shadeMesh} from '../../geometry/mesh';
+import {warpPosition} from '../../geometry/noise';
 import {deformMesh, transformMesh} from '../../geometry/transform';
 import {type CutLayout, poseWithPiece} from '../../parts/cutLayout';
 import {createLeaf} from '../../parts/leaf';
@@ -16,8 +17,8 @@ const PALETTE = {
     green: {realistic: 0x8a9c28, toy: 0x9ccc28},
     lenticel: 0xf0d078,
     blemish: 0x4a2412,
-    flesh: {realistic: 0xf5a000, toy: 0xffac0a},
-    lightFlesh: 0xfbb914,
+    flesh: {realistic: 0xfaa606, toy: 0xffac0a},
+    lightFlesh: {realistic: 0xffc428, toy: 0xfbb914},
     darkFlesh: 0xee8a00,
 };
 const OVAL = {radius: {realistic: 1.02, toy: 1.04}, halfHeight: {realistic: 1.36, toy: 1.26}, exponent: 2.1};
@@ -31,29 +32,30 @@ const STEM = {
     radius: {realistic: 0.042, toy: 0.075},
 } as const;
 const LEAF = {
-    length: {realistic: 1.75, toy: 1.2},
-    width: {realistic: 0.46, toy: 0.46},
-    bend: 0.6,
+    length: {realistic: 1.9, toy: 1.2},
+    width: {realistic: 0.52, toy: 0.46},
+    bend: {realistic: 1.35, toy: 0.6},
+    twist: {realistic: 0.8, toy: 0},
     veinCount: 15,
-    ruffles: {realistic: {count: 4, height: 0.06}, toy: {count: 0, height: 0}},
+    ruffles: {realistic: {count: 4, height: 0.1}, toy: {count: 0, height: 0}},
     palette: {dark: 0x24501a, light: 0x4a7c24, vein: 0xa8bc58},
 };
 const LEAF_POSE = {
-    realistic: {rotation: [62, -24, -6], position: [-0.3, 0, 1.48]},
+    realistic: {rotation: [28, -30, -8], position: [-0.3, 0, 1.48]},
     toy: {rotation: [58, -22, 0], position: [-0.3, 0, 1.4]},
 } as const;
 const CHEEK = {halfLength: 1.2, halfWidth: 0.92, domeRadius: 1.25};
 const CUBES = {
     columnCount: {realistic: 5, toy: 4},
     rowCount: {realistic: 4, toy: 3},
-    exponent: {realistic: 18, toy: 6},
-    height: 0.54,
-    fill: 0.93,
+    exponent: {realistic: 16, toy: 6},
+    height: {realistic: 0.62, toy: 0.54},
+    fill: {realistic: 0.95, toy: 0.93},
 };
 const LAYOUT: CutLayout = {
-    wholePose: {realistic: {rotation: [-6, 26, 0]}, toy: {rotation: [0, 14, 0]}},
+    wholePose: {realistic: {rotation: [-6, 34, 0]}, toy: {rotation: [0, 14, 0]}},
     piecePose: {
-        realistic: {scale: 0.84, rotation: [30, 0, 24], position: [0.85, -1.35, 0]},
+        realistic: {scale: 0.98, rotation: [20, 0, 20], position: [0.75, -1.75, 0]},
         toy: {scale: 0.58, rotation: [34, 0, 20], position: [1.05, -1.05, 0]},
     },
     face: {expression: 'joy', offset: [0.08, 0.08], roll: -6, blushColor: 0xff5440},
@@ -119,13 +121,15 @@ function createCubes(style: Style): Mesh {
                 .addScaledVector(axis, (thickness * (z + 0.9)) / 2);
         });
     });
-    return mergeMeshes(cubes);
+    return deformMesh(mergeMeshes(cubes), point =>
+        warpPosition(point, {frequency: 1.3, amplitude: 0.026 * style.realism}),
+    );
 }
 
 function createCheek(style: Style): Mesh[] {
     const palette = style.resolveValues(PALETTE);
-    const flesh = shadeMesh(createCubes(style), 'wet', ({position}) => {
-        const fiber = style.sampleNoise(position.clone().multiply(vec3(0.2, 1, 0.5)), {frequency: 30, octaves: 2});
+    const flesh = shadeMesh(createCubes(style), 'polished', ({position}) => {
+        const fiber = style.sampleNoise(position.clone().multiply(vec3(0.2, 1, 0.5)), {frequency: 20, octaves: 2});
         const patch = style.sampleNoise(position, {frequency: 3.5, octaves: 2});
         return {
             color: blendColors(
@@ -133,8 +137,8 @@ function createCheek(style: Style): Mesh[] {
                 [palette.lightFlesh, 0.35 + 0.4 * fiber],
                 [palette.darkFlesh, 0.6 * patch],
             ),
-            roughness: 0.24,
-            height: 0.0016 * fiber + 0.006 * patch,
+            roughness: 0.2,
+            height: 0.003 * fiber + 0.008 * patch,
         };
     });
     const flatSkin = createEllipsoid({

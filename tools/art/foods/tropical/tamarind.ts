@@ -1,6 +1,6 @@
 import {blendColors} from '../../geometry/color';
 import {TAU, type Tuple3, evaluateGaussian, mix, smoothstep, vec3} from '../../geometry/math';
-import {type Mesh, shadeMesh} from '../../geometry/mesh';
+import {type Mesh, type Vertex, shadeMesh} from '../../geometry/mesh';
 import {poseGroup} from '../../geometry/pose';
 import {createPathCurve, createSweep} from '../../geometry/sweep';
 import {transformGroup, transformMesh} from '../../geometry/transform';
@@ -16,11 +16,11 @@ interface Pod {
 }
 
 const PALETTE = {
-    shell: {realistic: 0xa47448, toy: 0xac6c38},
+    shell: {realistic: 0xa47448, toy: 0xc48a4c},
     lightShell: 0xbc9468,
-    darkShell: {realistic: 0x6a4426, toy: 0x8c5028},
+    darkShell: {realistic: 0x6a4426, toy: 0xa06c38},
     lining: 0xdcb888,
-    pulp: {realistic: 0x7a3010, toy: 0x8a3418},
+    pulp: {realistic: 0x7a3010, toy: 0xa04418},
     darkPulp: 0x3c1408,
     fiber: 0xcc9c5c,
     rachis: 0x5c9c30,
@@ -33,12 +33,12 @@ const PATH = [
     [1.85, 0, 0.6],
 ] as const;
 const SHAPE = {
-    radius: {realistic: 0.39, toy: 0.6},
-    waistDepth: {realistic: 0.15, toy: 0.13},
+    radius: {realistic: 0.39, toy: 0.55},
     capLength: {realistic: 0.08, toy: 0.13},
 };
-const PULP_RADIUS_RATIO = 0.76;
-const FIBER_TURNS = [0.02, 0.2, 0.62, 0.84];
+const SHELL = {radiusRatio: 1, waistDepth: {realistic: 0.15, toy: 0.17}};
+const PULP = {radiusRatio: 0.76, waistDepth: {realistic: 0.15, toy: 0.32}};
+const FIBER_TURNS = {realistic: [0.02, 0.2, 0.62, 0.84], toy: []};
 const FIBER_POINT_COUNT = 24;
 const STEM = {
     path: [
@@ -55,17 +55,20 @@ const PODS = {
         {seedCount: 5, crackLevel: 0.36, pose: {rotation: [-72, 0, 16], position: [0.35, -1.1, 0]}},
     ],
     toy: [
-        {seedCount: 5, pose: {rotation: [-10, 32, 0], position: [0, 0.5, 0]}},
-        {seedCount: 4, crackLevel: 0.42, pose: {scale: 0.72, rotation: [-75, 0, -6], position: [-0.2, -1.9, 0]}},
+        {seedCount: 5, pose: {scale: [1.05, 0.85, 1.1], rotation: [0, 90, 0]}},
+        {seedCount: 5, crackLevel: 0.19, pose: {scale: 0.92, rotation: [0, 42, 0], position: [0.1, 0.3, 0]}},
     ],
 } as const;
 const LEAF = {length: 2.1, pairCount: {realistic: 11, toy: 5}, rachisRadius: {realistic: 0.014, toy: 0.04}};
 const LEAFLET = {length: 0.56, width: {realistic: 0.16, toy: 0.3}, roundness: 1, bend: 0.3};
-const LEAF_POSE = {
-    realistic: {rotation: [-62, -54, 172], position: [-0.3, 2.45, 0.2]},
-    toy: {rotation: [70, -58, 0], position: [0.3, 1.3, 1]},
+const LEAF_POSES = {
+    realistic: [{rotation: [-62, -54, 172], position: [-0.3, 2.45, 0.2]}],
+    toy: [
+        {scale: 0.9, rotation: [74, 6, 0]},
+        {scale: 0.72, rotation: [106, -166, 0]},
+    ],
 } as const;
-const FACE = {expression: 'smile', offset: [-0.24, -0.34], size: 0.88, roll: -26} as const;
+const FACE = {expression: 'smile', offset: [-0.38, 0.05], size: 0.74} as const;
 
 /** Returns 1 between two seeds and 0 over a seed. */
 function getWaist(style: Style, {seedCount}: Pod, v: number): number {
@@ -73,21 +76,28 @@ function getWaist(style: Style, {seedCount}: Pod, v: number): number {
     return Math.cos(phase * Math.PI) ** 4 * smoothstep(0.04, 0.14, Math.min(v, 1 - v));
 }
 
-function createPodSurface(style: Style, pod: Pod, radiusRatio: number): Mesh {
-    const {radius, waistDepth, capLength} = style.resolveValues(SHAPE);
+function createPodSurface(style: Style, pod: Pod, layer: typeof SHELL): Mesh {
+    const {radius, capLength} = style.resolveValues(SHAPE);
+    const {radiusRatio, waistDepth} = style.resolveValues(layer);
     const getSectionScale = (_u: number, v: number): number => radiusRatio - waistDepth * getWaist(style, pod, v);
     return createSweep({path: PATH, radius, capLength, getSectionScale, resolution: [200, 560]});
 }
 
+/** Returns a positive value where the shell is broken off. A toy loses only the side that faces the camera. */
+function getCrackDistance(style: Style, {crackLevel = 2}: Pod, {position, u, v}: Vertex): number {
+    const axialDistance = v - crackLevel + 0.035 * style.sampleNoise(position, {frequency: 2.2, octaves: 3});
+    return style.isToy ? Math.min(axialDistance, 0.03 * (Math.cos(u * TAU) - 0.3)) : axialDistance;
+}
+
 function createShell(style: Style, pod: Pod): Mesh {
     const palette = style.resolveValues(PALETTE);
-    const {crackLevel = 2} = pod;
     const sinkDepth = 0.5 * style.selectValue(SHAPE.radius);
-    return shadeMesh(createPodSurface(style, pod, 1), 'matte', ({position, u, v}) => {
+    return shadeMesh(createPodSurface(style, pod, SHELL), 'matte', vertex => {
+        const {position, u, v} = vertex;
         const patch = style.sampleNoise(position.clone().addScalar(pod.seedCount), {frequency: 1.5, octaves: 4});
         const grain = style.sampleNoise(position, {frequency: 26, octaves: 2});
         const seam = style.realism * evaluateGaussian(Math.cos(u * TAU), 0.05);
-        const crackDistance = v - crackLevel + 0.035 * style.sampleNoise(position, {frequency: 2.2, octaves: 3});
+        const crackDistance = getCrackDistance(style, pod, vertex);
         return {
             color: blendColors(
                 palette.shell,
@@ -108,7 +118,7 @@ function createShell(style: Style, pod: Pod): Mesh {
 
 function createPulp(style: Style, pod: Pod): Mesh {
     const palette = style.resolveValues(PALETTE);
-    return shadeMesh(createPodSurface(style, pod, PULP_RADIUS_RATIO), 'wet', ({position, v}) => {
+    return shadeMesh(createPodSurface(style, pod, PULP), 'wet', ({position, v}) => {
         const wrinkle = style.sampleNoise(position, {frequency: 5, octaves: 3});
         return {
             color: blendColors(palette.pulp, [palette.darkPulp, 0.2 + 0.5 * getWaist(style, pod, v) - 0.5 * wrinkle]),
@@ -119,15 +129,16 @@ function createPulp(style: Style, pod: Pod): Mesh {
 }
 
 function createFibers(style: Style, pod: Pod): Mesh[] {
-    const {radius, waistDepth} = style.resolveValues(SHAPE);
+    const radius = style.selectValue(SHAPE.radius);
+    const {radiusRatio, waistDepth} = style.resolveValues(PULP);
     const curve = createPathCurve(PATH);
-    return FIBER_TURNS.map(turns => {
+    return style.selectValue(FIBER_TURNS).map(turns => {
         const path = Array.from({length: FIBER_POINT_COUNT}, (_, index): Tuple3 => {
             const v = mix(0.3, 1, index / (FIBER_POINT_COUNT - 1));
             const angle = turns * TAU + 0.3 * style.sampleNoise(vec3(v, turns * 9), {frequency: 4});
             const distance =
                 radius *
-                (PULP_RADIUS_RATIO + 0.04 - 0.5 * waistDepth * getWaist(style, pod, v)) *
+                (radiusRatio + 0.04 - 0.5 * waistDepth * getWaist(style, pod, v)) *
                 Math.sqrt(smoothstep(1.01, 0.93, v));
             return vec3(0, -distance).applyAxisAngle(curve.getTangent(v), angle).add(curve.getPoint(v)).toArray();
         });
@@ -173,10 +184,21 @@ function createPinnateLeaf(style: Style): Mesh[] {
     ];
 }
 
+/** Moves the tip of the stem to the origin, so that a pose swings the pod about it. */
+function moveStemToOrigin(pod: Mesh[]): Mesh[] {
+    return transformGroup(pod, {
+        position: vec3(...STEM.path[2])
+            .negate()
+            .toArray(),
+    });
+}
+
 export default function buildTamarind(style: Style): Mesh[] {
-    const pods = style.selectValue(PODS).flatMap(pod => poseGroup(createPod(style, pod), pod.pose));
-    return [
-        ...addToyFace(style, pods, FACE),
-        ...transformGroup(createPinnateLeaf(style), style.selectValue(LEAF_POSE)),
-    ];
+    const leaf = createPinnateLeaf(style);
+    const leaves = style.selectValue(LEAF_POSES).flatMap(pose => transformGroup(leaf, pose));
+    if (style.isToy) {
+        const pods = PODS.toy.flatMap(pod => transformGroup(moveStemToOrigin(createPod(style, pod)), pod.pose));
+        return addToyFace(style, poseGroup([...pods, ...leaves]), FACE);
+    }
+    return [...PODS.realistic.flatMap(pod => poseGroup(createPod(style, pod), pod.pose)), ...leaves];
 }
