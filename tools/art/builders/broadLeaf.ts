@@ -1,13 +1,15 @@
 import type {Vector3} from 'three';
 import {blendColors} from '../geometry/color';
 import {createSmoothCurve} from '../geometry/curve';
+import {type FrillSample, addFrill} from '../geometry/frill';
 import {createGrid} from '../geometry/grid';
 import {TAU, type Tuple2, clamp, mix, smoothstep, vec3} from '../geometry/math';
 import {type Mesh, type Shader, getVertexCount, mergeMeshes, shadeMesh} from '../geometry/mesh';
 import {warpPosition} from '../geometry/noise';
 import {type SpinePose, bendAlongSpine, getSpineLength} from '../geometry/spine';
-import {flipNormals} from '../geometry/transform';
+import {deformMesh, flipNormals} from '../geometry/transform';
 import {type Vein, createVeinMap} from '../geometry/veins';
+import type {MaterialName} from '../materials';
 import type {Style, Styled} from '../style';
 
 export interface Ruffle {
@@ -36,7 +38,17 @@ export interface BroadLeaf {
     fanRatio?: number;
     /** A noise warp that crumples the realistic margin in all three dimensions. */
     crumple?: {frequency: number; amplitude: number};
+    /** Folds the ruffles into rounded loops. */
+    isFrilled?: boolean | Styled<boolean>;
+    /** Height by which the margin rolls toward the outer side, where its frills face the camera. */
+    marginLift?: number;
+    /** Opacity of a thin line of the vein color along the margin. */
+    marginOpacity?: number | Styled<number>;
+    /** Height of the broad, irregular swells of the whole realistic blade. */
+    undulation?: number;
     roughness?: number;
+    /** Defaults to 'satin'. */
+    material?: MaterialName;
 }
 
 export interface BroadLeafPose extends SpinePose {
@@ -58,6 +70,7 @@ interface SheetSample {
 }
 
 type SheetSampler = (u: number, v: number) => SheetSample;
+type RuffleSampler = (u: number, v: number) => FrillSample;
 
 export const OVATE_OUTLINE: Tuple2[] = [
     [0.04, 0],
@@ -85,8 +98,8 @@ const TOY_HALF_THICKNESS = 0.055;
 const TOY_RESOLUTION: Tuple2 = [150, 330];
 
 function createSheetSampler(style: Style, leaf: BroadLeaf, width: number, length: number): SheetSampler {
-    const {fanRatio = DEFAULT_FAN_RATIO} = leaf;
-    const scallops = style.isToy ? leaf.ruffles.toy : [];
+    const {fanRatio = DEFAULT_FAN_RATIO, marginLift = 0, isFrilled} = style.resolveValues(leaf);
+    const scallops = style.isToy && !isFrilled ? leaf.ruffles.toy : [];
     const controlPoints = leaf.outline.map(([x, y]) => vec3((x * width) / 2, y * length));
     const margin = createSmoothCurve(controlPoints, 0.03);
     const marginLength = margin.getLength();
@@ -94,7 +107,7 @@ function createSheetSampler(style: Style, leaf: BroadLeaf, width: number, length
         const side = -Math.cos(u * Math.PI);
         const {x, y} = margin.getPoint(v);
         const arcLength = Math.sign(side) * (1 - v) * marginLength;
-        const point = vec3(side * x, y * mix(fanRatio, 1, side * side));
+        const point = vec3(side * x, y * mix(fanRatio, 1, side * side), marginLift * side ** 6 * smoothstep(0, 0.3, v));
         for (const {wavelength} of scallops) {
             const notch = 1 - Math.hypot(Math.cos((arcLength / wavelength) * Math.PI), 0.15);
             const tangent = margin.getTangent(v);
@@ -105,15 +118,22 @@ function createSheetSampler(style: Style, leaf: BroadLeaf, width: number, length
     };
 }
 
-function createRuffleShader(style: Style, sampleSheet: SheetSampler, ruffle: Ruffle, seed: number): Shader {
-    return ({u, v}) => {
+function createRuffleSampler(style: Style, sampleSheet: SheetSampler, ruffle: Ruffle, seed: number): RuffleSampler {
+    return (u, v) => {
         const {marginRatio, arcLength} = sampleSheet(u, v);
         const turns = arcLength / ruffle.wavelength;
         const noisePosition = vec3(turns, 0.8 * marginRatio, 7 * seed);
         const phase = turns + 0.5 * style.sampleNoise(noisePosition, {frequency: 0.4});
         const amplitude = ruffle.height * (1 + 0.5 * style.sampleNoise(noisePosition, {frequency: 0.6}));
         const fade = clamp(1 - (1 - marginRatio) / ruffle.extent) ** 2 * smoothstep(0, 0.35, v);
-        return {color: 0, height: amplitude * fade * Math.cos(phase * TAU)};
+        return {phase, amplitude: amplitude * fade};
+    };
+}
+
+function createRuffleShader(sampleRuffle: RuffleSampler): Shader {
+    return ({u, v}) => {
+        const {phase, amplitude} = sampleRuffle(u, v);
+        return {color: 0, height: amplitude * Math.cos(phase * TAU)};
     };
 }
 
@@ -139,6 +159,7 @@ function createBladeShader(style: Style, sampleSheet: SheetSampler, leaf: BroadL
     const {seed, maturity = 1, faceLevel = Infinity} = pose;
     const length = getSpineLength(pose);
     const palette = style.resolveValues(leaf.palette);
+    const {marginOpacity = 0} = style.resolveValues(leaf);
     const midrib = style.resolveValues(leaf.midrib);
     const roots = createSideVeins(style, leaf);
     const sampleVeins = createVeinMap({roots, tortuosity: 0.16 * realism, branchSpacing: 0.16, seed});
@@ -165,6 +186,7 @@ function createBladeShader(style: Style, sampleSheet: SheetSampler, leaf: BroadL
                 palette.young,
                 [palette.mature, maturity + 0.5 * (lengthRatio - 0.7) + 0.25 * marginRatio ** 3],
                 [palette.patch, realism * (0.25 + 0.35 * patch) * maturity],
+                [palette.vein, marginOpacity * smoothstep(0.95, 1, marginRatio)],
                 [
                     palette.vein,
                     leaf.veins.opacity * vein +
@@ -206,18 +228,47 @@ function crumpleMargin(blade: Mesh, {crumple}: BroadLeaf, seed: number): Mesh {
     return {...blade, positions};
 }
 
+/** The last row of a sheet runs down the midrib and back, so its two halves must coincide. */
+function closeTipSeam(sheet: Mesh): Mesh {
+    const positions = sheet.positions.slice();
+    const lastIndex = getVertexCount(sheet) - 1;
+    const firstIndex = (sheet.uvs.findIndex((value, offset) => offset % 2 === 1 && value === 1) - 1) / 2;
+    for (let index = firstIndex; index <= lastIndex; index++) {
+        const opposite = vec3().fromArray(sheet.positions, (firstIndex + lastIndex - index) * 3);
+        opposite.lerp(vec3().fromArray(sheet.positions, index * 3), 0.5).toArray(positions, index * 3);
+    }
+    return {...sheet, positions};
+}
+
+function undulateBlade(style: Style, blade: Mesh, {undulation = 0}: BroadLeaf, seed: number): Mesh {
+    return deformMesh(blade, point => {
+        const noisePosition = vec3(point.x, point.y - 0.6 * Math.abs(point.x), 3 * seed);
+        const swell = style.sampleNoise(noisePosition, {frequency: 1.1});
+        const pucker = style.sampleNoise(noisePosition, {frequency: 3.6}) * smoothstep(0, 0.15, Math.abs(point.x));
+        const distanceFromBase = Math.hypot(2 * point.x, 0.6 * point.y);
+        return point.setZ(point.z + undulation * (swell + 0.2 * pucker) * smoothstep(0.1, 0.9, distanceFromBase));
+    });
+}
+
 export function createBroadLeaf(style: Style, leaf: BroadLeaf, pose: BroadLeafPose): Mesh {
+    const {ruffles, isFrilled, material = 'satin'} = style.resolveValues(leaf);
     const sampleSheet = createSheetSampler(style, leaf, pose.width, getSpineLength(pose));
     const resolution = style.isToy ? TOY_RESOLUTION : leaf.resolution;
-    const sheet = createGrid({resolution}, (u, v) => sampleSheet(u, v).point);
-    const ruffleShaders = style
-        .selectValue(leaf.ruffles)
-        .map(ruffle => createRuffleShader(style, sampleSheet, ruffle, pose.seed));
+    let sheet = createGrid({resolution}, (u, v) => sampleSheet(u, v).point);
+    const ruffleShaders: Shader[] = [];
+    for (const ruffle of ruffles) {
+        const sampleRuffle = createRuffleSampler(style, sampleSheet, ruffle, pose.seed);
+        if (isFrilled) {
+            sheet = closeTipSeam(addFrill(sheet, sampleRuffle));
+        } else {
+            ruffleShaders.push(createRuffleShader(sampleRuffle));
+        }
+    }
     const shadeBlade = createBladeShader(style, sampleSheet, leaf, pose);
     if (style.isToy) {
         return bendAlongSpine(createToyBlade(sheet, ruffleShaders, shadeBlade), pose);
     }
 
-    const blade = [...ruffleShaders, shadeBlade].reduce((mesh, shader) => shadeMesh(mesh, 'satin', shader), sheet);
-    return bendAlongSpine(crumpleMargin(blade, leaf, pose.seed), pose);
+    const blade = [...ruffleShaders, shadeBlade].reduce((mesh, shader) => shadeMesh(mesh, material, shader), sheet);
+    return bendAlongSpine(undulateBlade(style, crumpleMargin(blade, leaf, pose.seed), leaf, pose.seed), pose);
 }

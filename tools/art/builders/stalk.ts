@@ -17,7 +17,7 @@ export interface Stalk {
     /** Vertex counts around and along the stalk. */
     resolution: Tuple2;
     /** Color of both end faces. */
-    cutColor?: number;
+    cutColor?: number | Styled<number>;
     /** `height` is a fraction of the radius. */
     ribs?: Styled<{count: number; height: number}>;
     /** A channel along the stalk, at the angle `u`. `depth` is a fraction of the radius. */

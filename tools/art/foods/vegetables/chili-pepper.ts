@@ -26,11 +26,11 @@ const CHILI: Pod = {
         [1, 0.09],
     ],
     depthRatio: 0.9,
-    unevenness: 0.03,
+    unevenness: 0.055,
     material: 'polished',
     roughness: 0.2,
     cap: {
-        radius: {realistic: 0.235, toy: 0.42},
+        radius: {realistic: 0.24, toy: 0.42},
         length: {realistic: 0.13, toy: 0.2},
         stemRadius: {realistic: 0.04, toy: 0.085},
         stemLength: 0.62,
@@ -50,9 +50,9 @@ const BACK_PATH = [
     [-1, 0, 0.5],
     [-1.55, 0, 0.62],
 ] as const;
-const FRONT_POSE = {realistic: {rotation: [-24, 8, 0]}, toy: {rotation: [-10, 0, 0]}} as const;
+const FRONT_POSE = {realistic: {rotation: [-50, 6, 0]}, toy: {rotation: [-10, 0, 0]}} as const;
 const BACK_POSE = {
-    realistic: {rotation: [-24, -4, 0], position: [0.08, 0.8, 0]},
+    realistic: {scale: 0.92, rotation: [-90, 0, 105], position: [1.5, 1.5, 0]},
     toy: {scale: 0.85, rotation: [-10, -24, 0], position: [0.05, 1.2, 0]},
 } as const;
 const FACE = {expression: 'wink', size: 0.6, offset: [0.8, 0.48], roll: -12, blushColor: 0xffa090} as const;

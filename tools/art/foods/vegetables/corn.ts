@@ -1,12 +1,14 @@
 import {type Sheath, createSheath} from '../../builders/sheath';
 import {blendColors} from '../../geometry/color';
-import {fract, mix, smoothstep, vec3} from '../../geometry/math';
-import type {Mesh, Shader} from '../../geometry/mesh';
-import {poseGroup} from '../../geometry/pose';
+import {drapeOnFloor} from '../../geometry/drape';
+import {type Tuple3, fract, mix, smoothstep, vec3} from '../../geometry/math';
+import {type Mesh, type Shader, mergeMeshes} from '../../geometry/mesh';
+import {warpPosition} from '../../geometry/noise';
+import {poseAccessory, poseGroup} from '../../geometry/pose';
 import {mixSpines} from '../../geometry/spine';
-import {transformMesh} from '../../geometry/transform';
+import {deformMesh, transformMesh} from '../../geometry/transform';
 import {createWhole} from '../../parts/body';
-import {GREEN_STEM, createStem} from '../../parts/stem';
+import {GREEN_STEM, createStem, createTube} from '../../parts/stem';
 import {addToyFace} from '../../parts/toyFace';
 import type {Style} from '../../style';
 
@@ -36,7 +38,7 @@ const HUSK: Sheath = {
             [0, 0xd0dc90],
             [0.35, 0x9cc254],
             [0.8, 0x74a83c],
-            [1, 0xa0b058],
+            [1, 0xc4b874],
         ],
         toy: [
             [0, 0x7cd040],
@@ -53,8 +55,9 @@ const HUSK: Sheath = {
         [1, 0.05],
     ],
     halfThickness: {realistic: 0, toy: 0.05},
-    fiberHeight: 0.004,
-    waviness: 0.06,
+    fiberHeight: 0.008,
+    waviness: 0.13,
+    mottling: 0.15,
     material: 'leaf',
     resolution: [170, 150],
 };
@@ -78,12 +81,14 @@ const HUSK_SPINES = {
 } as const;
 const HUSKS = {
     realistic: [
-        {azimuth: 170, peel: 0.05, lengthScale: 1},
-        {azimuth: -98, peel: 0.25, lengthScale: 1},
-        {azimuth: 100, peel: 0.32, lengthScale: 0.98},
-        {azimuth: -62, peel: 0.85, lengthScale: 0.95},
-        {azimuth: 66, peel: 1, lengthScale: 0.85},
-        {azimuth: 4, peel: 0.5, lengthScale: 0.52},
+        {azimuth: 170, peel: 0, lengthScale: 1.1},
+        {azimuth: -104, peel: 0.06, lengthScale: 1},
+        {azimuth: 104, peel: 0.14, lengthScale: 1.05},
+        {azimuth: -128, peel: 0.4, lengthScale: 1.2},
+        {azimuth: -78, peel: 0.8, lengthScale: 0.75},
+        {azimuth: 66, peel: 0.7, lengthScale: 0.9},
+        {azimuth: -26, peel: 0.75, lengthScale: 0.5},
+        {azimuth: 26, peel: 0.9, lengthScale: 0.55},
     ],
     toy: [
         {azimuth: 180, peel: 0.05, lengthScale: 0.9},
@@ -102,9 +107,31 @@ const SHANK = {
     radius: 0.12,
 } as const;
 
+const CLOSED_HUSKS = [0, 130, 250, 60, 190, 310].map((azimuth, index) => ({
+    azimuth,
+    scale: 1 + 0.035 * index,
+    lengthScale: 1 - 0.025 * index,
+}));
+const CLOSED_HUSK_SPINE = [
+    [0.1, -0.05],
+    [0.42, 0.3],
+    [0.5, 1.3],
+    [0.43, 2.5],
+    [0.24, 3.3],
+    [0.12, 3.7],
+] as const;
+const CLOSED_EAR_POSE = {scale: 0.88, rotation: [0, 90, -66], position: [1.3, 1.75, 0]} as const;
+const SILK = {
+    count: 220,
+    radius: 0.003,
+    color: 0xf8f4c0,
+    tipColor: 0xe0b468,
+    smoothing: 0,
+    resolution: [5, 36],
+} as const;
 const TOY_FACE_CENTER = vec3(0, -0.47, 2.05);
 const POSE = {
-    realistic: {scale: [1.08, 1.08, 1], rotation: [-22, 36, -8]},
+    realistic: {scale: [1, 1, 1.08], rotation: [0, 56, 14], position: [0, 0, 0.24]},
     toy: {scale: [1.45, 1.3, 0.92], rotation: [-8, 10, 0]},
 } as const;
 const FACE = {expression: 'laugh', size: 0.8, offset: [0.03, 0.2], roll: -10} as const;
@@ -113,9 +140,10 @@ function createKernelShader(style: Style): Shader {
     const palette = style.resolveValues(PALETTE);
     const {rowCount, countPerRow, height} = style.resolveValues(KERNELS);
     return ({position, u, v}) => {
-        const rowPhase = u * rowCount + 0.16 * style.sampleNoise(position, {frequency: 1.2, octaves: 3});
+        const rowPhase =
+            u * rowCount + (0.26 + 0.5 * v ** 6) * style.sampleNoise(position, {frequency: 1.1, octaves: 3});
         const rowIndex = (Math.floor(rowPhase) + rowCount) % rowCount;
-        const kernelPhase = v * countPerRow + 0.6 * style.sampleNoise(vec3(rowIndex, v), {frequency: 4});
+        const kernelPhase = v * countPerRow + 0.9 * style.sampleNoise(vec3(rowIndex, v), {frequency: 3, octaves: 2});
         const tone = style.sampleNoise(vec3(rowIndex, Math.floor(kernelPhase)), {frequency: 3.3});
         const dome =
             (1 - Math.abs(2 * fract(rowPhase) - 1) ** 3) * (1 - Math.abs(2 * fract(kernelPhase) - 1) ** 2.6 * 0.7);
@@ -125,10 +153,10 @@ function createKernelShader(style: Style): Shader {
             color: blendColors(
                 palette.crevice,
                 [palette.kernel, smoothstep(0.05, 0.6, crown)],
-                [palette.paleKernel, style.realism * crown ** 3 * (0.35 + 0.5 * tone + smoothstep(0.75, 1, v))],
+                [palette.paleKernel, style.realism * crown ** 3 * (0.35 + 0.7 * tone + smoothstep(0.75, 1, v))],
             ),
             roughness: 0.26,
-            height: height * (crown * (1 + 0.15 * tone) - 0.5),
+            height: height * (crown * (1 + 0.25 * tone) - 0.5),
         };
     };
 }
@@ -137,7 +165,36 @@ function createHusks(style: Style): Mesh[] {
     return style.selectValue(HUSKS).map(({azimuth, peel, lengthScale}, seed) => {
         const spine = mixSpines(HUSK_SPINES.closed, HUSK_SPINES.peeled, peel);
         const husk = createSheath(style, HUSK, {spine, azimuth, seed, width: 1.05, cup: [1.9, 1.2]});
-        return transformMesh(husk, {scale: [1, 1, lengthScale]});
+        return deformMesh(transformMesh(husk, {scale: [1, 1, lengthScale]}), point => {
+            const amplitude = 0.09 * style.realism * smoothstep(0.55, 1.2, Math.hypot(point.x, point.y));
+            return warpPosition(point, {frequency: 0.9, octaves: 2, amplitude});
+        });
+    });
+}
+
+/** Returns threads that leave the ear's tip and hang toward +X, which the pose turns to the floor. */
+function createSilk(style: Style): Mesh {
+    const getJitter = style.createJitter(1);
+    const threads = Array.from({length: SILK.count}, () => {
+        const [x, y, length] = [0.09 * getJitter(), 0.09 * getJitter(), 0.5 + 0.2 * getJitter()];
+        const path = [0, 0.35, 0.7, 1].map((t): Tuple3 => [
+            x + 0.85 * length * t * t + 0.06 * t * getJitter(),
+            y * (1 + 2 * t) + 0.12 * t * getJitter(),
+            3.45 + length * Math.sin(1.7 * t) + 0.06 * t * getJitter(),
+        ]);
+        return createTube({...SILK, path});
+    });
+    return {...mergeMeshes(threads), material: 'hair'};
+}
+
+function createClosedEar(style: Style): Mesh[] {
+    return CLOSED_HUSKS.map(({azimuth, scale, lengthScale}, seed) => {
+        const husk = createSheath(
+            style,
+            {...HUSK, waviness: 0.04},
+            {spine: CLOSED_HUSK_SPINE, azimuth, seed, width: 3},
+        );
+        return transformMesh(husk, {scale: [scale, scale, lengthScale]});
     });
 }
 
@@ -149,6 +206,10 @@ export default function buildCorn(style: Style): Mesh[] {
         shadeSkin: createKernelShader(style),
     });
     const shank = createStem(style, {...SHANK, ...GREEN_STEM});
-
-    return addToyFace(style, poseGroup([cob, ...createHusks(style), shank], style.selectValue(POSE)), FACE);
+    const ear = [cob, ...createHusks(style), shank];
+    if (style.isToy) {
+        return addToyFace(style, poseGroup(ear, POSE.toy), FACE);
+    }
+    const closedEar = [...createClosedEar(style), createSilk(style), shank];
+    return [...drapeOnFloor(ear, POSE.realistic), ...poseAccessory(closedEar, CLOSED_EAR_POSE)];
 }

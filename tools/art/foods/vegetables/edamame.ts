@@ -1,15 +1,21 @@
+import {createOpenPod} from '../../builders/openPod';
 import {type Pod, createPod} from '../../builders/pod';
 import {blendColors} from '../../geometry/color';
 import {createEllipsoid} from '../../geometry/lathe';
 import {evaluateGaussian, vec3} from '../../geometry/math';
 import {type Mesh, shadeMesh} from '../../geometry/mesh';
-import {poseAccessory, poseGroup} from '../../geometry/pose';
-import {deformMesh} from '../../geometry/transform';
+import {type PilePose, createPile} from '../../geometry/pile';
+import {poseAccessory} from '../../geometry/pose';
+import {deformMesh, transformMesh} from '../../geometry/transform';
 import {createHairs} from '../../parts/hairs';
 import {addToyFace} from '../../parts/toyFace';
-import type {Style} from '../../style';
+import type {Style, Styled} from '../../style';
 
-const PALETTE = {bean: {realistic: 0x98c848, toy: 0xb0e850}, hilum: {realistic: 0xd0dc94, toy: 0x84cc38}};
+const PALETTE = {
+    lining: {realistic: 0xdce8b0, toy: 0xecf8c8},
+    bean: {realistic: 0x98c848, toy: 0x98dc40},
+    hilum: {realistic: 0xd0dc94, toy: 0x84cc38},
+};
 const POD: Pod = {
     colors: {
         realistic: [
@@ -19,7 +25,7 @@ const POD: Pod = {
         toy: [[0, 0x7ccc38]],
     },
     patchColor: 0x5c9028,
-    radius: {realistic: 0.34, toy: 0.46},
+    radius: {realistic: 0.34, toy: 0.5},
     taper: [
         [0, 0.14],
         [0.08, 0.68],
@@ -29,9 +35,9 @@ const POD: Pod = {
         [1, 0.06],
     ],
     depthRatio: 0.76,
-    seeds: {count: 3, range: [0.07, 0.93], constriction: 0.36},
+    seeds: {count: 3, range: [0.07, 0.93], constriction: 0.3},
     sutureColor: 0x6c8c2c,
-    unevenness: 0.025,
+    unevenness: 0.05,
     material: 'satin',
     roughness: 0.55,
     cap: {
@@ -48,39 +54,61 @@ const POD_PATH = [
     [0.3, 0, -2.6],
 ] as const;
 const FUZZ = {count: 14000, length: 0.045, radius: 0.0013, color: 0xf4f4d0};
-const POD_POSES = [
-    {rotation: [-26, -6, 0], position: [0, 0, 0]},
-    {rotation: [-30, 24, 0], position: [-0.35, 0.5, 0]},
-    {rotation: [-30, -36, 0], position: [0.3, 0.55, 0]},
-] as const;
-const BEAN_RADII = [0.3, 0.22, 0.17] as const;
-const BEAN_CURVATURE = 0.9;
-const BEAN_POSES = [
-    {rotation: [25, 0, -20], position: [-0.55, -1.7, 0]},
-    {rotation: [25, 0, 25], position: [1.3, -1.6, 0]},
-] as const;
-const FACE = {expression: 'cat', size: 0.58, offset: [-0.06, 0], blushColor: 0xff9a86} as const;
+const POD_POSES: Styled<PilePose[]> = {
+    realistic: [
+        {rotation: [-80, 0, 95], position: [-1.75, 0.85, 0], isAccessory: true},
+        {scale: 0.95, rotation: [-58, -20, 0], position: [-1.25, 1.15, 0]},
+        {scale: 1.05, rotation: [-52, -50, 0], position: [-0.7, 1.45, 0]},
+    ],
+    toy: [{scale: [1.2, 1, 1.1], rotation: [-8, 8, 0]}],
+};
+const OPEN_POD_POSE = {
+    realistic: {scale: 0.95, rotation: [-90, 42, -68], position: [1.45, -1.25, 0]},
+    toy: {scale: 0.92, rotation: [-10, -26, 0], position: [0.6, 0.5, 0]},
+} as const;
+const BEAN_RADII = [0.29, 0.21, 0.17] as const;
+const BEAN_CURVATURE = 0.35;
+const BEAN_POSES = {
+    realistic: [
+        {rotation: [10, 0, -20], position: [-1.2, -1.5, 0]},
+        {scale: 0.88, rotation: [10, 0, 40], position: [1.1, -2.5, 0]},
+    ],
+    toy: [
+        {rotation: [25, 0, -20], position: [0.5, -1.3, 0]},
+        {rotation: [25, 0, 25], position: [1.3, -1.1, 0]},
+    ],
+} as const;
+const FACE = {expression: 'cat', size: 0.74, offset: [-0.1, 0], roll: -8, blushColor: 0xff9a86} as const;
 
 function createBean(style: Style): Mesh {
     const palette = style.resolveValues(PALETTE);
     const ellipsoid = createEllipsoid({radii: BEAN_RADII, segmentCount: 120});
     const kidney = deformMesh(ellipsoid, point => point.setY(point.y + BEAN_CURVATURE * point.x ** 2));
-    return shadeMesh(kidney, 'peel', ({position}) => {
+    return shadeMesh(kidney, 'satin', ({position}) => {
         const hilumDistance = position.distanceTo(vec3(0, BEAN_RADII[1], 0));
         const patch = style.sampleNoise(position, {frequency: 4, octaves: 3});
         return {
             color: blendColors(palette.bean, [palette.hilum, evaluateGaussian(hilumDistance, 0.1) + 0.25 * patch]),
-            roughness: 0.3,
+            roughness: 0.45,
+            height: 0.005 * patch,
         };
     });
 }
 
 export default function buildEdamame(style: Style): Mesh[] {
-    const pods = POD_POSES.flatMap((pose, index) => {
-        const pod = createPod(style, POD, POD_PATH, index);
-        const fuzz = style.isToy ? [] : [createHairs(pod[0], FUZZ)];
-        return poseGroup([...(index === 0 ? addToyFace(style, pod, FACE) : pod), ...fuzz], pose);
+    const pods = createPile(style.selectValue(POD_POSES), (_pose, seed) => {
+        const pod = createPod(style, POD, POD_PATH, seed);
+        return style.isToy ? pod : [...pod, createHairs(pod[0], FUZZ)];
     });
     const bean = createBean(style);
-    return [...pods, ...BEAN_POSES.flatMap(pose => poseAccessory([bean], pose))];
+    const openPod = createOpenPod(style, POD, {
+        path: POD_PATH,
+        bean: transformMesh(bean, {scale: style.selectValue({realistic: 1.05, toy: 1.25}), rotation: [90, 0, 0]}),
+        liningColor: style.selectValue(PALETTE.lining),
+    });
+    return [
+        ...addToyFace(style, pods, FACE),
+        ...poseAccessory(openPod, style.selectValue(OPEN_POD_POSE)),
+        ...style.selectValue(BEAN_POSES).flatMap(pose => poseAccessory([bean], pose)),
+    ];
 }

@@ -1,33 +1,40 @@
-import type {Vector3} from 'three';
+import {MathUtils, type Vector3} from 'three';
 import {OVATE_OUTLINE} from '../../builders/broadLeaf';
-import {type Stalk, createStalk} from '../../builders/stalk';
-import {type StalkedLeaf, createStalkedLeaf} from '../../builders/stalkedLeaf';
+import {type Sheath, createSheath} from '../../builders/sheath';
+import {type StalkedBlade, type StalkedLeafPose, createStalkedBlade} from '../../builders/stalkedLeaf';
 import {blendColors} from '../../geometry/color';
 import {createLathe} from '../../geometry/lathe';
-import {evaluateGaussian, smoothstep, vec3} from '../../geometry/math';
+import {type Tuple2, type Tuple3, evaluateGaussian, smoothstep, vec3} from '../../geometry/math';
 import {type Mesh, shadeMesh} from '../../geometry/mesh';
 import {getStreakPosition} from '../../geometry/noise';
 import {poseGroup} from '../../geometry/pose';
 import {addToyFace} from '../../parts/toyFace';
-import type {Style} from '../../style';
+import type {Style, Styled} from '../../style';
+
+interface LeafNode {
+    azimuth: number;
+    latitude: number;
+    /** Height of the petiole's end above the node. */
+    height: number;
+    blade?: Omit<StalkedLeafPose, 'path' | 'seed'>;
+}
 
 const PALETTE = {
-    skin: {realistic: 0xb4d07c, toy: 0xb8e878},
-    paleSkin: {realistic: 0xd8e4b0, toy: 0xdcf4a8},
+    skin: {realistic: 0xa4c868, toy: 0xb8e878},
+    paleSkin: {realistic: 0xd0e0a4, toy: 0xdcf4a8},
     scar: {realistic: 0xe4e0bc, toy: 0x94d058},
     root: {realistic: 0xb8a070, toy: 0xe4dca0},
 };
 const PROFILE = [
-    [0, -0.92],
-    [0.16, -0.9],
-    [0.3, -0.78],
+    [0, -0.78],
+    [0.3, -0.76],
     [0.78, -0.55],
     [1, 0],
     [0.8, 0.55],
     [0.35, 0.8],
     [0, 0.84],
 ] as const;
-const LEAF: StalkedLeaf = {
+const LEAF: StalkedBlade = {
     blade: {
         palette: {
             young: {realistic: 0x6ca04c, toy: 0x54bc50},
@@ -38,135 +45,140 @@ const LEAF: StalkedLeaf = {
         outline: OVATE_OUTLINE,
         ruffles: {
             realistic: [
-                {wavelength: 0.5, height: 0.1, extent: 0.8},
-                {wavelength: 0.13, height: 0.015, extent: 0.25},
+                {wavelength: 0.6, height: 0.1, extent: 0.8},
+                {wavelength: 0.17, height: 0.022, extent: 0.25},
             ],
             toy: [{wavelength: 0.28, height: 0.01, extent: 0.5}],
         },
         midrib: {halfWidth: 0.03, height: 0.015, end: 0.95},
         veins: {count: {realistic: 10, toy: 4}, angle: 0.85, width: {realistic: 0.02, toy: 0.05}, opacity: 0.7},
-        blisterHeight: -0.005,
-        resolution: [110, 190],
-        roughness: 0.5,
+        blisterHeight: -0.007,
+        isFrilled: {realistic: true, toy: false},
+        undulation: 0.12,
+        resolution: [110, 260],
+        roughness: 0.44,
     },
-    petiole: {
-        colors: {
-            realistic: [
-                [0.1, 0xbcd488],
-                [1, 0xacc880],
-            ],
-            toy: [
-                [0, 0xb8e878],
-                [1, 0xa0dc64],
-            ],
-        },
-        streakColor: 0x94b868,
-        radius: {realistic: 0.048, toy: 0.08},
-        taper: [
-            [0, 3.2],
-            [0.18, 1.7],
-            [0.4, 1.05],
-            [0.88, 0.8],
-            [1, 0.45],
-        ],
-        resolution: [48, 140],
-    },
-    bladeLength: {realistic: 1.15, toy: 0.95},
-    bladeWidth: {realistic: 0.88, toy: 0.74},
-    cup: 0.2,
+    bladeLength: {realistic: 1.5, toy: 0.95},
+    bladeWidth: {realistic: 1.15, toy: 0.74},
+    cup: -0.4,
 };
-/** Each petiole grows from its own node on the side of the globe. */
-const PETIOLE_PATHS = [
-    [
-        [-0.68, -0.1, -0.2],
-        [-1.12, -0.12, 0.2],
-        [-1.24, -0.1, 0.6],
-        [-1.4, -0.05, 1.05],
+/** A petiole is a thick strap whose flared base clasps the globe. */
+const PETIOLE: Sheath = {
+    colors: {
+        realistic: [
+            [0.1, 0xb0cc78],
+            [0.35, 0xc0d898],
+            [1, 0xa4c478],
+        ],
+        toy: [
+            [0.2, 0xb8e878],
+            [1, 0xa0dc64],
+        ],
+    },
+    streakColor: 0x94b868,
+    marginColor: {realistic: 0xbcd490, toy: 0xb0e470},
+    outline: [
+        [0, 1],
+        [0.2, 0.7],
+        [0.38, 0.26],
+        [0.6, 0.14],
+        [1, 0.1],
     ],
-    [
-        [0.68, -0.15, -0.12],
-        [1.1, -0.2, 0.3],
-        [1.2, -0.15, 0.75],
-        [1.32, -0.1, 1.2],
+    halfThickness: {realistic: 0.045, toy: 0.08},
+    fiberHeight: 0.002,
+    waviness: 0,
+    material: 'satin',
+    resolution: [50, 140],
+};
+/** The nodes follow a spiral, in degrees. A petiole without `blade` is trimmed. */
+const NODES: Styled<LeafNode[]> = {
+    realistic: [
+        {azimuth: -84, latitude: 8, height: 1, blade: {scale: 0.9, roll: 35, droop: 0.5, maturity: 1}},
+        {azimuth: 98, latitude: 16, height: 1.05, blade: {scale: 0.95, roll: -25, droop: -0.35, maturity: 0.9}},
+        {azimuth: -150, latitude: 40, height: 0.8, blade: {scale: 1.05, roll: -20, maturity: 1}},
+        {azimuth: 150, latitude: 52, height: 0.7, blade: {scale: 1, roll: 30, droop: 0.3, maturity: 0.8}},
+        {azimuth: -38, latitude: 46, height: 0.85, blade: {scale: 0.72, roll: -40, droop: 0.4, maturity: 0.5}},
+        {azimuth: 50, latitude: 70, height: 0.45, blade: {scale: 0.5, roll: 30, maturity: 0.1}},
+        {azimuth: 32, latitude: 24, height: 0.7},
+        {azimuth: -34, latitude: 0, height: 0.6},
     ],
-    [
-        [-0.38, -0.38, 0.3],
-        [-0.56, -0.56, 0.8],
-        [-0.6, -0.5, 1.15],
-        [-0.7, -0.4, 1.5],
+    toy: [
+        {azimuth: -92, latitude: 10, height: 0.95, blade: {}},
+        {azimuth: 92, latitude: 14, height: 1, blade: {}},
+        {azimuth: -122, latitude: 52, height: 0.85, blade: {}},
+        {azimuth: 120, latitude: 54, height: 0.85, blade: {}},
+        {azimuth: 180, latitude: 56, height: 1.05, blade: {}},
     ],
-    [
-        [0.45, 0.2, 0.48],
-        [0.58, 0.25, 0.85],
-        [0.62, 0.3, 1.15],
-        [0.7, 0.38, 1.45],
-    ],
-    [
-        [0, 0.05, 0.62],
-        [-0.04, 0.08, 1],
-        [-0.02, 0.12, 1.35],
-        [-0.06, 0.2, 1.7],
-    ],
-] as const;
-const TRIMMED_PETIOLE_PATHS = [
-    [
-        [0.26, -0.62, 0.02],
-        [0.42, -0.95, 0.42],
-        [0.48, -1, 0.9],
-    ],
-    [
-        [-0.26, -0.6, -0.35],
-        [-0.44, -1.02, -0.1],
-        [-0.52, -1.15, 0.25],
-    ],
-] as const;
+};
+const GLOBE_HALF_HEIGHT = 0.86;
+const NODE_SWELLING = 0.06;
 const POSE = {realistic: {rotation: [-4, 6, 0]}, toy: {rotation: [-4, 0, 0]}} as const;
 const FACE = {expression: 'laugh', size: 0.9, offset: [0, -0.08], blushColor: 0xff9a86} as const;
 
-/** Returns the coverage of the crescent that runs sideways from the base of each petiole. */
-function sampleLeafScars(position: Vector3): number {
-    const coverages = [...PETIOLE_PATHS, ...TRIMMED_PETIOLE_PATHS].map(([[x, y, z]]) => {
+function getProfilePoint(latitude: number, scale = 1): Tuple2 {
+    const angle = MathUtils.degToRad(latitude);
+    return [scale * Math.cos(angle), scale * GLOBE_HALF_HEIGHT * Math.sin(angle)];
+}
+
+function revolvePoint([radius, z]: Tuple2, azimuth: number): Tuple3 {
+    const angle = MathUtils.degToRad(azimuth);
+    return [radius * Math.sin(angle), -radius * Math.cos(angle), z];
+}
+
+/** Returns the coverage of the crescent scar through each node, and of the swelling below it. */
+function sampleNodes(nodes: LeafNode[], position: Vector3): {scar: number; swelling: number} {
+    let scar = 0;
+    let swelling = 0;
+    for (const {azimuth, latitude} of nodes) {
+        const [x, y, z] = revolvePoint(getProfilePoint(latitude), azimuth);
         const angle = vec3(x, y).angleTo(vec3(position.x, position.y));
-        return evaluateGaussian(position.z - z - 0.2 + 0.35 * angle * angle, 0.016) * smoothstep(0.7, 0.35, angle);
-    });
-    return Math.max(...coverages);
+        const offset = position.z - z + 0.3 * angle * angle;
+        const weight = smoothstep(0.8, 0.25, angle);
+        scar += weight * evaluateGaussian(offset, 0.014);
+        swelling += weight * evaluateGaussian(offset, offset > 0 ? 0.04 : 0.3);
+    }
+    return {scar, swelling};
 }
 
 function createGlobe(style: Style): Mesh {
     const palette = style.resolveValues(PALETTE);
-    const globe = createLathe({profile: PROFILE, resolution: [420, 300], asymmetry: 0.04 * style.realism});
+    const globe = createLathe({profile: PROFILE, resolution: [420, 300], asymmetry: 0.02 * style.realism});
     return shadeMesh(globe, 'waxy', ({position, u, v}) => {
-        const scar = style.realism * sampleLeafScars(position);
+        const {scar, swelling} = sampleNodes(style.isToy ? [] : NODES.realistic, position);
         const bloom = style.sampleNoise(position, {frequency: 2, octaves: 5});
         const streak = style.sampleNoise(getStreakPosition(u, v, {axialScale: 0.6}), {frequency: 9, octaves: 2});
         const blemish = style.sampleSpots(position, {frequency: 9, radius: 0.12, density: 0.3});
         return {
             color: blendColors(
                 palette.skin,
-                [palette.paleSkin, smoothstep(0.8, 0.1, v) + 0.4 * bloom + 0.2 * streak],
+                [palette.paleSkin, smoothstep(0.8, 0.1, v) + 0.5 * bloom + 0.3 * streak],
                 [palette.scar, scar],
-                [palette.root, smoothstep(0.16, 0.08, v) + 0.7 * blemish + 0.5 * scar ** 4],
+                [
+                    palette.root,
+                    smoothstep(0.3, 0.1, v + 0.06 * bloom * style.realism) ** 2 + 0.7 * blemish + 0.5 * scar ** 4,
+                ],
             ),
             roughness: 0.45 + 0.1 * bloom,
-            height: 0.014 * scar + 0.003 * bloom + 0.001 * streak,
+            height: NODE_SWELLING * (swelling - 0.5) + 0.005 * bloom + 0.002 * streak,
         };
     });
 }
 
+function createLeaf(style: Style, {azimuth, latitude, height, blade}: LeafNode, seed: number): Mesh[] {
+    const [radius, z] = getProfilePoint(latitude);
+    const spine: Tuple2[] = [
+        getProfilePoint(latitude - 26, 0.96),
+        getProfilePoint(latitude - 5, 1.07),
+        [radius * (1.14 + 0.1 * height), z + 0.45 * height],
+        [radius * (1.16 + 0.24 * height), z + height],
+    ];
+    const width = style.selectValue({realistic: 0.9, toy: 1.15});
+    const petiole = createSheath(style, PETIOLE, {spine, azimuth, width, cup: [1.1, 1.1], seed});
+    const path = spine.map(point => revolvePoint(point, azimuth));
+    return blade ? [petiole, createStalkedBlade(style, LEAF, {maturity: 0.8, ...blade, path, seed})] : [petiole];
+}
+
 export default function buildKohlrabi(style: Style): Mesh[] {
-    const getJitter = style.createJitter(2);
-    const leaves = PETIOLE_PATHS.flatMap((path, seed) =>
-        createStalkedLeaf(style, LEAF, {path, seed, roll: 30 * getJitter(), maturity: 0.8 + 0.3 * getJitter()}),
-    );
-    const trimmedPetiole: Stalk = {
-        ...LEAF.petiole,
-        taper: [
-            [0, 3.4],
-            [0.5, 1.4],
-            [1, 1.05],
-        ],
-        cutColor: PALETTE.scar.realistic,
-    };
-    const stubs = style.isToy ? [] : TRIMMED_PETIOLE_PATHS.map(path => createStalk(style, trimmedPetiole, path));
-    return addToyFace(style, poseGroup([createGlobe(style), ...leaves, ...stubs], style.selectValue(POSE)), FACE);
+    const leaves = style.selectValue(NODES).flatMap((node, seed) => createLeaf(style, node, seed));
+    return addToyFace(style, poseGroup([createGlobe(style), ...leaves], style.selectValue(POSE)), FACE);
 }

@@ -1,5 +1,6 @@
 import {type Sheath, createSheath} from '../../builders/sheath';
 import {type Stalk, createStalk} from '../../builders/stalk';
+import {drapeOnFloor} from '../../geometry/drape';
 import type {Mesh} from '../../geometry/mesh';
 import {poseGroup} from '../../geometry/pose';
 import {mixSpines} from '../../geometry/spine';
@@ -32,7 +33,7 @@ const SHAFT: Stalk = {
         [0.75, 1],
         [1, 0.85],
     ],
-    ribs: {realistic: {count: 44, height: 0.008}, toy: {count: 0, height: 0}},
+    ribs: {realistic: {count: 44, height: 0.014}, toy: {count: 0, height: 0}},
     resolution: [360, 260],
 };
 const LEAF: Sheath = {
@@ -59,8 +60,8 @@ const LEAF: Sheath = {
         [1, 0.62],
     ],
     halfThickness: {realistic: 0.008, toy: 0.035},
-    fiberHeight: 0.0014,
-    waviness: 0.03,
+    fiberHeight: 0.003,
+    waviness: 0.1,
     material: 'satin',
     resolution: [150, 150],
 };
@@ -91,17 +92,20 @@ const ROOTS = {
     length: {realistic: 0.3, toy: 0.26},
 };
 const TOY_SCALE = [1.8, 1.5, 1] as const;
-const POSE = {realistic: {rotation: [-20, -42, 0]}, toy: {rotation: [-6, -14, 0]}} as const;
+const POSE = {realistic: {rotation: [0, -71, -30], position: [0, 0, 0.24]}, toy: {rotation: [-6, -14, 0]}} as const;
+const LOWER_LEEK_POSE = {scale: 0.92, rotation: [0, 88, 48], position: [-2.75, -0.5, 0.25]} as const;
 const FACE = {expression: 'surprise', size: 0.7, offset: [0, -0.42]} as const;
 
 /** Leek leaves alternate between two opposite sides, so they form a flat fan. */
 function createFan(style: Style): Mesh[] {
     const count = style.selectValue(LEAF_COUNT);
+    const getJitter = style.createJitter(2);
     return Array.from({length: count}, (_, index) => {
         const spine = mixSpines(LEAF_SPINES.inner, LEAF_SPINES.outer, index / (count - 1));
+        const [tipRadius, tipZ] = spine[spine.length - 1];
         const azimuth = index % 2 === 0 ? 64 : -64;
         return createSheath(style, LEAF, {
-            spine,
+            spine: [...spine.slice(0, -1), [tipRadius + 0.2 * getJitter(), tipZ + 0.4 * getJitter()]],
             azimuth,
             width: index === 0 ? 0.9 : 1.15,
             cup: [3.3, 2.2],
@@ -112,6 +116,12 @@ function createFan(style: Style): Mesh[] {
 
 export default function buildLeek(style: Style): Mesh[] {
     const parts = [createStalk(style, SHAFT, SHAFT_PATH), ...createFan(style), createRootTuft(style, ROOTS)];
-    const leek = transformGroup(parts, {scale: style.isToy ? TOY_SCALE : 1});
-    return poseGroup(addToyFace(style, leek, FACE), style.selectValue(POSE));
+    if (!style.isToy) {
+        const lowerLeek = drapeOnFloor(transformGroup(parts, {rotation: [0, 0, 70]}), LOWER_LEEK_POSE).map(mesh => ({
+            ...mesh,
+            isAccessory: true,
+        }));
+        return [...drapeOnFloor(parts, POSE.realistic), ...lowerLeek];
+    }
+    return poseGroup(addToyFace(style, transformGroup(parts, {scale: TOY_SCALE}), FACE), POSE.toy);
 }

@@ -1,5 +1,6 @@
 import {MathUtils} from 'three';
 import {type BroadLeaf, type BroadLeafPose, OBOVATE_OUTLINE, createBroadLeaf} from '../../builders/broadLeaf';
+import {drapeOnFloor} from '../../geometry/drape';
 import {GOLDEN_ANGLE, mix} from '../../geometry/math';
 import type {Mesh} from '../../geometry/mesh';
 import {poseGroup} from '../../geometry/pose';
@@ -11,40 +12,41 @@ import type {Style} from '../../style';
 const LEAF: BroadLeaf = {
     palette: {
         young: {realistic: 0xf4f8a8, toy: 0xe2f67c},
-        mature: {realistic: 0xa4d640, toy: 0x6cc81e},
-        patch: 0x7cbe30,
+        mature: {realistic: 0xacdc48, toy: 0x6cc81e},
+        patch: 0x8cc838,
         vein: {realistic: 0xf0f6cc, toy: 0xe6f8a8},
     },
     outline: OBOVATE_OUTLINE,
     ruffles: {
         realistic: [
-            {wavelength: 0.8, height: 0.12, extent: 0.9},
-            {wavelength: 0.24, height: 0.055, extent: 0.4},
-            {wavelength: 0.085, height: 0.017, extent: 0.14},
+            {wavelength: 0.85, height: 0.1, extent: 0.7},
+            {wavelength: 0.2, height: 0.06, extent: 0.24},
         ],
         toy: [{wavelength: 0.34, height: 0.07, extent: 0.45}],
     },
-    midrib: {halfWidth: 0.08, height: 0.03, end: 0.85},
-    veins: {count: {realistic: 12, toy: 6}, angle: 0.5, width: {realistic: 0.02, toy: 0.04}, opacity: 0.5},
+    midrib: {halfWidth: {realistic: 0.15, toy: 0.08}, height: 0.03, end: 0.85},
+    veins: {count: {realistic: 12, toy: 6}, angle: 0.5, width: {realistic: 0.028, toy: 0.04}, opacity: 0.5},
     blisterHeight: 0.016,
-    crumple: {frequency: 6, amplitude: 0.025},
-    resolution: [68, 420],
+    isFrilled: {realistic: true, toy: false},
+    undulation: 0.04,
+    material: 'leaf',
+    resolution: [110, 400],
 };
 const SPINES = {
     inner: [
         [0.02, 0.1],
-        [0.2, 0.6],
-        [0.26, 1.25],
-        [0.42, 1.9],
+        [0.28, 0.7],
+        [0.32, 1.5],
+        [0.36, 2.25],
     ],
     outer: [
         [0.08, 0],
-        [0.68, 0.1],
-        [1.06, 0.52],
-        [1.38, 0.84],
+        [0.8, 0.2],
+        [1, 0.85],
+        [1.25, 1.45],
     ],
 } as const;
-const LEAF_COUNT = 24;
+const LEAF_COUNT = 17;
 const TOY_FACE_LEAF: BroadLeafPose = {
     spine: [
         [0.05, 0],
@@ -73,7 +75,7 @@ const TOY_RING_LEAF = {
     cup: [-0.4, -0.1],
     seed: 0,
 } as const;
-const POSE = {realistic: {rotation: [14, 0, 0]}, toy: {rotation: [0, 0, 0]}} as const;
+const REALISTIC_POSE = {rotation: [5, 0, 0], position: [0, 0, -0.08]} as const;
 const FACE = {expression: 'laugh', size: 0.82, offset: [0, -0.04], blushColor: 0xff9a86} as const;
 
 function createRosette(style: Style): Mesh[] {
@@ -81,9 +83,9 @@ function createRosette(style: Style): Mesh[] {
         const openness = (index / (LEAF_COUNT - 1)) ** 0.85;
         return createBroadLeaf(style, LEAF, {
             spine: mixSpines(SPINES.inner, SPINES.outer, openness),
-            width: mix(1.05, 1.65, openness),
+            width: mix(1.15, 1.75, openness),
             cup: [mix(3, 1.4, openness), mix(2, 0.4, openness)],
-            maturity: mix(0.12, 0.88, openness),
+            maturity: mix(0.3, 0.8, openness),
             azimuth: MathUtils.radToDeg(index * GOLDEN_ANGLE),
             seed: index,
         });
@@ -105,6 +107,7 @@ function createToyRosette(style: Style): Mesh[] {
 }
 
 export default function buildLettuce(style: Style): Mesh[] {
-    const leaves = style.isToy ? createToyRosette(style) : createRosette(style);
-    return addToyFace(style, poseGroup(leaves, style.selectValue(POSE)), FACE);
+    return style.isToy
+        ? addToyFace(style, poseGroup(createToyRosette(style)), FACE)
+        : drapeOnFloor(createRosette(style), REALISTIC_POSE);
 }

@@ -2,9 +2,11 @@ import {type Pod, createPod} from '../../builders/pod';
 import {blendColors} from '../../geometry/color';
 import {TAU, smoothstep, vec3} from '../../geometry/math';
 import type {Mesh} from '../../geometry/mesh';
-import {poseAccessory, poseGroup} from '../../geometry/pose';
+import {createPile} from '../../geometry/pile';
+import {poseGroup} from '../../geometry/pose';
 import {transformMesh} from '../../geometry/transform';
 import {type Body, createSlice} from '../../parts/body';
+import {createHairs} from '../../parts/hairs';
 import {createSeed} from '../../parts/seed';
 import {addToyFace} from '../../parts/toyFace';
 import type {Style} from '../../style';
@@ -42,7 +44,7 @@ const OKRA: Pod = {
     sutureColor: 0xa0cc5c,
     sutureCount: RIDGE_COUNT,
     getSectionScale: u => getRidgeScale(u + 0.1),
-    unevenness: 0.018,
+    unevenness: 0.03,
     material: 'satin',
     roughness: 0.52,
     cap: {
@@ -59,7 +61,7 @@ const POD_PATH = [
     [0.3, 0, 0],
 ] as const;
 const POD_POSES = {
-    realistic: [{rotation: [-24, 50, 0]}, {rotation: [-24, 26, -20], position: [-0.15, 0.7, 0]}],
+    realistic: [{rotation: [0, -86, -28], position: [3.1, 0.3, 0], isAccessory: true}, {rotation: [0, 64, 28]}],
     toy: [{rotation: [-10, 14, 0]}, {scale: 0.88, rotation: [-10, -18, 0], position: [-0.15, 0.9, 0]}],
 } as const;
 const SLICE_PROFILE = [
@@ -67,10 +69,14 @@ const SLICE_PROFILE = [
     [1, 0],
     [1, 1],
 ] as const;
-const SLICE_POSE = {
-    realistic: {scale: 0.56, rotation: [58, 0, -10], position: [1.95, -0.4, 0]},
-    toy: {scale: 0.72, rotation: [64, 0, -10], position: [1.45, -0.6, 0]},
+const SLICE_POSES = {
+    realistic: [
+        {scale: 0.45, rotation: [48, 0, -10], position: [1.45, -0.35, 0]},
+        {scale: [0.4, 0.43, 0.4], rotation: [14, 0, 0], position: [2.25, -0.9, 0]},
+    ],
+    toy: [{scale: 0.72, rotation: [64, 0, -10], position: [1.45, -0.6, 0]}],
 } as const;
+const FUZZ = {count: 14000, length: 0.022, radius: 0.001, color: 0xf4f8e0};
 const CHAMBER_DISTANCE = 0.5;
 const FACE = {expression: 'smile', size: 0.58, offset: [0, 0.42], blushColor: 0xff9a86} as const;
 
@@ -85,6 +91,7 @@ function createStarSlice(style: Style): Mesh[] {
         vec3(CHAMBER_DISTANCE).applyAxisAngle(vec3(0, 0, 1), (index * TAU) / RIDGE_COUNT),
     );
     const seed = createSeed({radii: [0.155, 0.155, 0.12], color: palette.seed, taper: 0});
+    const getJitter = style.createJitter(1);
     const body: Body = {
         profile: SLICE_PROFILE,
         resolution: [400, 40],
@@ -97,25 +104,39 @@ function createStarSlice(style: Style): Mesh[] {
         shadeFace: ({position, depth}) => {
             const grain = style.sampleNoise(position, {frequency: 6, octaves: 3});
             const distance = Math.min(...chamberCenters.map(center => center.distanceTo(position)));
-            const chamber = smoothstep(0.25, 0.2, distance + 0.02 * grain);
+            const chamber = smoothstep(0.25, 0.2, distance + 0.03 * grain - 0.035 * style.realism);
             return {
                 color: blendColors(
                     palette.flesh,
                     [palette.skin, smoothstep(0.16, 0.03, depth) + 0.15 * grain],
                     [palette.chamber, chamber],
                 ),
-                height: -0.1 * chamber,
+                height: 0.004 * grain - (0.1 + 0.12 * style.realism) * chamber,
             };
         },
-        createDetails: () => chamberCenters.map(({x, y}) => transformMesh(seed, {position: [0.9 * x, 0.9 * y, -0.02]})),
+        createDetails: () =>
+            chamberCenters.map(({x, y}) =>
+                transformMesh(seed, {
+                    scale: [1 + 0.25 * getJitter(), 1 + 0.25 * getJitter(), 1],
+                    position: [0.9 * x, 0.9 * y, -0.02 - 0.08 * style.realism],
+                }),
+            ),
+    });
+}
+
+function createPods(style: Style): Mesh[] {
+    if (style.isToy) {
+        const [frontPose, backPose] = POD_POSES.toy;
+        const pod = createPod(style, OKRA, POD_PATH);
+        return [...poseGroup(addToyFace(style, pod, FACE), frontPose), ...poseGroup(pod, backPose)];
+    }
+    return createPile(POD_POSES.realistic, (_pose, seed) => {
+        const pod = createPod(style, OKRA, POD_PATH, seed);
+        return [...pod, createHairs(pod[0], FUZZ)];
     });
 }
 
 export default function buildOkra(style: Style): Mesh[] {
-    const [frontPose, backPose] = style.selectValue(POD_POSES);
-    return [
-        ...poseGroup(addToyFace(style, createPod(style, OKRA, POD_PATH), FACE), frontPose),
-        ...poseGroup(createPod(style, OKRA, POD_PATH, 1), backPose),
-        ...poseAccessory(createStarSlice(style), style.selectValue(SLICE_POSE)),
-    ];
+    const slice = createStarSlice(style);
+    return [...createPods(style), ...style.selectValue(SLICE_POSES).flatMap(pose => poseGroup(slice, pose))];
 }

@@ -2,11 +2,12 @@ import {type Pod, createPod} from '../../builders/pod';
 import {type Sheath, createSheath} from '../../builders/sheath';
 import {blendColors} from '../../geometry/color';
 import {createEllipsoid} from '../../geometry/lathe';
+import {vec3} from '../../geometry/math';
 import {type Mesh, shadeMesh} from '../../geometry/mesh';
 import {poseAccessory, poseGroup} from '../../geometry/pose';
-import {deformMesh, transformMesh} from '../../geometry/transform';
+import {deformMesh, transformGroup, transformMesh} from '../../geometry/transform';
 import {createCalyx} from '../../parts/calyx';
-import {GREEN_STEM, createStem} from '../../parts/stem';
+import {GREEN_STEM, createStem, createTube} from '../../parts/stem';
 import {addToyFace} from '../../parts/toyFace';
 import type {Style} from '../../style';
 
@@ -34,7 +35,7 @@ const VALVE: Sheath = {
     ],
     halfThickness: {realistic: 0.02, toy: 0.06},
     fiberHeight: 0.0005,
-    waviness: 0.015,
+    waviness: 0.05,
     mottling: 0.3,
     material: 'waxy',
     resolution: [160, 320],
@@ -64,8 +65,10 @@ const SHELL_WIDTH = {realistic: 1.42, toy: 2.3};
 const ROW = {
     count: {realistic: 7, toy: 3},
     spacing: {realistic: 0.405, toy: 0.84},
-    radius: {realistic: 0.255, toy: 0.48},
+    radius: {realistic: 0.25, toy: 0.48},
 };
+/** The stalk that joins a pea to the pod's seam. */
+const FUNICLE = {radius: 0.06, tipRadius: 0.016, color: 0xb4d470, tipColor: 0xa8cc64};
 const CALYX = {count: 5, length: 0.5, width: {realistic: 0.19, toy: 0.3}, lift: -25, bend: 0.6};
 const STEM = {
     path: [
@@ -76,7 +79,7 @@ const STEM = {
     radius: {realistic: 0.035, toy: 0.07},
 } as const;
 const POD_CURVATURE = 0.11;
-const POD_POSE = {rotation: [-22, -54, 0]} as const;
+const POD_POSE = {realistic: {rotation: [0, -68, -30]}, toy: {rotation: [-22, -54, 0]}} as const;
 const CLOSED_POD: Pod = {
     colors: VALVE.colors,
     patchColor: 0x4c8c20,
@@ -89,9 +92,9 @@ const CLOSED_POD: Pod = {
         [1, 0.06],
     ],
     depthRatio: 0.78,
-    seeds: {count: 7, range: [0.1, 0.92], constriction: 0.03},
+    seeds: {count: 7, range: [0.1, 0.92], constriction: 0.07},
     sutureColor: 0xa0c858,
-    unevenness: 0.012,
+    unevenness: 0.035,
     material: 'waxy',
     roughness: 0.34,
     cap: {radius: 0.13, length: 0.12, stemRadius: 0.03, stemLength: 0.3},
@@ -101,12 +104,12 @@ const CLOSED_POD_PATH = [
     [0, 0, 0],
     [1.5, 0, 0.25],
 ] as const;
-const CLOSED_POD_POSE = {scale: 0.9, rotation: [-50, 0, -12], position: [-0.4, -1.1, 0]} as const;
+const CLOSED_POD_POSE = {scale: 1.05, rotation: [-70, 0, 56], position: [-0.2, 0.55, 0]} as const;
 const LOOSE_PEA_POSITIONS = {
     realistic: [
-        [0.85, -2.2, 0],
-        [1.3, -1.75, 0],
-        [-0.9, -2.2, 0],
+        [0.2, -2, 0],
+        [0.7, -1.6, 0],
+        [-0.5, -1.9, 0],
     ],
     toy: [
         [-1.3, -0.4, 0],
@@ -119,14 +122,15 @@ const FACE = {size: 0.46, blushColor: 0xff9a86};
 
 function createPea(style: Style, radius: number, seed: number): Mesh {
     const palette = style.resolveValues(PALETTE);
-    const sphere = createEllipsoid({radii: [radius, radius, radius * 0.94], segmentCount: 150});
+    const tone = style.sampleNoise(vec3(seed), {frequency: 1.7});
+    const sphere = createEllipsoid({radii: [radius * (1 + 0.14 * tone), radius, radius * 0.94], segmentCount: 150});
     return shadeMesh(sphere, 'waxy', ({normal}) => {
         const point = normal.clone().addScalar(3 * seed);
         const patch = style.sampleNoise(point, {frequency: 0.8, octaves: 4});
         return {
-            color: blendColors(palette.pea, [palette.palePea, 0.3 * style.realism + 0.45 * patch]),
-            roughness: 0.33,
-            height: 0.05 * radius * style.sampleNoise(point, {frequency: 0.6}),
+            color: blendColors(palette.pea, [palette.palePea, 0.35 * (style.realism + tone) + 0.45 * patch]),
+            roughness: 0.4,
+            height: radius * (0.075 * style.sampleNoise(point, {frequency: 0.65}) + 0.008 * patch),
         };
     });
 }
@@ -137,11 +141,21 @@ function getPodOffset(z: number): number {
 
 function createPeaRow(style: Style): Mesh[] {
     const {count, spacing, radius} = style.resolveValues(ROW);
-    return Array.from({length: count}, (_, index) => {
+    const getJitter = style.createJitter(5);
+    return Array.from({length: count}).flatMap((_, index) => {
         const z = (index - (count - 1) / 2) * spacing;
-        const stagger = 0.02 * style.realism * (-1) ** index;
-        const pea = createPea(style, radius * (1 - 0.11 * z * z), index);
-        return transformMesh(pea, {position: [getPodOffset(z) + stagger, -0.03, z]});
+        const side = style.realism * (-1) ** index;
+        const pea = createPea(style, radius * (1 - 0.11 * z * z + 0.1 * getJitter()), index);
+        const funicle = createTube({
+            ...FUNICLE,
+            path: [
+                [0.12, 0, 0],
+                [0.28 - 0.04 * z * z, 0, 0.02],
+                [0.37 - 0.075 * z * z, 0.03, 0.07 * getJitter()],
+            ],
+        });
+        const x = getPodOffset(z) + 0.015 * side - 0.02 * style.realism;
+        return transformGroup(style.isToy ? [pea] : [pea, funicle], {position: [x, -0.03, z]});
     });
 }
 
@@ -154,7 +168,8 @@ function createShell(style: Style): Mesh[] {
 }
 
 export default function buildPeas(style: Style): Mesh[] {
-    const openPod = poseGroup([...createPeaRow(style), ...createShell(style)], POD_POSE).flatMap((mesh, index) =>
+    const pod = [...createPeaRow(style), ...createShell(style)];
+    const openPod = poseGroup(pod, style.selectValue(POD_POSE)).flatMap((mesh, index) =>
         index < EXPRESSIONS.length ? addToyFace(style, [mesh], {...FACE, expression: EXPRESSIONS[index]}) : mesh,
     );
     const loosePeas = style
