@@ -9,7 +9,8 @@ export default defineConfig({
     outputDir: 'build/playwright',
     reporter: 'list',
     fullyParallel: true,
-    workers: 2,
+    // The tests mostly wait for the game's own delays.
+    workers: 4,
     timeout: 120_000,
     expect: {timeout: 15_000},
     use: {

@@ -6,9 +6,11 @@ import {useAppSelector} from '../store/hooks';
 import {selectUiLanguage} from '../store/profileSelectors';
 import {COLORS} from '../styles/colors';
 import {FONT_FAMILIES} from '../styles/fonts';
-import {MAX_FONT_SCALE, TEXT_VARIANTS, type TextVariant} from '../styles/typography';
+import {getMaxFontScale, TEXT_VARIANTS, type TextVariant} from '../styles/typography';
 
 const SYSTEM_FONT_WEIGHTS = {medium: '500', semibold: '700'} as const;
+/** The Japanese font's glyphs fill more of their em square than the other fonts' do. */
+const JAPANESE_SCALE = 0.9;
 
 type Props = TextProps & {
     variant: TextVariant;
@@ -32,6 +34,7 @@ export function AppText({
     const uiLanguage = useAppSelector(selectUiLanguage);
     const {scale} = useScreenSize();
     const {fontSize, weight} = TEXT_VARIANTS[variant];
+    const languageScale = (language ?? uiLanguage) === 'ja' ? JAPANESE_SCALE : 1;
     const font =
         language === 'system'
             ? {fontWeight: SYSTEM_FONT_WEIGHTS[weight]}
@@ -39,9 +42,15 @@ export function AppText({
 
     return (
         <Text
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={getMaxFontScale(variant)}
             adjustsFontSizeToFit={textProps.numberOfLines !== undefined}
-            style={[styles.text, font, {color, fontSize: fontSize * scale}, isCentered && styles.centered, style]}
+            style={[
+                styles.text,
+                font,
+                {color, fontSize: fontSize * scale * languageScale},
+                isCentered && styles.centered,
+                style,
+            ]}
             {...textProps}
         />
     );

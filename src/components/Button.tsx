@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {type StyleProp, StyleSheet, type ViewStyle} from 'react-native';
 import {useScreenSize} from '../hooks/useScreenSize';
 import {COLORS, type Hue} from '../styles/colors';
+import {countWords} from '../styles/countWords';
 import {RADII, SPACING} from '../styles/metrics';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
@@ -37,7 +38,7 @@ export function Button({label, icon, hue, isDisabled, onPress, style}: Props): R
             style={[{minHeight: MIN_HEIGHTS[sizeClass]}, style]}
             faceStyle={styles.face}>
             {icon && <Icon name={icon} size={20 * scale} color={color} />}
-            <AppText variant="button" color={color} isCentered>
+            <AppText variant="button" color={color} numberOfLines={countWords(label)} isCentered>
                 {label}
             </AppText>
         </PressableCard>
@@ -49,8 +50,8 @@ const styles = StyleSheet.create({
         flexDirection: 'row',
         alignItems: 'center',
         justifyContent: 'center',
-        gap: 10,
-        paddingHorizontal: SPACING.medium,
+        gap: SPACING.small,
+        paddingHorizontal: SPACING.tiny,
         paddingVertical: SPACING.tiny,
     },
 });

@@ -1,5 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
+import {useScreenSize} from '../hooks/useScreenSize';
 import {MIN_TOUCH_SIZE, SPACING} from '../styles/metrics';
 import {PressableCard} from './PressableCard';
 
@@ -7,6 +8,8 @@ type Props = {label: string; isSelected: boolean; onSelect: () => void; children
 
 /** One choice of a radio group. */
 export function ChoiceCard({label, isSelected, onSelect, children}: Props): ReactElement {
+    const {gap} = useScreenSize();
+
     return (
         <PressableCard
             role="radio"
@@ -15,7 +18,7 @@ export function ChoiceCard({label, isSelected, onSelect, children}: Props): Reac
             variant={isSelected ? 'outlined' : 'plain'}
             onPress={onSelect}
             style={styles.card}
-            faceStyle={styles.face}>
+            faceStyle={[styles.face, {paddingVertical: gap / 2}]}>
             {children}
         </PressableCard>
     );
@@ -23,5 +26,5 @@ export function ChoiceCard({label, isSelected, onSelect, children}: Props): Reac
 
 const styles = StyleSheet.create({
     card: {flexGrow: 1, minHeight: MIN_TOUCH_SIZE},
-    face: {alignItems: 'center', justifyContent: 'center', paddingVertical: SPACING.small},
+    face: {alignItems: 'center', justifyContent: 'center', paddingHorizontal: SPACING.tiny},
 });

@@ -1,14 +1,13 @@
 import {createContext, useContext, useMemo, useState, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {SPACING, type Size} from '../styles/metrics';
+import {SIZE_CLASS_SCALES, SPACING, type Size} from '../styles/metrics';
 import {useLayoutSize} from './useLayoutSize';
 
 const COMPACT_MAX_LONG_SIDE = 700;
 const TABLET_MIN_SHORT_SIDE = 600;
-const SCALES = {compact: 0.87, regular: 1, tablet: 1.3};
 const GAPS = {compact: SPACING.small, regular: SPACING.medium, tablet: SPACING.screen};
 
-type SizeClass = keyof typeof SCALES;
+type SizeClass = keyof typeof SIZE_CLASS_SCALES;
 
 type ScreenSize = Size & {
     sizeClass: SizeClass;
@@ -27,7 +26,13 @@ function getSizeClass({width, height}: Size): SizeClass {
 }
 
 function getScreenSize(size: Size, sizeClass: SizeClass): ScreenSize {
-    return {...size, sizeClass, isLandscape: size.width > size.height, scale: SCALES[sizeClass], gap: GAPS[sizeClass]};
+    return {
+        ...size,
+        sizeClass,
+        isLandscape: size.width > size.height,
+        scale: SIZE_CLASS_SCALES[sizeClass],
+        gap: GAPS[sizeClass],
+    };
 }
 
 const ScreenSizeContext = createContext(getScreenSize({width: 0, height: 0}, 'compact'));

@@ -15,3 +15,9 @@ export type TextVariant = keyof typeof TEXT_VARIANTS;
 
 /** Play screens never scroll, so the system font scale applies only up to this factor. */
 export const MAX_FONT_SCALE = 1.4;
+/** Enlargement stops at this size, so large variants grow less than small ones. */
+export const MAX_ENLARGED_FONT_SIZE = 26;
+
+export function getMaxFontScale(variant: TextVariant): number {
+    return Math.min(MAX_FONT_SCALE, Math.max(1, MAX_ENLARGED_FONT_SIZE / TEXT_VARIANTS[variant].fontSize));
+}

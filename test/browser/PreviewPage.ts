@@ -83,6 +83,8 @@ export class PreviewPage {
 
     /** Call it after a question's last answer; it returns when the next question or the result shows. */
     async waitForAdvance() {
+        // A board reports its answer in a zero timeout, which runs before this one.
+        await this.page.evaluate(() => new Promise(resolve => setTimeout(resolve)));
         await expect(this.screen.getByTestId('feedback')).toBeHidden();
     }
 }

@@ -7,8 +7,8 @@ import {test} from '../browser/test';
 test.use({viewport: {width: 320, height: 568}, locale: 'fr-FR'});
 
 test('Retry and Home stay readable on a small French Result with ten missed foods and a large font', async ({page}) => {
-    const app = await PreviewPage.launchApp(page);
     await enlargeFonts(page);
+    const app = await PreviewPage.launchApp(page);
     await app.startQuiz('whatIsThis', 10);
 
     for (let questionIndex = 0; questionIndex < 10; questionIndex++) {

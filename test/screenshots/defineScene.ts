@@ -38,11 +38,11 @@ export function defineScene(
                 await page.setViewportSize({width, height});
                 const devTools = await page.context().newCDPSession(page);
                 await devTools.send('Emulation.setSafeAreaInsetsOverride', {insets: portraitInsets});
-                const profile = {uiLanguage: language, targetLanguage: language, ...records?.profile};
-                const app = await PreviewPage.launchApp(page, {...records, profile});
                 if (process.env.SCREENSHOT_LARGE_FONT) {
                     await enlargeFonts(page);
                 }
+                const profile = {uiLanguage: language, targetLanguage: language, ...records?.profile};
+                const app = await PreviewPage.launchApp(page, {...records, profile});
 
                 async function rotateDevice() {
                     await rotateToLandscape(app);

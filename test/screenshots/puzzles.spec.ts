@@ -18,14 +18,12 @@ import {
 import {getCenter, TouchDrag} from '../browser/TouchDrag';
 import {createTargetRecords} from '../fixtures/createTargetRecords';
 import {defineScene} from './defineScene';
+import {relaunchWithConstantRandom} from './relaunchWithConstantRandom';
 
 const FEEDBACK_DELAY_MS = 400;
 
 async function startWithConstantRandom(app: PreviewPage, modeId: ModeId) {
-    await app.page.addInitScript(() => {
-        Math.random = () => 0.3;
-    });
-    await app.page.reload();
+    await relaunchWithConstantRandom(app);
     await app.startQuiz(modeId);
 }
 

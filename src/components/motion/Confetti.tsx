@@ -11,8 +11,8 @@ const PIECE_COLORS = Object.values(HUES).map(hue => hue.fill);
 
 // Multiples of these irrational steps, modulo 1, spread the pieces evenly without forming rows.
 const PIECES = Array.from({length: PIECE_COUNT}, (_, pieceIndex) => ({
-    xFraction: (pieceIndex * 0.7549) % 1,
-    yFraction: (pieceIndex * 0.5698) % 1,
+    xFraction: (0.5 + pieceIndex * 0.7549) % 1,
+    yFraction: (0.5 + pieceIndex * 0.5698) % 1,
     angleDegrees: pieceIndex * 47,
     length: 9 + (pieceIndex % 3) * 4,
     color: PIECE_COLORS[pieceIndex % PIECE_COLORS.length],

@@ -11,6 +11,9 @@ import {RADII} from '../../styles/metrics';
 import {SIDE_HUES} from './sideHues';
 import {SideScore} from './SideScore';
 
+/** Keeps the options from stretching on a tablet. */
+const MAX_HEIGHT_TO_WIDTH_RATIO = 0.54;
+
 type Props = {
     renderOptions: (side: DuelSide) => ReactNode;
     /** The prompt between the two sides. */
@@ -18,7 +21,7 @@ type Props = {
 };
 
 export function DuelLayout({renderOptions, children}: Props): ReactElement {
-    const {gap} = useScreenSize();
+    const {gap, width} = useScreenSize();
     const scores = useDeferredValue(useAppSelector(selectDuelScores));
 
     function renderSide(side: DuelSide): ReactElement {
@@ -33,7 +36,7 @@ export function DuelLayout({renderOptions, children}: Props): ReactElement {
     }
 
     return (
-        <View style={[styles.row, {gap}]}>
+        <View style={[styles.row, {gap, maxHeight: width * MAX_HEIGHT_TO_WIDTH_RATIO}]}>
             {renderSide('left')}
             <View style={[styles.middle, {gap}]}>
                 <PauseButton />
@@ -46,8 +49,8 @@ export function DuelLayout({renderOptions, children}: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    row: {flex: 1, flexDirection: 'row'},
-    side: {flex: 1.15, borderRadius: RADII.button},
+    row: {flex: 1, flexDirection: 'row', marginVertical: 'auto'},
+    side: {flex: 1.25, borderRadius: RADII.button},
     middle: {flex: 1, alignItems: 'center'},
     prompt: {flex: 1, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center'},
 });

@@ -13,7 +13,7 @@ import {RADII, SPACING} from '../../styles/metrics';
 
 export function ContinueLevelButton(): ReactElement {
     const {t} = useTranslation();
-    const {scale, gap} = useScreenSize();
+    const {sizeClass, scale, gap} = useScreenSize();
     const startSession = useStartSession();
     const {track, number} = useAppSelector(selectContinueLevel);
     const levelName = t('home.levelName', {trackName: t(`track.${track}`), number});
@@ -31,7 +31,11 @@ export function ContinueLevelButton(): ReactElement {
                 <AppText variant="title" color={COLORS.textOnFill} numberOfLines={1}>
                     {t('home.continueLevel')}
                 </AppText>
-                <AppText variant="section" color={COLORS.textOnFill} numberOfLines={1} style={styles.levelName}>
+                <AppText
+                    variant="section"
+                    color={COLORS.textOnFill}
+                    numberOfLines={1}
+                    style={sizeClass !== 'tablet' && styles.levelName}>
                     {levelName}
                 </AppText>
             </View>

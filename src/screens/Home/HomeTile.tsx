@@ -5,10 +5,6 @@ import {MeasuredView} from '../../components/MeasuredView';
 import {PressableCard} from '../../components/PressableCard';
 import {useScreenSize} from '../../hooks/useScreenSize';
 import {COLORS, type Hue} from '../../styles/colors';
-import {SPACING} from '../../styles/metrics';
-
-/** The art's side as a fraction of the tile's shorter side. */
-const ART_RATIOS = {compact: 0.56, regular: 0.64, tablet: 0.86};
 
 type Props = {
     title: string;
@@ -19,7 +15,7 @@ type Props = {
 };
 
 export function HomeTile({title, caption, hue, renderArt, onPress}: Props): ReactElement {
-    const {sizeClass, gap} = useScreenSize();
+    const {gap} = useScreenSize();
 
     return (
         <PressableCard
@@ -29,24 +25,27 @@ export function HomeTile({title, caption, hue, renderArt, onPress}: Props): Reac
             onPress={onPress}
             style={styles.tile}
             faceStyle={{padding: gap}}>
-            <MeasuredView style={StyleSheet.absoluteFill}>
-                {({width, height}) => {
-                    const size = Math.min(width, height) * ART_RATIOS[sizeClass];
-                    return <View style={[styles.art, {width: size, height: size}]}>{renderArt(size)}</View>;
-                }}
-            </MeasuredView>
-            <AppText variant="section" numberOfLines={2} style={sizeClass === 'tablet' && styles.besideArt}>
+            <AppText variant="section" numberOfLines={2}>
                 {title}
             </AppText>
             <AppText variant="caption" color={COLORS.secondaryText} numberOfLines={1}>
                 {caption}
             </AppText>
+            <MeasuredView>
+                {({height}) => {
+                    const size = height + 2 * gap;
+                    return (
+                        <View style={[styles.art, {width: size, height: size, right: -gap / 2, bottom: -gap}]}>
+                            {renderArt(size)}
+                        </View>
+                    );
+                }}
+            </MeasuredView>
         </PressableCard>
     );
 }
 
 const styles = StyleSheet.create({
     tile: {flex: 1},
-    art: {position: 'absolute', right: SPACING.tiny, bottom: 0, alignItems: 'center', justifyContent: 'center'},
-    besideArt: {maxWidth: '60%'},
+    art: {position: 'absolute', alignItems: 'center', justifyContent: 'center'},
 });

@@ -28,10 +28,11 @@ type Props = {
 
 export function PodiumStep({teamIndex, name, score, rank, size}: Props): ReactElement {
     const scoreLabel = useScoreLabel(name, score);
-    const {sizeClass, scale} = useScreenSize();
+    const {scale} = useScreenSize();
     const {hue, toyFoodId} = TEAM_STYLES[teamIndex];
     const toySize = Math.min(size.width, size.height * 0.32);
-    const nameFontSize = Math.min(size.width * NAME_SIZE_RATIO, TEXT_VARIANTS.button.fontSize * scale);
+    const nameFontSize = Math.min(size.width * NAME_SIZE_RATIO, TEXT_VARIANTS.title.fontSize * scale);
+    const scoreFontSize = Math.min(size.width * 0.5, size.height * 0.14);
     const minHeight = size.height * HEIGHT_RATIOS[rank - 1];
 
     return (
@@ -42,7 +43,8 @@ export function PodiumStep({teamIndex, name, score, rank, size}: Props): ReactEl
             </PopIn>
             <View style={[styles.step, {minHeight, backgroundColor: HUES[hue].fill}]}>
                 <AppText
-                    variant={sizeClass === 'compact' ? 'title' : 'display'}
+                    variant="display"
+                    style={{fontSize: scoreFontSize}}
                     language="en"
                     color={COLORS.textOnFill}
                     isCentered>
@@ -50,7 +52,7 @@ export function PodiumStep({teamIndex, name, score, rank, size}: Props): ReactEl
                 </AppText>
                 <View style={styles.namePlate}>
                     <AppText
-                        variant="option"
+                        variant="title"
                         style={{fontSize: nameFontSize}}
                         language="system"
                         numberOfLines={2}

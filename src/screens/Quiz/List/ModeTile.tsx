@@ -11,6 +11,7 @@ import {useScreenSize} from '../../../hooks/useScreenSize';
 import {useNavigator} from '../../../navigation/useNavigator';
 import {useAppSelector} from '../../../store/hooks';
 import {selectModeBestStars} from '../../../store/progressSelectors';
+import {countWords} from '../../../styles/countWords';
 import {COLORS} from '../../../styles/colors';
 import {SPACING} from '../../../styles/metrics';
 import {ModeIllustration} from './ModeIllustration';
@@ -32,7 +33,7 @@ export function ModeTile({modeId}: {modeId: ModeId}): ReactElement {
             faceStyle={styles.face}>
             <ModeIllustration modeId={modeId} />
             <View style={[styles.name, {minHeight: 40 * scale}]}>
-                <AppText variant="label" numberOfLines={3} isCentered>
+                <AppText variant="label" numberOfLines={countWords(name)} isCentered>
                     {name}
                 </AppText>
             </View>

@@ -10,8 +10,9 @@ import type {CategoryId} from '../../../entities/Category';
 import {useScreenSize} from '../../../hooks/useScreenSize';
 import {useAppSelector} from '../../../store/hooks';
 import {selectUiLanguage} from '../../../store/profileSelectors';
+import {countWords} from '../../../styles/countWords';
 
-const ICON_SIZES = {compact: 44, regular: 70, tablet: 140};
+const ICON_SIZES = {compact: 44, regular: 74, tablet: 140};
 const ALL_ICON_FOOD_IDS = ['broccoli', 'orange'];
 
 type Props = {selectedId: CategoryId | null; onSelect: (categoryId: CategoryId | null) => void};
@@ -40,7 +41,7 @@ export function CategoryPicker({selectedId, onSelect}: Props): ReactElement {
                             />
                         ))}
                     </View>
-                    <AppText variant="label" numberOfLines={2} isCentered>
+                    <AppText variant="label" numberOfLines={countWords(name)} isCentered>
                         {name}
                     </AppText>
                 </ChoiceCard>

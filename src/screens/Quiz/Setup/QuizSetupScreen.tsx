@@ -22,7 +22,7 @@ import {CategoryPicker} from './CategoryPicker';
 import {QuestionCountPicker} from './QuestionCountPicker';
 
 const DEFAULT_QUESTION_COUNT = 10;
-const STYLE_IMAGE_SIZES = {compact: 44, regular: 72, tablet: 150};
+const STYLE_IMAGE_SIZES = {compact: 44, regular: 84, tablet: 150};
 
 export function QuizSetupScreen({modeId, initialCategoryId}: ScreenProps<'Quiz/Setup'>): ReactElement {
     const {t} = useTranslation();

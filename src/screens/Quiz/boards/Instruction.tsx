@@ -6,15 +6,24 @@ import type {Question} from '../../../entities/Question';
 import {useInstruction} from '../../../hooks/useInstruction';
 import {SPACING} from '../../../styles/metrics';
 
-type Props = {question: Question; isSpeakerDisabled?: boolean};
+type Props = {
+    question: Question;
+    isSpeakerDisabled?: boolean;
+    /** Puts the text below the speaker, in a narrow column. */
+    isStacked?: boolean;
+};
 
-export function Instruction({question, isSpeakerDisabled}: Props): ReactElement {
+export function Instruction({question, isSpeakerDisabled, isStacked}: Props): ReactElement {
     const instruction = useInstruction(question);
 
     return (
-        <View style={styles.row}>
+        <View style={isStacked ? styles.column : styles.row}>
             <SpeakerButton phrase={instruction} isDisabled={isSpeakerDisabled} />
-            <AppText variant="title" role="heading" numberOfLines={2}>
+            <AppText
+                variant={isStacked ? 'section' : 'title'}
+                role="heading"
+                numberOfLines={isStacked ? 4 : 2}
+                isCentered={isStacked}>
                 {instruction.text}
             </AppText>
         </View>
@@ -22,5 +31,6 @@ export function Instruction({question, isSpeakerDisabled}: Props): ReactElement 
 }
 
 const styles = StyleSheet.create({
+    column: {width: '37%', alignItems: 'center', justifyContent: 'center', gap: SPACING.small},
     row: {flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.medium},
 });

@@ -7,7 +7,7 @@ import {PicturePanel} from '../../../../components/PicturePanel';
 import type {NameQuestion} from '../../../../entities/Question';
 import {useScreenSize} from '../../../../hooks/useScreenSize';
 import type {BoardProps} from '../BoardProps';
-import {Instruction} from '../Instruction';
+import {PicturePrompt} from './PicturePrompt';
 import {ShadowImage} from './ShadowImage';
 import {TextOption} from './TextOption';
 import {useOptions} from './useOptions';
@@ -34,10 +34,11 @@ export function NameBoard(props: BoardProps<NameQuestion>): ReactElement {
 
     return (
         <>
-            <Instruction question={question} />
-            <PicturePanel hue={PANEL_HUES[question.prompt]} label={t(`play.promptLabel.${question.prompt}`)}>
-                {renderPrompt}
-            </PicturePanel>
+            <PicturePrompt question={question}>
+                <PicturePanel hue={PANEL_HUES[question.prompt]} label={t(`play.promptLabel.${question.prompt}`)}>
+                    {renderPrompt}
+                </PicturePanel>
+            </PicturePrompt>
             <Grid columnCount={sizeClass === 'tablet' ? 2 : 1}>
                 {options.map(option => (
                     <TextOption key={option.foodId} {...option} />

@@ -5,7 +5,7 @@ import {PicturePanel} from '../../../../components/PicturePanel';
 import type {SameQuestion} from '../../../../entities/Question';
 import {useFoodLabels} from '../../../../hooks/useFoodLabels';
 import type {BoardProps} from '../BoardProps';
-import {Instruction} from '../Instruction';
+import {PicturePrompt} from './PicturePrompt';
 import {PictureOptionGrid} from './PictureOptionGrid';
 
 export function SameBoard(props: BoardProps<SameQuestion>): ReactElement {
@@ -14,10 +14,11 @@ export function SameBoard(props: BoardProps<SameQuestion>): ReactElement {
 
     return (
         <>
-            <Instruction question={question} />
-            <PicturePanel hue="green" label={getFoodLabels(question.targetId).name.text}>
-                {size => <FoodImage foodId={question.targetId} variant={imageStyle} size={size} />}
-            </PicturePanel>
+            <PicturePrompt question={question}>
+                <PicturePanel hue="green" label={getFoodLabels(question.targetId).name.text}>
+                    {size => <FoodImage foodId={question.targetId} variant={imageStyle} size={size} />}
+                </PicturePanel>
+            </PicturePrompt>
             <View style={styles.options}>
                 <PictureOptionGrid {...props} />
             </View>
@@ -26,5 +27,5 @@ export function SameBoard(props: BoardProps<SameQuestion>): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    options: {flex: 1.7},
+    options: {flex: 1.35},
 });
