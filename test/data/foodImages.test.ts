@@ -4,9 +4,10 @@ import sharp from 'sharp';
 import {getCloseUpCrop, getFoodImage} from '../../src/data/foodImages';
 import {FOODS} from '../../src/data/foods';
 import {IMAGE_STYLES} from '../../src/entities/ImageStyle';
+import focusPoints from '../../tools/art/metadata/closeUpFocusPoints.json';
 import {getImagePath, IMAGE_VARIANTS} from '../../tools/art/metadata/imagePaths';
 import {createMeanSampler, GRID_SIZE, isOpaque, readPixelGrid} from '../../tools/art/metadata/pixelGrid';
-import {findSilhouetteOverlaps} from '../../tools/art/metadata/silhouetteOverlaps';
+import {findSilhouetteOverlaps, SIMILAR_OUTLINE_SETS} from '../../tools/art/metadata/silhouetteOverlaps';
 
 const FOOD_IDS = FOODS.map(food => food.id);
 const IMAGE_PATHS = FOOD_IDS.flatMap(foodId => IMAGE_VARIANTS.map(variant => getImagePath(foodId, variant)));
@@ -36,6 +37,16 @@ describe('the image files', () => {
                 hasAlpha: true,
             });
         }
+    });
+});
+
+describe('the tables that `npm run art:index` reads', () => {
+    it.each(IMAGE_STYLES)('hold %s focus points only for foods in the catalog', imageStyle => {
+        expect(FOOD_IDS).toEqual(expect.arrayContaining(Object.keys(focusPoints[imageStyle])));
+    });
+
+    it('hold similar outlines only for foods in the catalog', () => {
+        expect(FOOD_IDS).toEqual(expect.arrayContaining(SIMILAR_OUTLINE_SETS.flat()));
     });
 });
 

@@ -39,6 +39,20 @@ describe('findCloseUpCrop', () => {
         expect(containsPoint(crop, 0.73, 0.73)).toBe(true);
     });
 
+    it('centers the crop on the focus point instead of the region with the most detail', async () => {
+        const crop = findCloseUpCrop(await rasterizeShapes(BODY, FACE), 'realistic', [60, 30]);
+
+        expect(crop).toEqual({x: 0.42, y: 0.12, size: 0.36});
+    });
+
+    it('keeps the crop 90 percent opaque when the focus point is transparent', async () => {
+        const leftHalf = '<rect width="50" height="100"/>';
+
+        const crop = findCloseUpCrop(await rasterizeShapes(leftHalf), 'realistic', [60, 50]);
+
+        expect(crop).toEqual({x: 0.17, y: 0.32, size: 0.36});
+    });
+
     it('returns null when only a shadow is wide enough for a crop', async () => {
         const shadow = '<rect width="100" height="100" opacity="0.8"/>';
         const stalk = '<rect x="48" width="4" height="100" fill="green"/>';
@@ -52,6 +66,12 @@ describe('findSilhouetteOverlaps', () => {
         const silhouettes = [await createSilhouette('wide', 100), await createSilhouette('narrow', 80)];
 
         expect(findSilhouetteOverlaps(silhouettes)).toEqual({wide: ['narrow'], narrow: ['wide']});
+    });
+
+    it('pairs foods that are listed as similar outlines despite a low overlap', async () => {
+        const silhouettes = [await createSilhouette('onion', 100), await createSilhouette('garlic', 20)];
+
+        expect(findSilhouetteOverlaps(silhouettes)).toEqual({onion: ['garlic'], garlic: ['onion']});
     });
 
     it('does not pair silhouettes with an intersection over union of 0.79', async () => {

@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 import {getFood} from '../../src/data/foods';
+import {deleteFocusPoint} from './metadata/focusPoints';
 import {getImagePath} from './metadata/imagePaths';
 import type {RenderResult} from './pipeline/blender';
 import {writeFoodImage, writeSilhouette} from './pipeline/imageFiles';
@@ -39,6 +40,7 @@ async function importPhoto(commandArguments: string[]): Promise<void> {
     const photo = await framePhoto(photoPath);
     await writeFoodImage(photo, getImagePath(food.id, 'realistic'));
     await writeSilhouette(photo, getImagePath(food.id, 'silhouette'));
+    await deleteFocusPoint(food.id, 'realistic');
     console.log(`Replaced the realistic image and the silhouette of ${food.id}. Run \`npm run art:index\` next.`);
 }
 

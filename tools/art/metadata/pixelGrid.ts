@@ -2,6 +2,9 @@ import sharp from 'sharp';
 
 export type Pixel = {red: number; green: number; blue: number; alpha: number};
 
+/** A point in grid coordinates, from the top left corner. */
+export type GridPoint = readonly [x: number, y: number];
+
 /** A square in grid coordinates. */
 export type Square = {left: number; top: number; size: number};
 

@@ -4,12 +4,31 @@ export type Silhouette = {foodId: string; pixels: Pixel[]};
 
 const MIN_INTERSECTION_OVER_UNION = 0.8;
 
+/** Foods that a child cannot distinguish by outline, although their poses keep the measured overlap low. */
+export const SIMILAR_OUTLINE_SETS = [
+    ['raspberry', 'blackberry', 'mulberry'],
+    ['red-currant', 'black-currant'],
+    ['blueberry', 'cranberry'],
+    ['carrot', 'daikon', 'parsnip'],
+    ['radish', 'beet', 'turnip'],
+    ['onion', 'garlic'],
+    ['peas', 'green-bean', 'edamame'],
+    ['spinach', 'kale', 'lettuce'],
+    ['olive', 'kumquat', 'loquat'],
+];
+
+function haveSimilarOutlines(firstFoodId: string, secondFoodId: string): boolean {
+    return SIMILAR_OUTLINE_SETS.some(foodIds => foodIds.includes(firstFoodId) && foodIds.includes(secondFoodId));
+}
+
 function getIntersectionOverUnion(firstAlphas: Uint8Array, secondAlphas: Uint8Array): number {
+    // Reading the global Math inside this loop is slow in Jest's sandbox.
+    const {max, min} = Math;
     let intersection = 0;
     let union = 0;
     for (let index = 0; index < firstAlphas.length; index++) {
-        intersection += Math.min(firstAlphas[index], secondAlphas[index]);
-        union += Math.max(firstAlphas[index], secondAlphas[index]);
+        intersection += min(firstAlphas[index], secondAlphas[index]);
+        union += max(firstAlphas[index], secondAlphas[index]);
     }
     return intersection / union;
 }
@@ -24,7 +43,11 @@ export function findSilhouetteOverlaps(silhouettes: Silhouette[]): Record<string
         masks.map(mask => {
             const overlappingMasks = masks
                 .filter(other => other !== mask)
-                .filter(other => getIntersectionOverUnion(mask.alphas, other.alphas) >= MIN_INTERSECTION_OVER_UNION);
+                .filter(
+                    other =>
+                        haveSimilarOutlines(mask.foodId, other.foodId) ||
+                        getIntersectionOverUnion(mask.alphas, other.alphas) >= MIN_INTERSECTION_OVER_UNION,
+                );
             return [mask.foodId, overlappingMasks.map(other => other.foodId)];
         }),
     );
