@@ -1,4 +1,5 @@
 import {blendColors} from '../geometry/color';
+import {getTopPole} from '../geometry/lathe';
 import {type Tuple2, evaluateGaussian, mix, smoothstep, vec3} from '../geometry/math';
 import {type Mesh, type Shader, type Vertex, shadeMesh} from '../geometry/mesh';
 import {getStreakPosition} from '../geometry/noise';
@@ -87,8 +88,7 @@ function createRemnant(style: Style, {remnant, palette}: Berry, skin: Mesh): Mes
     }
     const {length, radius} = remnant;
     const {scar} = style.resolveValues(palette);
-    // The last vertex of a lathe is its pole at v = 1.
-    const {x, y, z} = vec3().fromArray(skin.positions, skin.positions.length - 3);
+    const {x, y, z} = getTopPole(skin);
     const tuft = createSweep({
         path: [
             [x, y, z - 0.06],

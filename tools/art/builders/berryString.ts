@@ -3,14 +3,10 @@ import {type Tuple3, clamp, vec3} from '../geometry/math';
 import type {Mesh} from '../geometry/mesh';
 import {createInstance} from '../geometry/scatter';
 import {createPathCurve} from '../geometry/sweep';
-import {computeBounds, transformGroup, transformMesh} from '../geometry/transform';
-import {type LeafOptions, createLeaf} from '../parts/leaf';
+import {computeBounds, transformGroup} from '../geometry/transform';
 import {createTube} from '../parts/stem';
-import type {Style} from '../style';
 
 export type BerrySite = readonly [x: number, y: number, z: number, radius: number];
-/** `v` is the position along the stem, and `angle` the counterclockwise degrees from +X as the camera sees it. */
-export type LeafSite = readonly [v: number, angle: number];
 
 export interface BerrySphere {
     center: Vector3;
@@ -76,22 +72,4 @@ export function createBerryString(options: BerryString): Mesh[] {
         const berry = transformGroup(options.berry, {rotation: [0, 0, index * SPIN_STEP_DEGREES]});
         return attachBerry({...options, berry}, sphere, curve.getPoint(clamp(nearestV - options.pedicelOffset)));
     });
-}
-
-/** Returns leaves that grow from the stem along `path` and face the camera. */
-export function createStemLeaves(
-    style: Style,
-    path: readonly Tuple3[],
-    sites: readonly LeafSite[],
-    leaf: LeafOptions,
-): Mesh[] {
-    const curve = createPathCurve(path);
-    const getJitter = style.createJitter(sites.length);
-    return sites.map(([v, angle]) =>
-        transformMesh(createLeaf(style, {...leaf, bend: 0.6 + 0.4 * getJitter(), twist: 0.7 * getJitter()}), {
-            scale: 1 + 0.18 * getJitter(),
-            rotation: [(Math.abs(angle) < 90 ? 68 : 112) + 15 * getJitter(), -angle, 16 * getJitter()],
-            position: curve.getPoint(v).toArray(),
-        }),
-    );
 }

@@ -5,7 +5,6 @@ import {type FrillSample, addFrill} from '../geometry/frill';
 import {createGrid} from '../geometry/grid';
 import {TAU, type Tuple2, clamp, mix, smoothstep, vec3} from '../geometry/math';
 import {type Mesh, type Shader, getVertexCount, mergeMeshes, shadeMesh} from '../geometry/mesh';
-import {warpPosition} from '../geometry/noise';
 import {type SpinePose, bendAlongSpine, getSpineLength} from '../geometry/spine';
 import {deformMesh, flipNormals} from '../geometry/transform';
 import {type Vein, createVeinMap} from '../geometry/veins';
@@ -36,8 +35,6 @@ export interface BroadLeaf {
     resolution: Tuple2;
     /** A ruffle meets the midrib at this fraction of its y on the margin. Lower values fan it toward the tip. */
     fanRatio?: number;
-    /** A noise warp that crumples the realistic margin in all three dimensions. */
-    crumple?: {frequency: number; amplitude: number};
     /** Folds the ruffles into rounded loops. */
     isFrilled?: boolean | Styled<boolean>;
     /** Height by which the margin rolls toward the outer side, where its frills face the camera. */
@@ -210,24 +207,6 @@ function createToyBlade(sheet: Mesh, ruffleShaders: Shader[], shadeBlade: Shader
     return mergeMeshes([sheet, flipNormals(sheet)].map(side => shadeMesh(side, 'vinyl', shadeSide)));
 }
 
-function crumpleMargin(blade: Mesh, {crumple}: BroadLeaf, seed: number): Mesh {
-    if (!crumple) {
-        return blade;
-    }
-    const positions = blade.positions.slice();
-    for (let index = 0; index < getVertexCount(blade); index++) {
-        const marginRatio = Math.abs(Math.cos(blade.uvs[index * 2] * Math.PI));
-        const weight = smoothstep(0.45, 1, marginRatio) * smoothstep(0, 0.15, blade.uvs[index * 2 + 1]);
-        const point = vec3()
-            .fromArray(positions, index * 3)
-            .addScalar(seed);
-        warpPosition(point, {...crumple, amplitude: crumple.amplitude * weight})
-            .subScalar(seed)
-            .toArray(positions, index * 3);
-    }
-    return {...blade, positions};
-}
-
 /** The last row of a sheet runs down the midrib and back, so its two halves must coincide. */
 function closeTipSeam(sheet: Mesh): Mesh {
     const positions = sheet.positions.slice();
@@ -270,5 +249,5 @@ export function createBroadLeaf(style: Style, leaf: BroadLeaf, pose: BroadLeafPo
     }
 
     const blade = [...ruffleShaders, shadeBlade].reduce((mesh, shader) => shadeMesh(mesh, material, shader), sheet);
-    return bendAlongSpine(undulateBlade(style, crumpleMargin(blade, leaf, pose.seed), leaf, pose.seed), pose);
+    return bendAlongSpine(undulateBlade(style, blade, leaf, pose.seed), pose);
 }

@@ -1,15 +1,14 @@
-import {MathUtils} from 'three';
 import {blendColors} from '../geometry/color';
 import {createGrid} from '../geometry/grid';
 import {type LatheOptions, createLatheSurface} from '../geometry/lathe';
-import {GOLDEN_ANGLE, type Tuple2, evaluateGaussian, mix, smoothstep, vec3} from '../geometry/math';
-import {type Mesh, type Shader, mergeMeshes, shadeMesh} from '../geometry/mesh';
+import {type Tuple2, evaluateGaussian, mix, smoothstep, vec3} from '../geometry/math';
+import {type Mesh, type Shader, shadeMesh} from '../geometry/mesh';
 import {getStreakPosition, sampleNoise} from '../geometry/noise';
 import {sampleSectors} from '../geometry/sectors';
 import {deformMesh, transformMesh} from '../geometry/transform';
 import type {MaterialName} from '../materials';
 import {type Body, createWhole} from '../parts/body';
-import {createTube} from '../parts/stem';
+import {createRootTuft} from '../parts/rootTuft';
 import type {Style} from '../style';
 
 export interface BulbOptions extends Pick<LatheOptions, 'profile' | 'resolution' | 'getSectionScale'> {
@@ -40,11 +39,9 @@ export interface WholeBulbOptions {
 
 const ROOTS = {
     count: {realistic: 70, toy: 7},
-    radius: {realistic: 0.009, toy: 0.05},
-    color: {realistic: 0x9c7c50, toy: 0xe8cc98},
-    tipColor: 0xe0cca0,
+    plateRadius: 0.16,
+    palette: {base: {realistic: 0x9c7c50, toy: 0xe8cc98}, tip: 0xe0cca0},
 };
-const ROOT_PLATE_RADIUS = 0.14;
 const Z_AXIS = vec3(0, 0, 1);
 
 function createTunicShader(style: Style, {color, veinColor, palette, veinCount, roughness}: BulbOptions): Shader {
@@ -114,29 +111,6 @@ function createFlap(body: Body, {uRange, vRange, lift = 0.012}: TunicFlap, flapC
     });
 }
 
-function createRootTuft(style: Style, baseZ: number, length: number): Mesh {
-    const {count, ...tube} = style.resolveValues(ROOTS);
-    const getJitter = style.createJitter(4);
-    const roots = Array.from({length: count}, (_, index) => {
-        const spread = Math.sqrt((index + 0.5) / count);
-        const startX = ROOT_PLATE_RADIUS * spread;
-        const path = [
-            [startX, 0, 0.05],
-            [startX + 0.3 * length * spread, 0.15 * length * getJitter(), -0.45 * length],
-            [
-                startX + length * (spread + 0.3 * getJitter()),
-                0.5 * length * getJitter(),
-                -length * (0.75 + 0.3 * getJitter()),
-            ],
-        ] as const;
-        return transformMesh(createTube({...tube, path, capLength: 0.15, resolution: [10, 24]}), {
-            rotation: [0, 0, MathUtils.radToDeg(index * GOLDEN_ANGLE)],
-            position: [0, 0, baseZ],
-        });
-    });
-    return mergeMeshes(roots);
-}
-
 function frayNeck(style: Style, mesh: Mesh, neckZ: number): Mesh {
     return deformMesh(mesh, point => {
         const rise = Math.max(0, point.z - neckZ);
@@ -150,5 +124,6 @@ export function createWholeBulb(style: Style, body: Body, options: WholeBulbOpti
     const flaps = style.isToy ? [] : options.flaps.map(flap => createFlap(body, flap, options.flapColor));
     const layers = [createWhole(body), ...flaps].map(mesh => frayNeck(style, mesh, options.neckZ));
     const [, baseZ] = body.profile[0];
-    return [...layers, createRootTuft(style, baseZ, options.rootLength)];
+    const roots = createRootTuft(style, {...ROOTS, length: options.rootLength});
+    return [...layers, transformMesh(roots, {position: [0, 0, baseZ]})];
 }

@@ -6,7 +6,7 @@ import {type Mesh, type Vertex, mergeMeshes, shadeMesh} from '../geometry/mesh';
 import {createInstance, scatterPhyllotaxis} from '../geometry/scatter';
 import {deformMesh, transformMesh} from '../geometry/transform';
 import type {MaterialName} from '../materials';
-import type {FaceArea} from '../parts/faceArea';
+import {type FaceArea, getFaceDistance} from '../parts/faceArea';
 import {createTube} from '../parts/stem';
 import type {Style, Styled} from '../style';
 
@@ -37,12 +37,6 @@ interface Drupelet {
 const DRUPELET_SEGMENT_COUNT = 32;
 /** Depth of the core below the drupelet centers, in drupelet radii. */
 const CORE_INSET = 0.1;
-
-/** Returns less than 1 inside the face area of a toy. */
-function getFaceDistance(style: Style, {faceArea}: DrupeletFruit, {x, y, z}: Vector3): number {
-    const hasFace = style.isToy && faceArea && y < 0;
-    return hasFace ? Math.hypot(x / faceArea.radii[0], (z - faceArea.centerZ) / faceArea.radii[1]) : Infinity;
-}
 
 function scatterDrupelets(style: Style, fruit: DrupeletFruit, core: Mesh): Drupelet[] {
     const radius = style.selectValue(fruit.drupeletRadius);
@@ -121,10 +115,10 @@ export function createDrupeletFruit(style: Style, fruit: DrupeletFruit): Mesh[] 
     const radius = style.selectValue(fruit.drupeletRadius);
     const lathe = createLathe({profile: fruit.profile, resolution: style.isToy ? [300, 200] : [140, 120]});
     const drupelets = scatterDrupelets(style, fruit, lathe).filter(
-        ({position}) => getFaceDistance(style, fruit, position) > 1,
+        ({position}) => getFaceDistance(style, position, fruit.faceArea) > 1,
     );
     const core = shadeMesh(lathe, fruit.material, ({position}) => {
-        const bulge = Math.max(0, 1 - (getFaceDistance(style, fruit, position) / 1.3) ** 2);
+        const bulge = Math.max(0, 1 - (getFaceDistance(style, position, fruit.faceArea) / 1.3) ** 2);
         return {
             color: blendColors(palette.base, [palette.ripe, 3 * bulge], [palette.unripe, 0.6 * bulge]),
             height: radius * (bulge - CORE_INSET * style.realism),

@@ -1,3 +1,4 @@
+import {getTopPole} from '../geometry/lathe';
 import {type Tuple3, vec3} from '../geometry/math';
 import {type Mesh, mergeMeshes} from '../geometry/mesh';
 import {poseOnSupports} from '../geometry/pose';
@@ -31,7 +32,7 @@ export interface FruitingTwig {
 const PEDICEL = {radiusRatio: 0.6, inset: 0.04, straightLength: 0.14};
 
 function createPedicel(style: Style, twig: StemOptions, fruit: Mesh, twigPoint: Tuple3): Mesh {
-    const stemEnd = vec3().fromArray(fruit.positions, fruit.positions.length - 3);
+    const stemEnd = getTopPole(fruit);
     const axis = stemEnd.clone().sub(vec3().fromArray(fruit.positions)).normalize();
     const getAxisPoint = (distance: number): Tuple3 => stemEnd.clone().addScaledVector(axis, distance).toArray();
     const path = [twigPoint, getAxisPoint(PEDICEL.straightLength), getAxisPoint(-PEDICEL.inset)];

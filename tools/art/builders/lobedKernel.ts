@@ -1,5 +1,5 @@
 import {blendColors} from '../geometry/color';
-import {type Metaball, createSmoothUnion} from '../geometry/implicit';
+import {METABALLS_PER_RADIUS, type Metaball, createSmoothUnion} from '../geometry/implicit';
 import {type Tuple3, smoothstep, vec3} from '../geometry/math';
 import {type Mesh, type Shader, shadeMesh} from '../geometry/mesh';
 import {sampleCells, warpPosition} from '../geometry/noise';
@@ -26,7 +26,6 @@ export interface LobedKernel {
 }
 
 const FLESH_COLOR = 0xf0e0b8;
-const METABALLS_PER_RADIUS = 3;
 const CELL_SIZE = 0.0065;
 const DOME_CURVATURE = {x: 0.32, y: 0.16};
 

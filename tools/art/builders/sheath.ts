@@ -1,7 +1,7 @@
 import {blendColors} from '../geometry/color';
 import {type ColorStops, sampleColorStops} from '../geometry/colorStops';
 import {createGrid} from '../geometry/grid';
-import {type Tuple2, createRamp, smoothstep, vec3} from '../geometry/math';
+import {type Tuple2, createRamp, easeInOutSine, smoothstep, vec3} from '../geometry/math';
 import {type Mesh, type Shader, mergeMeshes, shadeMesh} from '../geometry/mesh';
 import {type SpinePose, bendAlongSpine, getSpineLength} from '../geometry/spine';
 import {flipNormals} from '../geometry/transform';
@@ -63,7 +63,7 @@ export function createSheath(style: Style, sheath: Sheath, pose: SheathPose): Me
     const getWidthRatio = createRamp(sheath.outline);
     // The cosine spacing concentrates vertices on the rim, where the surface curves most.
     const sheet = createGrid({resolution: sheath.resolution}, (u, v) => {
-        const lengthRatio = (1 - Math.cos(v * Math.PI)) / 2;
+        const lengthRatio = easeInOutSine(v);
         const side = -Math.cos(u * Math.PI) * getWidthRatio(lengthRatio) * Math.tanh(14 * (1 - v));
         const wave = style.sampleNoise(vec3(0.4 * side, lengthRatio * length, pose.seed), {frequency: 1.3, octaves: 2});
         return vec3((side * pose.width) / 2, lengthRatio * length, sheath.waviness * wave * side * side);

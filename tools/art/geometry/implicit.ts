@@ -25,7 +25,7 @@ export interface UnionOptions {
     cellSize?: number;
 }
 
-const METABALLS_PER_RADIUS = 3;
+export const METABALLS_PER_RADIUS = 3;
 const INFLUENCE_IN_BLEND_RADII = 7;
 /** Keeps the logarithm of the field finite outside the influence of every metaball. */
 const MIN_DENSITY = 1e-9;

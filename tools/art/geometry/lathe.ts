@@ -46,6 +46,11 @@ export function createLathe(options: LatheOptions, {uRange = [0, 1], vRange = [0
     return createGridByRow({resolution, uRange, vRange, isPeriodic: uExtent === 1}, createLatheSurface(options));
 }
 
+/** Returns the position of the pole at v = 1, which is the last vertex of a lathe. */
+export function getTopPole({positions}: Mesh): Vector3 {
+    return vec3().fromArray(positions, positions.length - 3);
+}
+
 /** Returns a superellipse profile centered on the origin. An `exponent` above 2 is boxier, below 2 more pointed. */
 export function createOvalProfile(options: {radius: number; halfHeight: number; exponent?: number}): Tuple2[] {
     const {radius, halfHeight, exponent = 2} = options;

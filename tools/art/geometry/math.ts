@@ -29,6 +29,11 @@ export function smoothstep(zeroEdge: number, oneEdge: number, value: number): nu
     return t * t * (3 - 2 * t);
 }
 
+/** Concentrates evenly spaced values at both ends of [0, 1], where an outline curves most. */
+export function easeInOutSine(value: number): number {
+    return (1 - Math.cos(value * Math.PI)) / 2;
+}
+
 /** Returns 1 at `distance` 0 and 0.37 at `width`. */
 export function evaluateGaussian(distance: number, width: number): number {
     const ratio = distance / width;

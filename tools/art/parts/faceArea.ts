@@ -9,10 +9,15 @@ export interface FaceArea {
     centerZ: number;
 }
 
-/** Returns the weight of surface relief at `position`: 0 where a toy has its face, and 1 elsewhere. */
-export function getReliefWeight(style: Style, {x, y, z}: Vector3, {radii, centerZ}: FaceArea): number {
-    if (!style.isToy || y > 0) {
-        return 1;
+/** Returns less than 1 where `position` is inside the face `area` of a toy, and Infinity on a side without a face. */
+export function getFaceDistance(style: Style, {x, y, z}: Vector3, area?: FaceArea): number {
+    if (!style.isToy || !area || y > 0) {
+        return Infinity;
     }
-    return smoothstep(0.8, 1.2, Math.hypot(x / radii[0], (z - centerZ) / radii[1]));
+    return Math.hypot(x / area.radii[0], (z - area.centerZ) / area.radii[1]);
+}
+
+/** Returns the weight of surface relief at `position`: 0 where a toy has its face, and 1 elsewhere. */
+export function getReliefWeight(style: Style, position: Vector3, area: FaceArea): number {
+    return smoothstep(0.8, 1.2, getFaceDistance(style, position, area));
 }

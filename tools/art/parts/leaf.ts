@@ -1,5 +1,5 @@
 import {createGrid} from '../geometry/grid';
-import {TAU, clamp, evaluateGaussian, fract, mix, smoothstep, vec3} from '../geometry/math';
+import {TAU, clamp, easeInOutSine, evaluateGaussian, fract, mix, smoothstep, vec3} from '../geometry/math';
 import type {Mesh, Vertex} from '../geometry/mesh';
 import type {Style} from '../style';
 import {type BladeOptions, type BladeSample, finishBlade} from './blade';
@@ -28,15 +28,15 @@ const VERTICES_PER_UNIT = 240;
 const VERTEX_COUNT_LIMITS = [24, 420] as const;
 const TOOTH_DEPTH = 0.07;
 
-/** Concentrates vertices at both ends of [0, 1], where the outline and the toy's rim curve most. */
-function easeParameter(parameter: number): number {
-    return (1 - Math.cos(parameter * Math.PI)) / 2;
+/** Returns 0 at a `lengthRatio` of 0 or 1, and 1 at `widestAt`. */
+export function getOutlineArch(lengthRatio: number, widestAt: number): number {
+    return Math.sin(Math.PI * lengthRatio ** (Math.log(0.5) / Math.log(widestAt)));
 }
 
 /** Returns the local width as a fraction of `width`. */
 function getWidthRatio(style: Style, {widestAt = 0.44, roundness, lobes}: LeafOptions, lengthRatio: number): number {
     const tipRoundness = roundness ?? style.selectValue({realistic: 0, toy: 0.45});
-    const arch = Math.sin(Math.PI * lengthRatio ** (Math.log(0.5) / Math.log(widestAt)));
+    const arch = getOutlineArch(lengthRatio, widestAt);
     const taper = 1 - 0.45 * (1 - tipRoundness) * smoothstep(0.65, 1, lengthRatio);
     const sinus = lobes ? lobes.depth * (1 - Math.abs(Math.sin(lengthRatio * lobes.count * Math.PI))) : 0;
     return arch ** mix(0.85, 0.5, tipRoundness) * taper * (1 - sinus) + 0.04 * (1 - lengthRatio);
@@ -47,8 +47,8 @@ function createSheet(style: Style, options: LeafOptions): Mesh {
     const getVertexCount = (size: number): number => clamp(size * VERTICES_PER_UNIT, ...VERTEX_COUNT_LIMITS);
     const creaseRadius = style.selectValue({realistic: 0.01, toy: width / 4});
     return createGrid({resolution: [getVertexCount(length * 1.3), getVertexCount(width)]}, (u, v) => {
-        const lengthRatio = easeParameter(u);
-        const side = 2 * (style.isToy ? easeParameter(v) : v) - 1;
+        const lengthRatio = easeInOutSine(u);
+        const side = 2 * (style.isToy ? easeInOutSine(v) : v) - 1;
         const serration = 1 + style.realism * TOOTH_DEPTH * fract(lengthRatio * toothCount) * side ** 6;
         const x = lengthRatio * length;
         const y = (side * width * getWidthRatio(style, options, lengthRatio) * serration) / 2;
@@ -61,7 +61,7 @@ function createSheet(style: Style, options: LeafOptions): Mesh {
 
 function sampleBlade(style: Style, options: LeafOptions, {position, u, v}: Vertex): BladeSample {
     const {width, veinCount = 7, midribWidth = style.selectValue({realistic: 0.02, toy: 0.07})} = options;
-    const lengthRatio = easeParameter(u);
+    const lengthRatio = easeInOutSine(u);
     const lateral = Math.abs(position.y) / width;
     const midrib = evaluateGaussian(lateral, midribWidth * (1.15 - lengthRatio));
     if (style.isToy) {

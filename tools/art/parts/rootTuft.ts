@@ -7,8 +7,10 @@ import {createTube} from './stem';
 export interface RootTuft {
     count: Styled<number>;
     /** Radius of the plate from which the roots grow. */
-    plateRadius: Styled<number>;
-    length: Styled<number>;
+    plateRadius: number | Styled<number>;
+    length: number | Styled<number>;
+    /** Defaults to fresh, pale roots. */
+    palette?: Record<'base' | 'tip', number | Styled<number>>;
 }
 
 const PALETTE = {base: {realistic: 0xf0e4c4, toy: 0xf4e0b0}, tip: {realistic: 0xd4bc88, toy: 0xecd098}};
@@ -21,8 +23,8 @@ const ROOT = {
 
 /** Returns fibrous roots that hang from the origin. */
 export function createRootTuft(style: Style, tuft: RootTuft, seed = 0): Mesh {
-    const {count, plateRadius, length} = style.resolveValues(tuft);
-    const {base, tip} = style.resolveValues(PALETTE);
+    const {count, plateRadius, length, palette = PALETTE} = style.resolveValues(tuft);
+    const {base, tip} = style.resolveValues(palette);
     const getJitter = style.createJitter(seed);
     const roots = packDirections({count, minZ: 0.55}).map(({x, y, z}) => {
         const rootLength = length * (1 + 0.45 * getJitter());

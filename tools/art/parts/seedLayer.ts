@@ -10,7 +10,7 @@ export interface SeedLayerOptions {
     /** Points of a cut face. */
     sites: readonly {position: Vector3}[];
     /** Largest random deviation of a seed from the direction of the face's center, in degrees. */
-    turn: number;
+    maxYawDegrees: number;
     /** Largest random offset along Z. */
     depth: number;
     /** Multiplies the colors of the darkest seeds. */
@@ -24,7 +24,7 @@ const FRONT_NORMAL = vec3(0, -1, 0);
 
 /** Returns a copy of `seed` at each site. Equal options give equal transforms, so that one layer can enclose another. */
 export function createSeedLayer(style: Style, seed: Mesh, options: SeedLayerOptions): Mesh {
-    const {sites, turn, depth, tint = 0xffffff} = options;
+    const {sites, maxYawDegrees, depth, tint = 0xffffff} = options;
     const getJitter = style.createJitter(sites.length);
     const seeds = sites.map(({position: {x, y, z}}) => {
         const seedTint = blendColors(0xffffff, [tint, getJitter()]);
@@ -33,7 +33,7 @@ export function createSeedLayer(style: Style, seed: Mesh, options: SeedLayerOpti
             rotation: [
                 MAX_TILT_DEGREES * getJitter() - 90,
                 MAX_TILT_DEGREES * getJitter(),
-                MathUtils.radToDeg(Math.atan2(y, x)) + 90 + turn * getJitter(),
+                MathUtils.radToDeg(Math.atan2(y, x)) + 90 + maxYawDegrees * getJitter(),
             ],
             position: [x, y, z + depth * getJitter()],
         });

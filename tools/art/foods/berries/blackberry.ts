@@ -1,12 +1,11 @@
 import {type DrupeletFruit, createDrupeletFruit} from '../../builders/drupelets';
 import {createOvalProfile} from '../../geometry/lathe';
 import type {Mesh} from '../../geometry/mesh';
-import {poseAccessory, poseGroup} from '../../geometry/pose';
 import {transformGroup, transformMesh} from '../../geometry/transform';
+import {type Arrangement, arrangePieces} from '../../parts/arrangement';
 import {createCalyx} from '../../parts/calyx';
 import {createLeaf} from '../../parts/leaf';
 import {GREEN_STEM, createStem} from '../../parts/stem';
-import {addToyFace} from '../../parts/toyFace';
 import type {Style} from '../../style';
 
 const FRUIT: DrupeletFruit = {
@@ -47,12 +46,14 @@ const LEAF_POSE = {
     toy: {rotation: [60, -14, 8], position: [0, 0, 0.2]},
 } as const;
 const TOP_POSE = {position: [0, 0, 1.2]} as const;
-const MAIN_POSE = {realistic: {rotation: [0, -22, 0]}, toy: {rotation: [-6, -8, 0]}} as const;
-const SIDE_POSE = {
-    realistic: {scale: 0.88, rotation: [0, -84, -36], position: [1.45, -1.6, 0]},
-    toy: {scale: 0.55, rotation: [0, 28, 0], position: [1.3, -0.7, 0]},
-} as const;
-const FACE = {expression: 'wink', size: 0.76, roll: 7, lineColor: 0xf4e6ff, blushColor: 0xf07ab8} as const;
+const ARRANGEMENT: Arrangement = {
+    mainPose: {realistic: {rotation: [0, -22, 0]}, toy: {rotation: [-6, -8, 0]}},
+    accessoryPoses: {
+        realistic: [{scale: 0.88, rotation: [0, -84, -36], position: [1.45, -1.6, 0]}],
+        toy: [{scale: 0.55, rotation: [0, 28, 0], position: [1.3, -0.7, 0]}],
+    },
+    face: {expression: 'wink', size: 0.76, roll: 7, lineColor: 0xf4e6ff, blushColor: 0xf07ab8},
+};
 
 function createTop(style: Style): Mesh[] {
     const leaf = transformMesh(createLeaf(style, style.resolveValues(LEAF)), style.selectValue(LEAF_POSE));
@@ -61,8 +62,5 @@ function createTop(style: Style): Mesh[] {
 
 export default function buildBlackberry(style: Style): Mesh[] {
     const sprig = [...createDrupeletFruit(style, {...FRUIT, faceArea: FACE_AREA}), ...createTop(style)];
-    return [
-        ...addToyFace(style, poseGroup(sprig, style.selectValue(MAIN_POSE)), FACE),
-        ...poseAccessory(createDrupeletFruit(style, FRUIT), style.selectValue(SIDE_POSE)),
-    ];
+    return arrangePieces(style, ARRANGEMENT, sprig, createDrupeletFruit(style, FRUIT));
 }

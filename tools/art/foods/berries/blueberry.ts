@@ -7,8 +7,8 @@ import {poseGroup} from '../../geometry/pose';
 import {transformGroup, transformMesh} from '../../geometry/transform';
 import {createWhole} from '../../parts/body';
 import {createLeaf} from '../../parts/leaf';
-import {offsetNoise} from '../../parts/noiseOffset';
 import {addToyFace} from '../../parts/toyFace';
+import {offsetNoise} from '../../parts/variation';
 import type {Style} from '../../style';
 
 const PALETTE = {

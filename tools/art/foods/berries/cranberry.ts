@@ -9,9 +9,9 @@ import {transformMesh} from '../../geometry/transform';
 import {createCrosswiseHalf, createWhole} from '../../parts/body';
 import type {Flesh} from '../../parts/cutFace';
 import {createLeaf} from '../../parts/leaf';
-import {offsetNoise} from '../../parts/noiseOffset';
 import {createSeed} from '../../parts/seed';
 import {addToyFace} from '../../parts/toyFace';
+import {offsetNoise} from '../../parts/variation';
 import type {Style} from '../../style';
 
 const BERRY: Berry = {

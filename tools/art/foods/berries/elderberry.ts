@@ -1,12 +1,6 @@
 import {Box3, type Vector3} from 'three';
 import {type Berry, createBerry} from '../../builders/berry';
-import {
-    type BerrySphere,
-    type StalkedBerry,
-    attachBerry,
-    createStemLeaves,
-    separateSpheres,
-} from '../../builders/berryString';
+import {type BerrySphere, type StalkedBerry, attachBerry, separateSpheres} from '../../builders/berryString';
 import {createOvalProfile} from '../../geometry/lathe';
 import {vec3} from '../../geometry/math';
 import type {Mesh} from '../../geometry/mesh';
@@ -15,6 +9,7 @@ import {poseGroup} from '../../geometry/pose';
 import {packDirections} from '../../geometry/scatter';
 import {transformGroup} from '../../geometry/transform';
 import {createTube} from '../../parts/stem';
+import {createStemLeaves} from '../../parts/stemLeaves';
 import {addToyFace} from '../../parts/toyFace';
 import type {Style} from '../../style';
 

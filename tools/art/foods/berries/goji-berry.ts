@@ -1,5 +1,5 @@
 import {type Berry, createBerry} from '../../builders/berry';
-import {createBerryString, createStemLeaves} from '../../builders/berryString';
+import {createBerryString} from '../../builders/berryString';
 import {blendColors} from '../../geometry/color';
 import {createLathe} from '../../geometry/lathe';
 import {vec3} from '../../geometry/math';
@@ -9,6 +9,7 @@ import {poseOnSupports} from '../../geometry/pose';
 import {deformMesh, transformMesh} from '../../geometry/transform';
 import {createCalyx} from '../../parts/calyx';
 import {createTwig} from '../../parts/stem';
+import {createStemLeaves} from '../../parts/stemLeaves';
 import {addToyFace} from '../../parts/toyFace';
 import type {Style} from '../../style';
 

@@ -1,10 +1,9 @@
 import {type DrupeletFruit, createDrupeletFruit} from '../../builders/drupelets';
 import type {Mesh} from '../../geometry/mesh';
-import {poseAccessory, poseGroup} from '../../geometry/pose';
 import {transformMesh} from '../../geometry/transform';
+import {type Arrangement, arrangePieces} from '../../parts/arrangement';
 import {createCalyx} from '../../parts/calyx';
 import {GREEN_STEM, createStem} from '../../parts/stem';
-import {addToyFace} from '../../parts/toyFace';
 import type {Style} from '../../style';
 
 const PICKED_FRUIT: DrupeletFruit = {
@@ -52,19 +51,18 @@ const STEM = {
     ],
     radius: {realistic: 0.04, toy: 0.075},
 } as const;
-const MAIN_POSE = {realistic: {rotation: [-2, -12, 0]}, toy: {rotation: [-2, -6, 0]}} as const;
-const PICKED_POSE = {
-    realistic: {scale: 0.9, rotation: [56, 0, -16], position: [1.25, -1.55, 0]},
-    toy: {scale: 0.58, rotation: [54, 0, -10], position: [1.35, -0.9, 0]},
-} as const;
-const FACE = {expression: 'laugh', size: 0.85, roll: 5, offset: [0, -0.08], blushColor: 0xffaab8} as const;
+const ARRANGEMENT: Arrangement = {
+    mainPose: {realistic: {rotation: [-2, -12, 0]}, toy: {rotation: [-2, -6, 0]}},
+    accessoryPoses: {
+        realistic: [{scale: 0.9, rotation: [56, 0, -16], position: [1.25, -1.55, 0]}],
+        toy: [{scale: 0.58, rotation: [54, 0, -10], position: [1.35, -0.9, 0]}],
+    },
+    face: {expression: 'laugh', size: 0.85, roll: 5, offset: [0, -0.08], blushColor: 0xffaab8},
+};
 
 export default function buildRaspberry(style: Style): Mesh[] {
     const fruit = createDrupeletFruit(style, WHOLE_FRUIT);
     const calyx = transformMesh(createCalyx(style, style.resolveValues(CALYX)), CALYX_POSE);
     const stem = createStem(style, style.resolveValues(STEM));
-    return [
-        ...addToyFace(style, poseGroup([...fruit, calyx, stem], style.selectValue(MAIN_POSE)), FACE),
-        ...poseAccessory(createDrupeletFruit(style, PICKED_FRUIT), style.selectValue(PICKED_POSE)),
-    ];
+    return arrangePieces(style, ARRANGEMENT, [...fruit, calyx, stem], createDrupeletFruit(style, PICKED_FRUIT));
 }

@@ -1,5 +1,5 @@
 import {type Berry, createBerry} from '../../builders/berry';
-import {type BerrySite, createBerryString, createStemLeaves} from '../../builders/berryString';
+import {type BerrySite, createBerryString} from '../../builders/berryString';
 import {createOvalProfile} from '../../geometry/lathe';
 import {GOLDEN_ANGLE, mix, vec3} from '../../geometry/math';
 import type {Mesh} from '../../geometry/mesh';
@@ -7,6 +7,7 @@ import {poseGroup} from '../../geometry/pose';
 import {createPathCurve} from '../../geometry/sweep';
 import {transformGroup} from '../../geometry/transform';
 import {createTwig} from '../../parts/stem';
+import {createStemLeaves} from '../../parts/stemLeaves';
 import {addToyFace} from '../../parts/toyFace';
 import type {Style} from '../../style';
 

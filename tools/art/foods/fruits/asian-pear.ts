@@ -1,12 +1,11 @@
 import {type Pome, type PomeSection, createPomeBody, createPomeFlesh} from '../../builders/pome';
 import {vec3} from '../../geometry/math';
 import {type Mesh, findNearestPosition} from '../../geometry/mesh';
-import {poseAccessory, poseGroup} from '../../geometry/pose';
 import {transformMesh} from '../../geometry/transform';
+import {type Arrangement, arrangePieces} from '../../parts/arrangement';
 import {createWedge, createWhole} from '../../parts/body';
 import {createSeed} from '../../parts/seed';
 import {createStem} from '../../parts/stem';
-import {addToyFace} from '../../parts/toyFace';
 import type {Style} from '../../style';
 
 const ASIAN_PEAR: Pome = {
@@ -52,13 +51,15 @@ const STEM = {
     ],
     radius: {realistic: 0.034, toy: 0.07},
 } as const;
-const WHOLE_POSE = {realistic: {rotation: [16, -6, 0]}, toy: {rotation: [4, -4, 0]}} as const;
 const WEDGE_ANGLE = 70;
-const WEDGE_POSE = {
-    realistic: {scale: 0.92, rotation: [-3, -8, 16], position: [0.85, -1.35, 0]},
-    toy: {scale: 0.7, rotation: [0, -14, 16], position: [0.9, -1.15, 0]},
-} as const;
-const FACE = {expression: 'cat', offset: [-0.06, 0.04], roll: 4} as const;
+const ARRANGEMENT: Arrangement = {
+    mainPose: {realistic: {rotation: [16, -6, 0]}, toy: {rotation: [4, -4, 0]}},
+    accessoryPoses: {
+        realistic: [{scale: 0.92, rotation: [-3, -8, 16], position: [0.85, -1.35, 0]}],
+        toy: [{scale: 0.7, rotation: [0, -14, 16], position: [0.9, -1.15, 0]}],
+    },
+    face: {expression: 'cat', offset: [-0.06, 0.04], roll: 4},
+};
 
 function createSeeds(face: Mesh): Mesh[] {
     return [transformMesh(createSeed(SEED), {position: findNearestPosition(face, SEED_SITE).toArray()})];
@@ -67,11 +68,11 @@ function createSeeds(face: Mesh): Mesh[] {
 export default function buildAsianPear(style: Style): Mesh[] {
     const body = createPomeBody(style, ASIAN_PEAR);
     const stem = createStem(style, style.resolveValues(STEM));
-    const whole = poseGroup([createWhole(body), stem], style.selectValue(WHOLE_POSE));
+    const whole = [createWhole(body), stem];
     const wedge = createWedge(style, body, {
         ...createPomeFlesh(style, SECTION),
         createDetails: createSeeds,
         angle: WEDGE_ANGLE,
     });
-    return [...addToyFace(style, whole, FACE), ...poseAccessory(wedge, style.selectValue(WEDGE_POSE))];
+    return arrangePieces(style, ARRANGEMENT, whole, wedge);
 }

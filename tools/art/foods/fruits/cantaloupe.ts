@@ -6,9 +6,9 @@ import type {Mesh} from '../../geometry/mesh';
 import {sampleCells, warpPosition} from '../../geometry/noise';
 import {poseAccessory, poseGroup} from '../../geometry/pose';
 import {type Body, createCrosswiseHalf, createWedge, createWhole} from '../../parts/body';
-import {distortGroup} from '../../parts/distortion';
 import {GREEN_STEM, createStem, createTwig} from '../../parts/stem';
 import {addToyFace} from '../../parts/toyFace';
+import {distortGroup} from '../../parts/variation';
 import type {Style} from '../../style';
 
 const PALETTE = {

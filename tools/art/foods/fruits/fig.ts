@@ -3,16 +3,16 @@ import {blendColors} from '../../geometry/color';
 import {TAU, evaluateGaussian, smoothstep, vec3} from '../../geometry/math';
 import type {Mesh} from '../../geometry/mesh';
 import {scatterEvenly} from '../../geometry/scatter';
+import {type Arrangement, arrangePieces} from '../../parts/arrangement';
 import {createAxialStem} from '../../parts/axialStem';
 import {type Body, createLengthwiseHalf, createWhole} from '../../parts/body';
 import type {Flesh} from '../../parts/cutFace';
-import {type CutLayout, poseWithPiece} from '../../parts/cutLayout';
-import {distortGroup} from '../../parts/distortion';
 import {type MottledSkin, createMottledSkinShader} from '../../parts/mottledSkin';
 import {getRindCoverage} from '../../parts/rind';
 import {createSeed} from '../../parts/seed';
 import {createSeedLayer} from '../../parts/seedLayer';
 import {GREEN_STEM} from '../../parts/stem';
+import {distortGroup} from '../../parts/variation';
 import type {Style} from '../../style';
 
 const PALETTE = {
@@ -53,11 +53,11 @@ const SEED = {
 const SECTION = {seedSiteCount: {realistic: 430, toy: 85}, skinThickness: {realistic: 0.001, toy: 0.07}};
 const STEM = {...GREEN_STEM, baseZ: 1.32, length: 0.34, radius: 0.085, lean: 0.35};
 const DISTORTION = {frequency: 1.2, octaves: 3, amplitude: 0.022};
-const LAYOUT: CutLayout = {
-    wholePose: {realistic: {rotation: [0, -6, 0]}, toy: {rotation: [0, -5, 0]}},
-    piecePose: {
-        realistic: {scale: 0.9, rotation: [52, 8, -16], position: [1.15, -1.5, 0]},
-        toy: {scale: 0.66, rotation: [62, 8, 0], position: [1.3, -1.1, 0]},
+const ARRANGEMENT: Arrangement = {
+    mainPose: {realistic: {rotation: [0, -6, 0]}, toy: {rotation: [0, -5, 0]}},
+    accessoryPoses: {
+        realistic: [{scale: 0.9, rotation: [52, 8, -16], position: [1.15, -1.5, 0]}],
+        toy: [{scale: 0.66, rotation: [62, 8, 0], position: [1.3, -1.1, 0]}],
     },
     face: {expression: 'cat', offset: [-0.04, -0.28], roll: 5, blushColor: 0xff8cb0},
 };
@@ -92,13 +92,13 @@ function createPulp(style: Style, face: Mesh): Mesh[] {
     const seedSites = scatterInPulp(style.selectValue(SECTION.seedSiteCount));
     const seeds = createSeedLayer(style, createSeed(style.resolveValues(SEED)), {
         sites: seedSites,
-        turn: 90,
+        maxYawDegrees: 90,
         depth: 0.012,
     });
     if (style.isToy) {
         return [seeds];
     }
-    const florets = {sites: scatterInPulp(FLORET_SITE_COUNT), turn: 55, depth: 0.012, tint: 0xb87868};
+    const florets = {sites: scatterInPulp(FLORET_SITE_COUNT), maxYawDegrees: 55, depth: 0.012, tint: 0xb87868};
     return [seeds, createSeedLayer(style, createSeed(FLORET), florets)];
 }
 
@@ -136,5 +136,5 @@ export default function buildFig(style: Style): Mesh[] {
     const body = createBody(style);
     const whole = [createWhole(body), createAxialStem(style, STEM)];
     const piece = distortGroup(style, createLengthwiseHalf(style, body, createFlesh(style)), DISTORTION);
-    return poseWithPiece(style, {whole, piece}, LAYOUT);
+    return arrangePieces(style, ARRANGEMENT, whole, piece);
 }

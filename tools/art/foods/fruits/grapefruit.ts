@@ -1,8 +1,7 @@
 import {type Citrus, createCitrusHalf, createWholeCitrus} from '../../builders/citrus';
 import {createOvalProfile} from '../../geometry/lathe';
 import type {Mesh} from '../../geometry/mesh';
-import {poseAccessory, poseGroup} from '../../geometry/pose';
-import {addToyFace} from '../../parts/toyFace';
+import {type Arrangement, arrangePieces} from '../../parts/arrangement';
 import type {Style} from '../../style';
 
 const GRAPEFRUIT: Citrus = {
@@ -21,15 +20,17 @@ const GRAPEFRUIT: Citrus = {
     lumpHeight: 0.003,
     cavityDepth: 0.05,
 };
-const WHOLE_POSE = {realistic: {rotation: [26, 14, 0]}, toy: {rotation: [8, 5, 0]}} as const;
-const HALF_POSE = {
-    realistic: {scale: 0.96, rotation: [47, 0, 4], position: [-0.95, -1.6, 0]},
-    toy: {scale: 0.68, rotation: [56, 0, -8], position: [-1.2, -1, 0]},
-} as const;
-const FACE = {expression: 'joy', offset: [0.1, 0.06], roll: -5, blushColor: 0xff5c60} as const;
+const ARRANGEMENT: Arrangement = {
+    mainPose: {realistic: {rotation: [26, 14, 0]}, toy: {rotation: [8, 5, 0]}},
+    accessoryPoses: {
+        realistic: [{scale: 0.96, rotation: [47, 0, 4], position: [-0.95, -1.6, 0]}],
+        toy: [{scale: 0.68, rotation: [56, 0, -8], position: [-1.2, -1, 0]}],
+    },
+    face: {expression: 'joy', offset: [0.1, 0.06], roll: -5, blushColor: 0xff5c60},
+};
 
 export default function buildGrapefruit(style: Style): Mesh[] {
-    const whole = poseGroup(createWholeCitrus(style, GRAPEFRUIT, {hasLeaf: false}), style.selectValue(WHOLE_POSE));
-    const half = poseAccessory(createCitrusHalf(style, GRAPEFRUIT), style.selectValue(HALF_POSE));
-    return [...addToyFace(style, whole, FACE), ...half];
+    const whole = createWholeCitrus(style, GRAPEFRUIT, {hasLeaf: false});
+    const half = createCitrusHalf(style, GRAPEFRUIT);
+    return arrangePieces(style, ARRANGEMENT, whole, half);
 }

@@ -7,10 +7,10 @@ import {createRandom} from '../../geometry/noise';
 import {poseGroup} from '../../geometry/pose';
 import {createInstance} from '../../geometry/scatter';
 import {transformGroup, transformMesh} from '../../geometry/transform';
-import {distortGroup} from '../../parts/distortion';
 import {createPalmateLeaf} from '../../parts/palmateLeaf';
 import {createStem, createTube} from '../../parts/stem';
 import {addToyFace} from '../../parts/toyFace';
+import {distortGroup} from '../../parts/variation';
 import type {Style} from '../../style';
 
 interface Berry {

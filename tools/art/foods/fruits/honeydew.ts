@@ -4,10 +4,9 @@ import {createOvalProfile} from '../../geometry/lathe';
 import {smoothstep} from '../../geometry/math';
 import type {Mesh} from '../../geometry/mesh';
 import {getStreakPosition} from '../../geometry/noise';
-import {poseAccessory, poseGroup} from '../../geometry/pose';
+import {type Arrangement, arrangePieces} from '../../parts/arrangement';
 import {type Body, createLengthwiseHalf, createWhole} from '../../parts/body';
 import {GREEN_STEM, createStem} from '../../parts/stem';
-import {addToyFace} from '../../parts/toyFace';
 import type {Style} from '../../style';
 
 const PALETTE = {cream: {realistic: 0xe8e09c, toy: 0xe2e490}, green: 0xc8d078, fleck: 0xece8c4, scar: 0xa08c54};
@@ -58,12 +57,14 @@ const STEM = {
     ],
     radius: {realistic: 0.034, toy: 0.075},
 } as const;
-const WHOLE_POSE = {realistic: {rotation: [24, -52, 0]}, toy: {rotation: [4, -10, 0]}} as const;
-const HALF_POSE = {
-    realistic: {scale: 0.9, rotation: [45, 14, -14], position: [1.05, -1.6, 0]},
-    toy: {scale: 0.62, rotation: [56, 6, 10], position: [1.15, -1.05, 0]},
-} as const;
-const FACE = {expression: 'wink', offset: [-0.08, 0.08], roll: 6} as const;
+const ARRANGEMENT: Arrangement = {
+    mainPose: {realistic: {rotation: [24, -52, 0]}, toy: {rotation: [4, -10, 0]}},
+    accessoryPoses: {
+        realistic: [{scale: 0.9, rotation: [45, 14, -14], position: [1.05, -1.6, 0]}],
+        toy: [{scale: 0.62, rotation: [56, 6, 10], position: [1.15, -1.05, 0]}],
+    },
+    face: {expression: 'wink', offset: [-0.08, 0.08], roll: 6},
+};
 
 function createBody({realism, resolveValues, sampleNoise, sampleSpots}: Style): Body {
     const palette = resolveValues(PALETTE);
@@ -93,7 +94,7 @@ function createBody({realism, resolveValues, sampleNoise, sampleSpots}: Style): 
 export default function buildHoneydew(style: Style): Mesh[] {
     const body = createBody(style);
     const stem = createStem(style, style.resolveValues(STEM));
-    const whole = poseGroup([createWhole(body), stem], style.selectValue(WHOLE_POSE));
+    const whole = [createWhole(body), stem];
     const half = createLengthwiseHalf(style, body, createMelonFlesh(style, SECTION));
-    return [...addToyFace(style, whole, FACE), ...poseAccessory(half, style.selectValue(HALF_POSE))];
+    return arrangePieces(style, ARRANGEMENT, whole, half);
 }

@@ -11,10 +11,10 @@ import {sampleNoise} from '../../geometry/noise';
 import {poseAccessory, poseGroup} from '../../geometry/pose';
 import {type Transform, transformMesh} from '../../geometry/transform';
 import {createWhole} from '../../parts/body';
-import {distortGroup} from '../../parts/distortion';
 import {createLeaf} from '../../parts/leaf';
 import {createStem} from '../../parts/stem';
 import {type ToyFaceOptions, addToyFace} from '../../parts/toyFace';
+import {distortGroup} from '../../parts/variation';
 import type {Style, Styled} from '../../style';
 
 interface Fruit {

@@ -4,15 +4,14 @@ import {createOvalProfile} from '../../geometry/lathe';
 import {TAU, evaluateGaussian, smoothstep, vec3} from '../../geometry/math';
 import {type Mesh, findNearestPosition} from '../../geometry/mesh';
 import {getStreakPosition} from '../../geometry/noise';
-import {poseAccessory, poseGroup} from '../../geometry/pose';
 import {sampleSectors} from '../../geometry/sectors';
 import {createSiteSampler} from '../../geometry/sites';
 import {transformMesh} from '../../geometry/transform';
+import {type Arrangement, arrangePieces} from '../../parts/arrangement';
 import {type Body, createCrosswiseHalf, createWhole} from '../../parts/body';
 import type {Flesh} from '../../parts/cutFace';
 import {createHairs} from '../../parts/hairs';
 import {createSeed} from '../../parts/seed';
-import {addToyFace} from '../../parts/toyFace';
 import type {Style} from '../../style';
 
 interface SeedSite {
@@ -46,12 +45,14 @@ const SEED = {
     color: 0x1f1208,
     taper: 0.4,
 } as const;
-const WHOLE_POSE = {realistic: {rotation: [0, 88, 32]}, toy: {rotation: [0, -6, 0]}} as const;
-const HALF_POSE = {
-    realistic: {scale: 0.95, rotation: [50, 0, -8], position: [1.2, -1.7, 0]},
-    toy: {scale: 0.72, rotation: [57, 0, 12], position: [1.2, -1.1, 0]},
-} as const;
-const FACE = {expression: 'cat', offset: [-0.06, 0.16], roll: 6} as const;
+const ARRANGEMENT: Arrangement = {
+    mainPose: {realistic: {rotation: [0, 88, 32]}, toy: {rotation: [0, -6, 0]}},
+    accessoryPoses: {
+        realistic: [{scale: 0.95, rotation: [50, 0, -8], position: [1.2, -1.7, 0]}],
+        toy: [{scale: 0.72, rotation: [57, 0, 12], position: [1.2, -1.1, 0]}],
+    },
+    face: {expression: 'cat', offset: [-0.06, 0.16], roll: 6},
+};
 
 function createBody({realism, resolveValues, sampleNoise, sampleSpots}: Style): Body {
     const palette = resolveValues(SKIN_PALETTE);
@@ -138,7 +139,7 @@ function createFlesh(style: Style): Flesh {
 
 export default function buildKiwi(style: Style): Mesh[] {
     const body = createBody(style);
-    const whole = poseGroup(addFuzz(style, [createWhole(body)]), style.selectValue(WHOLE_POSE));
+    const whole = addFuzz(style, [createWhole(body)]);
     const half = addFuzz(style, createCrosswiseHalf(style, body, createFlesh(style)));
-    return [...addToyFace(style, whole, FACE), ...poseAccessory(half, style.selectValue(HALF_POSE))];
+    return arrangePieces(style, ARRANGEMENT, whole, half);
 }

@@ -3,11 +3,10 @@ import {blendColors} from '../../geometry/color';
 import {createOvalProfile} from '../../geometry/lathe';
 import {evaluateGaussian, smoothstep} from '../../geometry/math';
 import type {Mesh} from '../../geometry/mesh';
-import {poseAccessory, poseGroup} from '../../geometry/pose';
 import {sampleSectors} from '../../geometry/sectors';
+import {type Arrangement, arrangePieces} from '../../parts/arrangement';
 import {type Body, createCrosswiseHalf, createWhole} from '../../parts/body';
 import {GREEN_STEM, createStem} from '../../parts/stem';
-import {addToyFace} from '../../parts/toyFace';
 import type {Style} from '../../style';
 
 const PALETTE = {
@@ -63,12 +62,14 @@ const STEM = {
     ],
     radius: {realistic: 0.05, toy: 0.08},
 } as const;
-const WHOLE_POSE = {realistic: {rotation: [0, -80, 32]}, toy: {rotation: [4, -10, 0]}} as const;
-const HALF_POSE = {
-    realistic: {scale: [0.84, 0.84, 0.6], rotation: [46, 0, -18], position: [1, -1.65, 0]},
-    toy: {scale: [0.56, 0.56, 0.45], rotation: [54, 0, 8], position: [1.15, -1.05, 0]},
-} as const;
-const FACE = {expression: 'smile', offset: [0, 0.02], size: 1.05, roll: 10, blushColor: 0xff8a5c} as const;
+const ARRANGEMENT: Arrangement = {
+    mainPose: {realistic: {rotation: [0, -80, 32]}, toy: {rotation: [4, -10, 0]}},
+    accessoryPoses: {
+        realistic: [{scale: [0.84, 0.84, 0.6], rotation: [46, 0, -18], position: [1, -1.65, 0]}],
+        toy: [{scale: [0.56, 0.56, 0.45], rotation: [54, 0, 8], position: [1.15, -1.05, 0]}],
+    },
+    face: {expression: 'smile', offset: [0, 0.02], size: 1.05, roll: 10, blushColor: 0xff8a5c},
+};
 
 function createBody({realism, resolveValues, sampleNoise, sampleSpots}: Style): Body {
     const palette = resolveValues(PALETTE);
@@ -101,9 +102,6 @@ function createBody({realism, resolveValues, sampleNoise, sampleSpots}: Style): 
 export default function buildKoreanMelon(style: Style): Mesh[] {
     const body = createBody(style);
     const half = createCrosswiseHalf(style, body, createMelonFlesh(style, SECTION));
-    const whole = poseGroup(
-        [createWhole(body), createStem(style, style.resolveValues(STEM))],
-        style.selectValue(WHOLE_POSE),
-    );
-    return [...addToyFace(style, whole, FACE), ...poseAccessory(half, style.selectValue(HALF_POSE))];
+    const whole = [createWhole(body), createStem(style, style.resolveValues(STEM))];
+    return arrangePieces(style, ARRANGEMENT, whole, half);
 }

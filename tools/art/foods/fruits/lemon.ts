@@ -1,10 +1,9 @@
 import {CITRUS_LEAF, type Citrus, createCitrusBody, createCitrusFlesh, createWholeCitrus} from '../../builders/citrus';
 import type {Mesh} from '../../geometry/mesh';
-import {poseAccessory, poseGroup} from '../../geometry/pose';
 import {transformMesh} from '../../geometry/transform';
+import {type Arrangement, arrangePieces} from '../../parts/arrangement';
 import {createSlice} from '../../parts/body';
 import {createLeaf} from '../../parts/leaf';
-import {addToyFace} from '../../parts/toyFace';
 import type {Style} from '../../style';
 
 const LEMON: Citrus = {
@@ -39,21 +38,20 @@ const LEMON: Citrus = {
     cavityDepth: 0.02,
 };
 const LEAF_POSE = {rotation: [62, 4, -14], position: [0.02, 0, 1.38]} as const;
-const WHOLE_POSE = {realistic: {rotation: [0, -104, -4]}, toy: {rotation: [0, -106, 0]}} as const;
 const SLICE_THICKNESS = 0.2;
-const SLICE_POSE = {
-    realistic: {scale: 0.8, rotation: [52, 0, 6], position: [0.6, -1.42, 0]},
-    toy: {scale: 0.55, rotation: [60, 0, 18], position: [0.85, -1.12, 0]},
-} as const;
-const FACE = {expression: 'joy', offset: [-0.15, 0.06], roll: 8, blushColor: 0xff8a5c} as const;
+const ARRANGEMENT: Arrangement = {
+    mainPose: {realistic: {rotation: [0, -104, -4]}, toy: {rotation: [0, -106, 0]}},
+    accessoryPoses: {
+        realistic: [{scale: 0.8, rotation: [52, 0, 6], position: [0.6, -1.42, 0]}],
+        toy: [{scale: 0.55, rotation: [60, 0, 18], position: [0.85, -1.12, 0]}],
+    },
+    face: {expression: 'joy', offset: [-0.15, 0.06], roll: 8, blushColor: 0xff8a5c},
+};
 
 export default function buildLemon(style: Style): Mesh[] {
     const leaf = transformMesh(createLeaf(style, style.resolveValues(CITRUS_LEAF)), LEAF_POSE);
-    const whole = poseGroup(
-        [...createWholeCitrus(style, LEMON, {hasLeaf: false}), leaf],
-        style.selectValue(WHOLE_POSE),
-    );
+    const whole = [...createWholeCitrus(style, LEMON, {hasLeaf: false}), leaf];
     const flesh = createCitrusFlesh(style, LEMON);
     const slice = createSlice(style, createCitrusBody(style, LEMON), {...flesh, thickness: SLICE_THICKNESS});
-    return [...addToyFace(style, whole, FACE), ...poseAccessory(slice, style.selectValue(SLICE_POSE))];
+    return arrangePieces(style, ARRANGEMENT, whole, slice);
 }

@@ -1,7 +1,6 @@
 import {type Citrus, createCitrusWedge, createWholeCitrus} from '../../builders/citrus';
 import type {Mesh} from '../../geometry/mesh';
-import {poseAccessory, poseGroup} from '../../geometry/pose';
-import {addToyFace} from '../../parts/toyFace';
+import {type Arrangement, arrangePieces} from '../../parts/arrangement';
 import type {Style} from '../../style';
 
 const LIME: Citrus = {
@@ -31,16 +30,18 @@ const LIME: Citrus = {
     lumpHeight: 0.006,
     cavityDepth: 0.02,
 };
-const WHOLE_POSE = {realistic: {rotation: [0, -108, 4]}, toy: {rotation: [0, -38, 0]}} as const;
 const WEDGE_ANGLE = 70;
-const WEDGE_POSE = {
-    realistic: {scale: 0.95, rotation: [-4, -10, 4], position: [0.8, -1.45, 0]},
-    toy: {scale: 0.68, rotation: [0, -14, 14], position: [0.85, -1.15, 0]},
-} as const;
-const FACE = {expression: 'cat', offset: [-0.08, 0.1], roll: 6, blushColor: 0xffa08a} as const;
+const ARRANGEMENT: Arrangement = {
+    mainPose: {realistic: {rotation: [0, -108, 4]}, toy: {rotation: [0, -38, 0]}},
+    accessoryPoses: {
+        realistic: [{scale: 0.95, rotation: [-4, -10, 4], position: [0.8, -1.45, 0]}],
+        toy: [{scale: 0.68, rotation: [0, -14, 14], position: [0.85, -1.15, 0]}],
+    },
+    face: {expression: 'cat', offset: [-0.08, 0.1], roll: 6, blushColor: 0xffa08a},
+};
 
 export default function buildLime(style: Style): Mesh[] {
-    const whole = poseGroup(createWholeCitrus(style, LIME, {hasLeaf: false}), style.selectValue(WHOLE_POSE));
+    const whole = createWholeCitrus(style, LIME, {hasLeaf: false});
     const wedge = createCitrusWedge(style, LIME, {angle: WEDGE_ANGLE});
-    return [...addToyFace(style, whole, FACE), ...poseAccessory(wedge, style.selectValue(WEDGE_POSE))];
+    return arrangePieces(style, ARRANGEMENT, whole, wedge);
 }

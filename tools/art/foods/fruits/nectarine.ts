@@ -5,12 +5,11 @@ import {
     createStoneFruitFlesh,
 } from '../../builders/stoneFruit';
 import type {Mesh} from '../../geometry/mesh';
-import {poseAccessory, poseGroup} from '../../geometry/pose';
 import {transformMesh} from '../../geometry/transform';
+import {type Arrangement, arrangePieces} from '../../parts/arrangement';
 import {createWedge, createWhole} from '../../parts/body';
 import {createLeaf} from '../../parts/leaf';
 import {createStem} from '../../parts/stem';
-import {addToyFace} from '../../parts/toyFace';
 import type {Style} from '../../style';
 
 const NECTARINE: StoneFruit = {
@@ -58,19 +57,21 @@ const TOY_STEM = {
 const TOY_LEAF = {length: 1.2, width: 0.42, bend: 1};
 const TOY_LEAF_POSE = {rotation: [50, -36, 58], position: [0, 0, 1]} as const;
 const WEDGE = {angle: 60, hollow: 0.36};
-const WHOLE_POSE = {realistic: {rotation: [30, -16, 8]}, toy: {rotation: [12, 4, -44]}} as const;
-const WEDGE_POSE = {
-    realistic: {scale: 0.92, rotation: [-2, -7, 16], position: [0.85, -1.35, 0]},
-    toy: {scale: 0.7, rotation: [2, -12, 18], position: [0.92, -1.15, 0]},
-} as const;
-const FACE = {expression: 'joy', offset: [0.04, 0.04], size: 0.95, roll: 4, blushColor: 0xffa08a} as const;
+const ARRANGEMENT: Arrangement = {
+    mainPose: {realistic: {rotation: [30, -16, 8]}, toy: {rotation: [12, 4, -44]}},
+    accessoryPoses: {
+        realistic: [{scale: 0.92, rotation: [-2, -7, 16], position: [0.85, -1.35, 0]}],
+        toy: [{scale: 0.7, rotation: [2, -12, 18], position: [0.92, -1.15, 0]}],
+    },
+    face: {expression: 'joy', offset: [0.04, 0.04], size: 0.95, roll: 4, blushColor: 0xffa08a},
+};
 
 export default function buildNectarine(style: Style): Mesh[] {
     const body = createStoneFruitBody(style, style.isToy ? {...NECTARINE, pigment: TOY_PIGMENT} : NECTARINE);
     const sprig = style.isToy
         ? [createStem(style, TOY_STEM), transformMesh(createLeaf(style, TOY_LEAF), TOY_LEAF_POSE)]
         : [];
-    const whole = poseGroup([createWhole(body), ...sprig], style.selectValue(WHOLE_POSE));
+    const whole = [createWhole(body), ...sprig];
     const wedge = createWedge(style, body, {...createStoneFruitFlesh(style, SECTION), ...WEDGE});
-    return [...addToyFace(style, whole, FACE), ...poseAccessory(wedge, style.selectValue(WEDGE_POSE))];
+    return arrangePieces(style, ARRANGEMENT, whole, wedge);
 }

@@ -2,7 +2,7 @@ import {createFruitingTwig} from '../../builders/fruitingTwig';
 import {type StoneFruit, createStoneFruitBody} from '../../builders/stoneFruit';
 import type {Mesh} from '../../geometry/mesh';
 import {createWhole} from '../../parts/body';
-import {distortGroup} from '../../parts/distortion';
+import {distortGroup} from '../../parts/variation';
 import type {Style} from '../../style';
 
 const GREEN_OLIVE: StoneFruit = {

@@ -1,9 +1,7 @@
-import {type Citrus, createCitrusBody, createCitrusFlesh, createWholeCitrus} from '../../builders/citrus';
+import {type Citrus, createCitrusHalf, createWholeCitrus} from '../../builders/citrus';
 import {createOvalProfile} from '../../geometry/lathe';
 import type {Mesh} from '../../geometry/mesh';
-import {poseAccessory, poseGroup} from '../../geometry/pose';
-import {createCrosswiseHalf} from '../../parts/body';
-import {addToyFace} from '../../parts/toyFace';
+import {type Arrangement, arrangePieces} from '../../parts/arrangement';
 import type {Style} from '../../style';
 
 const ORANGE: Citrus = {
@@ -22,15 +20,17 @@ const ORANGE: Citrus = {
     lumpHeight: 0.005,
     cavityDepth: 0.06,
 };
-const WHOLE_POSE = {realistic: {rotation: [22, -10, 0]}, toy: {rotation: [4, -5, 0]}} as const;
-const HALF_POSE = {
-    realistic: {scale: 0.9, rotation: [48, 0, -2], position: [1.05, -1.5, 0]},
-    toy: {scale: 0.56, rotation: [56, 0, 12], position: [1.08, -0.95, 0]},
-} as const;
-const FACE = {expression: 'wink', offset: [-0.05, 0.04], roll: 5, blushColor: 0xff5c48} as const;
+const ARRANGEMENT: Arrangement = {
+    mainPose: {realistic: {rotation: [22, -10, 0]}, toy: {rotation: [4, -5, 0]}},
+    accessoryPoses: {
+        realistic: [{scale: 0.9, rotation: [48, 0, -2], position: [1.05, -1.5, 0]}],
+        toy: [{scale: 0.56, rotation: [56, 0, 12], position: [1.08, -0.95, 0]}],
+    },
+    face: {expression: 'wink', offset: [-0.05, 0.04], roll: 5, blushColor: 0xff5c48},
+};
 
 export default function buildOrange(style: Style): Mesh[] {
-    const whole = poseGroup(createWholeCitrus(style, ORANGE, {hasLeaf: true}), style.selectValue(WHOLE_POSE));
-    const half = createCrosswiseHalf(style, createCitrusBody(style, ORANGE), createCitrusFlesh(style, ORANGE));
-    return [...addToyFace(style, whole, FACE), ...poseAccessory(half, style.selectValue(HALF_POSE))];
+    const whole = createWholeCitrus(style, ORANGE, {hasLeaf: true});
+    const half = createCitrusHalf(style, ORANGE);
+    return arrangePieces(style, ARRANGEMENT, whole, half);
 }

@@ -9,10 +9,10 @@ import {evaluateGaussian, smoothstep, vec3} from '../../geometry/math';
 import type {Mesh} from '../../geometry/mesh';
 import {poseAccessory, poseGroup} from '../../geometry/pose';
 import {type Body, createWhole} from '../../parts/body';
-import {distortGroup} from '../../parts/distortion';
 import {createHairs} from '../../parts/hairs';
 import {createLeaf} from '../../parts/leaf';
 import {addToyFace} from '../../parts/toyFace';
+import {distortGroup} from '../../parts/variation';
 import type {Style} from '../../style';
 
 const PEACH: StoneFruit = {

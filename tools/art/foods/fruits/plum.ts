@@ -5,12 +5,11 @@ import {
     createStoneFruitHalf,
 } from '../../builders/stoneFruit';
 import type {Mesh} from '../../geometry/mesh';
-import {poseAccessory, poseGroup} from '../../geometry/pose';
 import {transformMesh} from '../../geometry/transform';
+import {type Arrangement, arrangePieces} from '../../parts/arrangement';
 import {createWhole} from '../../parts/body';
 import {createLeaf} from '../../parts/leaf';
 import {createStem} from '../../parts/stem';
-import {addToyFace} from '../../parts/toyFace';
 import type {Style} from '../../style';
 
 const PLUM: StoneFruit = {
@@ -58,18 +57,20 @@ const STEM = {
 } as const;
 const LEAF = {length: {realistic: 1.1, toy: 0.8}, width: {realistic: 0.52, toy: 0.45}, bend: 0.8, toothCount: 34};
 const LEAF_POSE = {rotation: [48, -26, 38], position: [-0.02, 0, 1.15]} as const;
-const WHOLE_POSE = {realistic: {rotation: [16, -6, -18]}, toy: {rotation: [4, -4, -52]}} as const;
-const HALF_POSE = {
-    realistic: {scale: 0.88, rotation: [47, 8, -14], position: [1.1, -1.5, 0]},
-    toy: {scale: 0.58, rotation: [56, 6, 12], position: [1.12, -1, 0]},
-} as const;
-const FACE = {expression: 'smile', offset: [0, 0.06], size: 0.95, roll: 4, blushColor: 0xff7ab8} as const;
+const ARRANGEMENT: Arrangement = {
+    mainPose: {realistic: {rotation: [16, -6, -18]}, toy: {rotation: [4, -4, -52]}},
+    accessoryPoses: {
+        realistic: [{scale: 0.88, rotation: [47, 8, -14], position: [1.1, -1.5, 0]}],
+        toy: [{scale: 0.58, rotation: [56, 6, 12], position: [1.12, -1, 0]}],
+    },
+    face: {expression: 'smile', offset: [0, 0.06], size: 0.95, roll: 4, blushColor: 0xff7ab8},
+};
 
 export default function buildPlum(style: Style): Mesh[] {
     const body = createStoneFruitBody(style, PLUM);
     const stem = createStem(style, style.resolveValues(STEM));
     const leaf = transformMesh(createLeaf(style, style.resolveValues(LEAF)), LEAF_POSE);
-    const whole = poseGroup([createWhole(body), stem, leaf], style.selectValue(WHOLE_POSE));
+    const whole = [createWhole(body), stem, leaf];
     const half = createStoneFruitHalf(style, body, HALF);
-    return [...addToyFace(style, whole, FACE), ...poseAccessory(half, style.selectValue(HALF_POSE))];
+    return arrangePieces(style, ARRANGEMENT, whole, half);
 }

@@ -8,14 +8,14 @@ import {createInstance, scatterEvenly} from '../../geometry/scatter';
 import {sampleSectors} from '../../geometry/sectors';
 import {createSiteSampler} from '../../geometry/sites';
 import {deformMesh} from '../../geometry/transform';
+import {type Arrangement, arrangePieces} from '../../parts/arrangement';
 import {type Body, createCrosswiseHalf, createWhole} from '../../parts/body';
 import {createBract} from '../../parts/bract';
 import type {Flesh} from '../../parts/cutFace';
-import {type CutLayout, poseWithPiece} from '../../parts/cutLayout';
-import {distortGroup} from '../../parts/distortion';
 import {type MottledSkin, createMottledSkinShader} from '../../parts/mottledSkin';
 import {fractureRim, getRindCoverage} from '../../parts/rind';
 import {createSeedLayer} from '../../parts/seedLayer';
+import {distortGroup} from '../../parts/variation';
 import type {Style} from '../../style';
 
 const PALETTE = {
@@ -65,11 +65,11 @@ const LOOSE_ARIL_POSES = [
     {scale: 1.15, rotation: [0, 30, -70], position: [-0.3, -1.62, 0]},
     {scale: 1.15, rotation: [0, 60, 130], position: [0.1, -1.8, 0]},
 ] as const;
-const LAYOUT: CutLayout = {
-    wholePose: {realistic: {rotation: [4, -10, 0]}, toy: {rotation: [0, -6, 0]}},
-    piecePose: {
-        realistic: {scale: 0.86, rotation: [46, 0, -8], position: [1.1, -1.45, 0]},
-        toy: {scale: 0.66, rotation: [55, 0, 4], position: [1.2, -1.1, 0]},
+const ARRANGEMENT: Arrangement = {
+    mainPose: {realistic: {rotation: [4, -10, 0]}, toy: {rotation: [0, -6, 0]}},
+    accessoryPoses: {
+        realistic: [{scale: 0.86, rotation: [46, 0, -8], position: [1.1, -1.45, 0]}],
+        toy: [{scale: 0.66, rotation: [55, 0, 4], position: [1.2, -1.1, 0]}],
     },
     face: {expression: 'smile', offset: [-0.05, -0.04], roll: 6, blushColor: 0xff9ca4},
 };
@@ -163,7 +163,7 @@ function createToyFlesh(style: Style, aril: Mesh): Flesh {
             const sites = scatterEvenly(face, {count: TOY_SECTION.siteCount}).filter(
                 site => getToyChamberCoverage(site) === 1,
             );
-            return [createSeedLayer(style, aril, {sites, turn: 0, depth: 0})];
+            return [createSeedLayer(style, aril, {sites, maxYawDegrees: 0, depth: 0})];
         },
         shadeFace: vertex => ({
             color: blendColors(
@@ -190,7 +190,7 @@ export default function buildPomegranate(style: Style): Mesh[] {
     const half = createCrosswiseHalf(style, body, {...flesh, level: CUT_LEVEL});
     const piece = fractureRim(style, half, {amplitude: 0.06});
     return [
-        ...poseWithPiece(style, {whole: [createWhole(body), ...crown], piece}, LAYOUT),
+        ...arrangePieces(style, ARRANGEMENT, [createWhole(body), ...crown], piece),
         ...LOOSE_ARIL_POSES.flatMap(pose => poseAccessory([aril], pose)),
     ];
 }

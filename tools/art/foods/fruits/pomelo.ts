@@ -1,7 +1,6 @@
 import {type Citrus, createCitrusHalf, createWholeCitrus} from '../../builders/citrus';
 import type {Mesh} from '../../geometry/mesh';
-import {poseAccessory, poseGroup} from '../../geometry/pose';
-import {addToyFace} from '../../parts/toyFace';
+import {type Arrangement, arrangePieces} from '../../parts/arrangement';
 import type {Style} from '../../style';
 
 const POMELO: Citrus = {
@@ -31,15 +30,17 @@ const POMELO: Citrus = {
     lumpHeight: 0.005,
     cavityDepth: 0.05,
 };
-const WHOLE_POSE = {realistic: {scale: 1.1, rotation: [6, -5, 0]}, toy: {scale: 1.1, rotation: [2, -4, 0]}} as const;
-const HALF_POSE = {
-    realistic: {scale: 0.98, rotation: [48, 0, -10], position: [1.2, -1.65, 0]},
-    toy: {scale: 0.68, rotation: [56, 0, 10], position: [1.28, -1.1, 0]},
-} as const;
-const FACE = {expression: 'calm', offset: [-0.08, -0.1], size: 1.1, roll: 4} as const;
+const ARRANGEMENT: Arrangement = {
+    mainPose: {realistic: {scale: 1.1, rotation: [6, -5, 0]}, toy: {scale: 1.1, rotation: [2, -4, 0]}},
+    accessoryPoses: {
+        realistic: [{scale: 0.98, rotation: [48, 0, -10], position: [1.2, -1.65, 0]}],
+        toy: [{scale: 0.68, rotation: [56, 0, 10], position: [1.28, -1.1, 0]}],
+    },
+    face: {expression: 'calm', offset: [-0.08, -0.1], size: 1.1, roll: 4},
+};
 
 export default function buildPomelo(style: Style): Mesh[] {
-    const whole = poseGroup(createWholeCitrus(style, POMELO, {hasLeaf: true}), style.selectValue(WHOLE_POSE));
-    const half = poseAccessory(createCitrusHalf(style, POMELO), style.selectValue(HALF_POSE));
-    return [...addToyFace(style, whole, FACE), ...half];
+    const whole = createWholeCitrus(style, POMELO, {hasLeaf: true});
+    const half = createCitrusHalf(style, POMELO);
+    return arrangePieces(style, ARRANGEMENT, whole, half);
 }

@@ -4,11 +4,10 @@ import {createOvalProfile} from '../../geometry/lathe';
 import {TAU, fract, smoothstep, vec3} from '../../geometry/math';
 import type {Mesh} from '../../geometry/mesh';
 import {sampleCells, warpPosition} from '../../geometry/noise';
-import {poseAccessory, poseGroup} from '../../geometry/pose';
+import {type Arrangement, arrangePieces} from '../../parts/arrangement';
 import {type Body, createWedge, createWhole} from '../../parts/body';
-import {distortGroup} from '../../parts/distortion';
 import {createTube, createTwig} from '../../parts/stem';
-import {addToyFace} from '../../parts/toyFace';
+import {distortGroup} from '../../parts/variation';
 import type {Style} from '../../style';
 
 const PALETTE = {
@@ -98,17 +97,19 @@ const TOY_STEM = {
     smoothing: 0.025,
     resolution: [24, 160],
 } as const;
-const WHOLE_POSE = {
-    realistic: {scale: [0.97, 0.97, 1.12], rotation: [4, -46, 8]},
-    toy: {scale: [1.06, 1.06, 0.96], rotation: [3, -5, 0]},
-} as const;
 const WEDGE_ANGLE = {realistic: 62, toy: 44};
 const WEDGE_DISTORTION = {frequency: 1.3, octaves: 4, amplitude: 0.011};
-const WEDGE_POSE = {
-    realistic: {scale: [1.08, 0.97, 0.97], rotation: [7, -3, -15], position: [0.62, -1.62, 0]},
-    toy: {scale: 0.72, rotation: [-4, -14, 16], position: [0.85, -1.25, 0]},
-} as const;
-const FACE = {offset: [-0.04, 0.12], roll: 5, blushColor: 0xff8a8a} as const;
+const ARRANGEMENT: Arrangement = {
+    mainPose: {
+        realistic: {scale: [0.97, 0.97, 1.12], rotation: [4, -46, 8]},
+        toy: {scale: [1.06, 1.06, 0.96], rotation: [3, -5, 0]},
+    },
+    accessoryPoses: {
+        realistic: [{scale: [1.08, 0.97, 0.97], rotation: [7, -3, -15], position: [0.62, -1.62, 0]}],
+        toy: [{scale: 0.72, rotation: [-4, -14, 16], position: [0.85, -1.25, 0]}],
+    },
+    face: {offset: [-0.04, 0.12], roll: 5, blushColor: 0xff8a8a},
+};
 
 function createBody({realism, resolveValues, sampleNoise}: Style): Body {
     const palette = resolveValues(PALETTE);
@@ -148,13 +149,10 @@ function createBody({realism, resolveValues, sampleNoise}: Style): Body {
 export default function buildWatermelon(style: Style): Mesh[] {
     const body = createBody(style);
     const stem = style.isToy ? createTube(TOY_STEM) : createTwig(style, DRY_STEM);
-    const whole = poseGroup([createWhole(body), stem], style.selectValue(WHOLE_POSE));
+    const whole = [createWhole(body), stem];
     const wedge = createWedge(style, body, {
         ...createMelonFlesh(style, SECTION),
         angle: style.selectValue(WEDGE_ANGLE),
     });
-    return [
-        ...addToyFace(style, whole, FACE),
-        ...poseAccessory(distortGroup(style, wedge, WEDGE_DISTORTION), style.selectValue(WEDGE_POSE)),
-    ];
+    return arrangePieces(style, ARRANGEMENT, whole, distortGroup(style, wedge, WEDGE_DISTORTION));
 }

@@ -2,12 +2,11 @@ import {type Citrus, createCitrusBody, createCitrusHalf, createWholeCitrus} from
 import {blendColors} from '../../geometry/color';
 import type {Mesh} from '../../geometry/mesh';
 import {getStreakPosition, sampleNoise} from '../../geometry/noise';
-import {poseAccessory, poseGroup} from '../../geometry/pose';
 import {transformMesh} from '../../geometry/transform';
+import {type Arrangement, arrangePieces} from '../../parts/arrangement';
 import {createWhole} from '../../parts/body';
 import {getReliefWeight} from '../../parts/faceArea';
 import {createSeed} from '../../parts/seed';
-import {addToyFace} from '../../parts/toyFace';
 import type {Style} from '../../style';
 
 const YUZU: Citrus = {
@@ -52,12 +51,14 @@ const SEED_RING = {
 };
 const TOY_KNOBS = {frequency: 3.4, height: 0.028, valleyColor: 0xe89c08};
 const FACE_AREA = {radii: [0.55, 0.36], centerZ: 0.2} as const;
-const WHOLE_POSE = {realistic: {rotation: [18, -8, 0]}, toy: {rotation: [5, -4, 0]}} as const;
-const HALF_POSE = {
-    realistic: {scale: 0.84, rotation: [44, 0, -12], position: [1, -1.55, 0]},
-    toy: {scale: 0.58, rotation: [56, 0, 10], position: [1.1, -1.05, 0]},
-} as const;
-const FACE = {offset: [-0.08, 0.02], size: 0.95, roll: 4, blushColor: 0xff8050} as const;
+const ARRANGEMENT: Arrangement = {
+    mainPose: {realistic: {rotation: [18, -8, 0]}, toy: {rotation: [5, -4, 0]}},
+    accessoryPoses: {
+        realistic: [{scale: 0.84, rotation: [44, 0, -12], position: [1, -1.55, 0]}],
+        toy: [{scale: 0.58, rotation: [56, 0, 10], position: [1.1, -1.05, 0]}],
+    },
+    face: {offset: [-0.08, 0.02], size: 0.95, roll: 4, blushColor: 0xff8050},
+};
 
 function createSeeds(style: Style): Mesh[] {
     const {radius, height, angles} = style.resolveValues(SEED_RING);
@@ -72,7 +73,7 @@ function createSeeds(style: Style): Mesh[] {
     });
 }
 
-function createKnobblyToyPeel(style: Style): Mesh {
+function createToyPeel(style: Style): Mesh {
     const body = createCitrusBody(style, YUZU);
     return createWhole({
         ...body,
@@ -89,11 +90,11 @@ function createKnobblyToyPeel(style: Style): Mesh {
 
 function createWholeYuzu(style: Style): Mesh[] {
     const [peel, ...stemParts] = createWholeCitrus(style, YUZU, {hasLeaf: true});
-    return [style.isToy ? createKnobblyToyPeel(style) : peel, ...stemParts];
+    return [style.isToy ? createToyPeel(style) : peel, ...stemParts];
 }
 
 export default function buildYuzu(style: Style): Mesh[] {
-    const whole = poseGroup(createWholeYuzu(style), style.selectValue(WHOLE_POSE));
+    const whole = createWholeYuzu(style);
     const half = [...createCitrusHalf(style, YUZU), ...createSeeds(style)];
-    return [...addToyFace(style, whole, FACE), ...poseAccessory(half, style.selectValue(HALF_POSE))];
+    return arrangePieces(style, ARRANGEMENT, whole, half);
 }

@@ -7,8 +7,8 @@ import {poseAccessory, poseGroup} from '../../geometry/pose';
 import {deformMesh, transformMesh} from '../../geometry/transform';
 import {createWhole} from '../../parts/body';
 import {type FaceArea, getReliefWeight} from '../../parts/faceArea';
-import {offsetNoise} from '../../parts/noiseOffset';
 import {addToyFace} from '../../parts/toyFace';
+import {offsetNoise} from '../../parts/variation';
 import type {Style} from '../../style';
 
 const PALETTE = {

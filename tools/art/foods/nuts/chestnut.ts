@@ -7,9 +7,9 @@ import {poseAccessory, poseGroup} from '../../geometry/pose';
 import {createInstance, scatterEvenly} from '../../geometry/scatter';
 import {transformMesh} from '../../geometry/transform';
 import {createHairs} from '../../parts/hairs';
-import {offsetNoise} from '../../parts/noiseOffset';
 import {createTube} from '../../parts/stem';
 import {addToyFace} from '../../parts/toyFace';
+import {offsetNoise} from '../../parts/variation';
 import type {Style} from '../../style';
 
 const NUT: Nut = {

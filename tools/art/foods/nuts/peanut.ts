@@ -9,8 +9,8 @@ import {deformMesh} from '../../geometry/transform';
 import {type Body, createLengthwiseHalf, createWhole} from '../../parts/body';
 import {type FaceArea, getReliefWeight} from '../../parts/faceArea';
 import {createHairs} from '../../parts/hairs';
-import {offsetNoise} from '../../parts/noiseOffset';
 import {addToyFace} from '../../parts/toyFace';
+import {offsetNoise} from '../../parts/variation';
 import type {Style} from '../../style';
 
 const SHELL_PALETTE = {

@@ -4,12 +4,11 @@ import {blendColors} from '../../geometry/color';
 import {TAU, evaluateGaussian, smoothstep, vec3} from '../../geometry/math';
 import type {Mesh, Shader} from '../../geometry/mesh';
 import {sampleNoise, warpPosition} from '../../geometry/noise';
-import {poseAccessory, poseGroup} from '../../geometry/pose';
 import {transformMesh} from '../../geometry/transform';
 import {createVeinMap} from '../../geometry/veins';
+import {type Arrangement, arrangePieces} from '../../parts/arrangement';
 import {createWhole} from '../../parts/body';
 import {type FaceArea, getReliefWeight} from '../../parts/faceArea';
-import {addToyFace} from '../../parts/toyFace';
 import type {Style} from '../../style';
 
 const PALETTE = {
@@ -134,13 +133,15 @@ const KERNEL: LobedKernel = {
     wrinkleScale: [1, 0.6, 1],
 };
 const SEAM_AZIMUTH = {realistic: 42, toy: 0};
-const SHELL_POSE = {realistic: {rotation: [0, -66, 14]}, toy: {scale: [1.08, 1, 0.96], rotation: [0, -5, 0]}} as const;
-const KERNEL_POSE = {
-    realistic: {scale: 0.95, rotation: [44, 8, -20], position: [1.0, -1.6, 0]},
-    toy: {scale: 0.7, rotation: [56, 10, -6], position: [1.2, -0.9, 0]},
-} as const;
 const FACE_AREA: FaceArea = {radii: [0.65, 0.39], centerZ: 0.12};
-const FACE = {expression: 'smile', size: 0.92, roll: 5, offset: [0, -0.13], blushColor: 0xff8670} as const;
+const ARRANGEMENT: Arrangement = {
+    mainPose: {realistic: {rotation: [0, -66, 14]}, toy: {scale: [1.08, 1, 0.96], rotation: [0, -5, 0]}},
+    accessoryPoses: {
+        realistic: [{scale: 0.95, rotation: [44, 8, -20], position: [1.0, -1.6, 0]}],
+        toy: [{scale: 0.7, rotation: [56, 10, -6], position: [1.2, -0.9, 0]}],
+    },
+    face: {expression: 'smile', size: 0.92, roll: 5, offset: [0, -0.13], blushColor: 0xff8670},
+};
 
 /** Returns 1 along meandering lines, the zero set of noise. It is present in both styles. */
 function sampleWrinkle(position: Vector3, frequency: number): number {
@@ -190,9 +191,6 @@ function createShell(style: Style): Mesh {
 }
 
 export default function buildWalnut(style: Style): Mesh[] {
-    const shell = poseGroup([createShell(style)], style.selectValue(SHELL_POSE));
-    return [
-        ...addToyFace(style, shell, FACE),
-        ...poseAccessory([createLobedKernel(style, KERNEL)], style.selectValue(KERNEL_POSE)),
-    ];
+    const shell = [createShell(style)];
+    return arrangePieces(style, ARRANGEMENT, shell, [createLobedKernel(style, KERNEL)]);
 }

@@ -4,10 +4,10 @@ import {evaluateGaussian, smoothstep, vec3} from '../../geometry/math';
 import {type Mesh, shadeMesh} from '../../geometry/mesh';
 import {sampleCells} from '../../geometry/noise';
 import {deformMesh, transformMesh} from '../../geometry/transform';
+import {type Arrangement, arrangePieces} from '../../parts/arrangement';
 import {createAxialStem} from '../../parts/axialStem';
 import {type Body, createLengthwiseHalf, createWhole} from '../../parts/body';
 import type {Flesh} from '../../parts/cutFace';
-import {type CutLayout, poseWithPiece} from '../../parts/cutLayout';
 import {getReliefWeight} from '../../parts/faceArea';
 import {getRindCoverage} from '../../parts/rind';
 import type {Style} from '../../style';
@@ -40,11 +40,11 @@ const STONE = {radii: [0.47, 0.54, 0.42], centerY: -0.27} as const;
 const STEM = {baseZ: 1.36, length: 0.14, radius: 0.065, lean: 0.07};
 const PEBBLES = {frequency: {realistic: 16, toy: 5}, height: {realistic: 0.014, toy: 0.02}};
 const FACE_AREA = {radii: [0.8, 0.5], centerZ: 0.05} as const;
-const LAYOUT: CutLayout = {
-    wholePose: {realistic: {rotation: [-4, -24, 0]}, toy: {scale: [1.06, 1, 0.95], rotation: [0, -6, 0]}},
-    piecePose: {
-        realistic: {scale: 0.94, rotation: [42, 16, -22], position: [1.05, -1.7, 0]},
-        toy: {scale: 0.72, rotation: [62, 8, -4], position: [1.35, -1.05, 0]},
+const ARRANGEMENT: Arrangement = {
+    mainPose: {realistic: {rotation: [-4, -24, 0]}, toy: {scale: [1.06, 1, 0.95], rotation: [0, -6, 0]}},
+    accessoryPoses: {
+        realistic: [{scale: 0.94, rotation: [42, 16, -22], position: [1.05, -1.7, 0]}],
+        toy: [{scale: 0.72, rotation: [62, 8, -4], position: [1.35, -1.05, 0]}],
     },
     face: {expression: 'smile', offset: [-0.06, -0.22], roll: 6, blushColor: 0xff9088},
 };
@@ -149,5 +149,5 @@ function createFlesh(style: Style): Flesh {
 export default function buildAvocado(style: Style): Mesh[] {
     const body = createBody(style);
     const whole = [createWhole(body), createAxialStem(style, STEM)];
-    return poseWithPiece(style, {whole, piece: createLengthwiseHalf(style, body, createFlesh(style))}, LAYOUT);
+    return arrangePieces(style, ARRANGEMENT, whole, createLengthwiseHalf(style, body, createFlesh(style)));
 }

@@ -2,10 +2,10 @@ import {blendColors} from '../../geometry/color';
 import {createLathe, createOvalProfile} from '../../geometry/lathe';
 import {TAU, smoothstep, vec3} from '../../geometry/math';
 import {type Mesh, shadeMesh} from '../../geometry/mesh';
-import {poseOnSupports} from '../../geometry/pose';
+import {createPile} from '../../geometry/pile';
 import {deformMesh, transformMesh} from '../../geometry/transform';
+import {type Arrangement, arrangePieces} from '../../parts/arrangement';
 import {createAxialStem} from '../../parts/axialStem';
-import {type CutLayout, poseWithPiece} from '../../parts/cutLayout';
 import {getReliefWeight} from '../../parts/faceArea';
 import {createLeaf} from '../../parts/leaf';
 import type {Style} from '../../style';
@@ -45,9 +45,12 @@ const LEAF_POSE = {
     toy: {rotation: [-58, -8, 176], position: [0.04, 0, 1.88]},
 } as const;
 const FACE_AREA = {radii: [0.7, 0.55], centerZ: 0.2} as const;
-const LAYOUT: CutLayout = {
-    wholePose: {realistic: {rotation: [0, 60, 20]}, toy: {scale: [1.1, 1.05, 0.85], rotation: [0, 14, 0]}},
-    piecePose: {realistic: {scale: 1.15, position: [0.7, -1.2, 0]}, toy: {scale: 1.05, position: [0.85, -0.8, 0]}},
+const ARRANGEMENT: Arrangement = {
+    mainPose: {realistic: {rotation: [0, 60, 20]}, toy: {scale: [1.1, 1.05, 0.85], rotation: [0, 14, 0]}},
+    accessoryPoses: {
+        realistic: [{scale: 1.15, position: [0.7, -1.2, 0]}],
+        toy: [{scale: 1.05, position: [0.85, -0.8, 0]}],
+    },
     face: {expression: 'wink', offset: [0, 0.06], size: 1.12, roll: -14, blushColor: 0xff5444},
 };
 
@@ -93,7 +96,6 @@ function createBean(style: Style, seed: number): Mesh {
 
 export default function buildCacao(style: Style): Mesh[] {
     const leaf = transformMesh(createLeaf(style, style.resolveValues(LEAF)), style.selectValue(LEAF_POSE));
-    const beans: Mesh[] = [];
-    BEAN_POSES.forEach((pose, index) => beans.push(...poseOnSupports([createBean(style, index)], beans, pose)));
-    return poseWithPiece(style, {whole: [createPod(style), createAxialStem(style, STEM), leaf], piece: beans}, LAYOUT);
+    const beans = createPile(BEAN_POSES, (_pose, index) => [createBean(style, index)]);
+    return arrangePieces(style, ARRANGEMENT, [createPod(style), createAxialStem(style, STEM), leaf], beans);
 }

@@ -133,7 +133,7 @@ function createToyHusk(style: Style, shell: Mesh): Mesh[] {
     return [mergeMeshes([...fibers, ...tuft])];
 }
 
-function createMeat(style: Style): Flesh {
+function createFlesh(style: Style): Flesh {
     const palette = style.resolveValues(PALETTE);
     const {shellThickness, cavityRatio, cavityDepth} = style.resolveValues(SECTION);
     return {
@@ -157,7 +157,7 @@ function createMeat(style: Style): Flesh {
 }
 
 function createCrackedHalf(style: Style, body: Body): Mesh[] {
-    const half = createCrosswiseHalf(style, body, createMeat(style));
+    const half = createCrosswiseHalf(style, body, createFlesh(style));
     const husk = style.isToy ? [] : createHusk(half[0], {coverage: 0.5});
     return fractureRim(style, [...half, ...husk], {amplitude: 0.035});
 }

@@ -5,10 +5,10 @@ import {type Mesh, type Vertex, mergeMeshes, shadeMesh} from '../../geometry/mes
 import {getStreakPosition} from '../../geometry/noise';
 import {createInstance, scatterEvenly, scatterPhyllotaxis, scatterRandomly} from '../../geometry/scatter';
 import {deformMesh, transformMesh} from '../../geometry/transform';
+import {type Arrangement, arrangePieces} from '../../parts/arrangement';
 import {type Body, createLengthwiseHalf, createWhole} from '../../parts/body';
 import {createBract} from '../../parts/bract';
 import type {Flesh} from '../../parts/cutFace';
-import {type CutLayout, poseWithPiece} from '../../parts/cutLayout';
 import {getReliefWeight} from '../../parts/faceArea';
 import {type MottledSkin, createMottledSkinShader} from '../../parts/mottledSkin';
 import {getRindCoverage} from '../../parts/rind';
@@ -47,11 +47,11 @@ const FILLET = {length: 0.5, ovalScale: 0.96};
 const SEED = {radii: {realistic: [0.013, 0.022, 0.009], toy: [0.036, 0.05, 0.022]}, color: 0x120e10} as const;
 const SECTION = {seedCount: {realistic: 520, toy: 75}, rindThickness: {realistic: 0.1, toy: 0.16}};
 const FACE_AREA = {radii: [0.85, 0.9], centerZ: -0.2} as const;
-const LAYOUT: CutLayout = {
-    wholePose: {realistic: {rotation: [0, -36, 0]}, toy: {rotation: [0, -6, 0]}},
-    piecePose: {
-        realistic: {scale: 0.88, rotation: [42, 16, -20], position: [1, -1.85, 0]},
-        toy: {scale: 0.6, rotation: [60, 10, -4], position: [1.28, -1.15, 0]},
+const ARRANGEMENT: Arrangement = {
+    mainPose: {realistic: {rotation: [0, -36, 0]}, toy: {rotation: [0, -6, 0]}},
+    accessoryPoses: {
+        realistic: [{scale: 0.88, rotation: [42, 16, -20], position: [1, -1.85, 0]}],
+        toy: [{scale: 0.6, rotation: [60, 10, -4], position: [1.28, -1.15, 0]}],
     },
     face: {expression: 'wink', offset: [-0.02, -0.04], roll: 6, blushColor: 0xffa8b8},
 };
@@ -112,7 +112,13 @@ function createFlesh(style: Style): Flesh {
     return {
         createDetails: face => {
             const sites = scatterSeeds(face, {count: seedCount}).filter(({v}) => v < 1 - 1.5 * rindThickness);
-            return [createSeedLayer(style, createSeed(style.resolveValues(SEED)), {sites, turn: 180, depth: 0.007})];
+            return [
+                createSeedLayer(style, createSeed(style.resolveValues(SEED)), {
+                    sites,
+                    maxYawDegrees: 180,
+                    depth: 0.007,
+                }),
+            ];
         },
         shadeFace: ({position, depth}) => {
             const grain = style.sampleNoise(position, {frequency: 9, octaves: 4});
@@ -155,5 +161,5 @@ export default function buildDragonFruit(style: Style): Mesh[] {
         ...createLengthwiseHalf(style, body, createFlesh(style)),
         transformMesh(createBracts(style, backSites), {rotation: [-90, 0, 0]}),
     ];
-    return poseWithPiece(style, {whole: [fruit, createBracts(style, wholeSites)], piece}, LAYOUT);
+    return arrangePieces(style, ARRANGEMENT, [fruit, createBracts(style, wholeSites)], piece);
 }

@@ -6,10 +6,10 @@ import {type Mesh, shadeMesh} from '../../geometry/mesh';
 import {getStreakPosition} from '../../geometry/noise';
 import {scatterEvenly} from '../../geometry/scatter';
 import {deformMesh} from '../../geometry/transform';
+import {type Arrangement, arrangePieces} from '../../parts/arrangement';
 import {createAxialStem} from '../../parts/axialStem';
 import {type Body, createLengthwiseHalf, createWhole} from '../../parts/body';
 import type {Flesh} from '../../parts/cutFace';
-import {type CutLayout, poseWithPiece} from '../../parts/cutLayout';
 import {getReliefWeight} from '../../parts/faceArea';
 import {fractureRim, getRindCoverage} from '../../parts/rind';
 import {createTubercleSampler} from '../../parts/tubercles';
@@ -46,11 +46,11 @@ const CHAMBERS: Chamber[] = [
 const CHAMBER_DEPTH = {realistic: 0.24, toy: 0.1};
 const STEM = {baseZ: 1, length: 0.8, radius: 0.1, lean: -0.2};
 const FACE_AREA = {radii: [0.78, 0.5], centerZ: 0.2} as const;
-const LAYOUT: CutLayout = {
-    wholePose: {realistic: {rotation: [4, -12, 0]}, toy: {rotation: [0, -5, 0]}},
-    piecePose: {
-        realistic: {scale: [0.9, 1.04, 0.9], rotation: [30, 30, -36], position: [1.15, -1.95, 0]},
-        toy: {scale: 0.6, rotation: [56, 14, -8], position: [1.32, -1.2, 0]},
+const ARRANGEMENT: Arrangement = {
+    mainPose: {realistic: {rotation: [4, -12, 0]}, toy: {rotation: [0, -5, 0]}},
+    accessoryPoses: {
+        realistic: [{scale: [0.9, 1.04, 0.9], rotation: [30, 30, -36], position: [1.15, -1.95, 0]}],
+        toy: [{scale: 0.6, rotation: [56, 14, -8], position: [1.32, -1.2, 0]}],
     },
     face: {expression: 'surprise', offset: [0, -0.03], roll: 5, blushColor: 0xff8870},
 };
@@ -159,5 +159,5 @@ export default function buildDurian(style: Style): Mesh[] {
     const body = createBody(style);
     const whole = [createWhole(body), createAxialStem(style, STEM)];
     const piece = fractureRim(style, createLengthwiseHalf(style, body, createFlesh(style)), {amplitude: 0.025});
-    return poseWithPiece(style, {whole, piece}, LAYOUT);
+    return arrangePieces(style, ARRANGEMENT, whole, piece);
 }

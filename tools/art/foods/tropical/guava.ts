@@ -3,10 +3,10 @@ import {TAU, smoothstep} from '../../geometry/math';
 import type {Mesh} from '../../geometry/mesh';
 import {scatterEvenly} from '../../geometry/scatter';
 import {transformMesh} from '../../geometry/transform';
+import {type Arrangement, arrangePieces} from '../../parts/arrangement';
 import {createAxialStem} from '../../parts/axialStem';
 import {type Body, createCrosswiseHalf, createWhole} from '../../parts/body';
 import type {Flesh} from '../../parts/cutFace';
-import {type CutLayout, poseWithPiece} from '../../parts/cutLayout';
 import {createLeaf} from '../../parts/leaf';
 import {type MottledSkin, createMottledSkinShader} from '../../parts/mottledSkin';
 import {getRindCoverage} from '../../parts/rind';
@@ -50,11 +50,11 @@ const SECTION = {siteCount: {realistic: 280, toy: 85}, skinThickness: {realistic
 const STEM = {baseZ: 1, length: 0.42, radius: {realistic: 0.045, toy: 0.075}};
 const LEAF = {length: {realistic: 1.45, toy: 1}, width: {realistic: 0.66, toy: 0.54}, roundness: 0.6, veinCount: 12};
 const LEAF_POSE = {rotation: [50, -10, 8], position: [0.02, 0, 1.28]} as const;
-const LAYOUT: CutLayout = {
-    wholePose: {realistic: {rotation: [8, -14, 0]}, toy: {rotation: [0, -5, 0]}},
-    piecePose: {
-        realistic: {scale: 0.9, rotation: [52, 0, -4], position: [1.05, -1.5, 0]},
-        toy: {scale: 0.66, rotation: [57, 0, 8], position: [1.2, -1.1, 0]},
+const ARRANGEMENT: Arrangement = {
+    mainPose: {realistic: {rotation: [8, -14, 0]}, toy: {rotation: [0, -5, 0]}},
+    accessoryPoses: {
+        realistic: [{scale: 0.9, rotation: [52, 0, -4], position: [1.05, -1.5, 0]}],
+        toy: [{scale: 0.66, rotation: [57, 0, 8], position: [1.2, -1.1, 0]}],
     },
     face: {expression: 'joy', offset: [-0.06, -0.04], roll: 5},
 };
@@ -74,7 +74,7 @@ function createFlesh(style: Style): Flesh {
             return [
                 createSeedLayer(style, createSeed(style.resolveValues(SEED)), {
                     sites,
-                    turn: 70,
+                    maxYawDegrees: 70,
                     depth: 0.024,
                     tint: 0xf0c8a8,
                 }),
@@ -109,5 +109,5 @@ export default function buildGuava(style: Style): Mesh[] {
     };
     const leaf = transformMesh(createLeaf(style, style.resolveValues(LEAF)), LEAF_POSE);
     const whole = [createWhole(body), createAxialStem(style, STEM), leaf];
-    return poseWithPiece(style, {whole, piece: createCrosswiseHalf(style, body, createFlesh(style))}, LAYOUT);
+    return arrangePieces(style, ARRANGEMENT, whole, createCrosswiseHalf(style, body, createFlesh(style)));
 }

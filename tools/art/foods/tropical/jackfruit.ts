@@ -7,15 +7,15 @@ import {poseAccessory} from '../../geometry/pose';
 import {scatterPhyllotaxis} from '../../geometry/scatter';
 import {sampleSectors} from '../../geometry/sectors';
 import {transformMesh} from '../../geometry/transform';
+import {type Arrangement, arrangePieces} from '../../parts/arrangement';
 import {createAxialStem} from '../../parts/axialStem';
 import {type Body, createCrosswiseHalf, createWhole} from '../../parts/body';
 import type {FaceVertex, Flesh} from '../../parts/cutFace';
-import {type CutLayout, poseWithPiece} from '../../parts/cutLayout';
 import {getReliefWeight} from '../../parts/faceArea';
 import {createLeaf} from '../../parts/leaf';
-import {offsetNoise} from '../../parts/noiseOffset';
 import {getRindCoverage} from '../../parts/rind';
 import {createTubercleSampler} from '../../parts/tubercles';
+import {offsetNoise} from '../../parts/variation';
 import type {Style} from '../../style';
 
 const PALETTE = {
@@ -80,11 +80,11 @@ const BULB_POSES = {
     ],
 } as const;
 const FACE_AREA = {radii: [0.8, 0.55], centerZ: 0.25} as const;
-const LAYOUT: CutLayout = {
-    wholePose: {realistic: {rotation: [0, -66, -14]}, toy: {scale: [1, 1, 0.9], rotation: [0, -7, 0]}},
-    piecePose: {
-        realistic: {scale: 0.95, rotation: [56, 0, -14], position: [1.05, -1.95, 0]},
-        toy: {scale: 0.74, rotation: [58, 0, -8], position: [1.2, -1.3, 0]},
+const ARRANGEMENT: Arrangement = {
+    mainPose: {realistic: {rotation: [0, -66, -14]}, toy: {scale: [1, 1, 0.9], rotation: [0, -7, 0]}},
+    accessoryPoses: {
+        realistic: [{scale: 0.95, rotation: [56, 0, -14], position: [1.05, -1.95, 0]}],
+        toy: [{scale: 0.74, rotation: [58, 0, -8], position: [1.2, -1.3, 0]}],
     },
     face: {expression: 'smile', size: 1.08, roll: 7, blushColor: 0xff9078},
 };
@@ -204,5 +204,5 @@ export default function buildJackfruit(style: Style): Mesh[] {
     const bulbs = style
         .selectValue(BULB_POSES)
         .flatMap((pose, index) => poseAccessory([createBulb(offsetNoise(style, index))], pose));
-    return [...poseWithPiece(style, {whole, piece}, LAYOUT), ...bulbs];
+    return [...arrangePieces(style, ARRANGEMENT, whole, piece), ...bulbs];
 }

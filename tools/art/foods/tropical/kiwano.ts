@@ -6,9 +6,9 @@ import {createInstance, scatterEvenly} from '../../geometry/scatter';
 import {sampleSectors} from '../../geometry/sectors';
 import {createSiteSampler} from '../../geometry/sites';
 import {transformMesh} from '../../geometry/transform';
+import {type Arrangement, arrangePieces} from '../../parts/arrangement';
 import {type Body, createCrosswiseHalf, createWhole} from '../../parts/body';
 import type {Flesh} from '../../parts/cutFace';
-import {type CutLayout, poseWithPiece} from '../../parts/cutLayout';
 import {getReliefWeight} from '../../parts/faceArea';
 import {getRindCoverage} from '../../parts/rind';
 import {createSeed} from '../../parts/seed';
@@ -52,11 +52,11 @@ const SEED = {
 const SEED_LIFT = 0.037;
 const SECTION = {siteCount: {realistic: 240, toy: 64}, skinThickness: {realistic: 0.03, toy: 0.09}, loculeCount: 3};
 const FACE_AREA = {radii: [0.85, 0.6], centerZ: 0.25} as const;
-const LAYOUT: CutLayout = {
-    wholePose: {realistic: {rotation: [0, -86, -24]}, toy: {rotation: [0, -8, 0]}},
-    piecePose: {
-        realistic: {scale: 0.92, rotation: [50, 0, -6], position: [0.95, -2.55, 0]},
-        toy: {scale: 0.64, rotation: [56, 0, -6], position: [1.3, -1.4, 0]},
+const ARRANGEMENT: Arrangement = {
+    mainPose: {realistic: {rotation: [0, -86, -24]}, toy: {rotation: [0, -8, 0]}},
+    accessoryPoses: {
+        realistic: [{scale: 0.92, rotation: [50, 0, -6], position: [0.95, -2.55, 0]}],
+        toy: [{scale: 0.64, rotation: [56, 0, -6], position: [1.3, -1.4, 0]}],
     },
     face: {expression: 'surprise', offset: [-0.02, 0.04], roll: 8, blushColor: 0xff5848},
 };
@@ -115,7 +115,7 @@ function createFlesh(style: Style): Flesh {
         createDetails: face => {
             const sites = scatterEvenly(face, {count: siteCount}).filter(site => getJellyCoverage(site) === 1);
             const seed = transformMesh(createSeed(style.resolveValues(SEED)), {position: [0, 0, SEED_LIFT]});
-            const layer = {sites, turn: 25, depth: 0.02, tint: 0xa8c890};
+            const layer = {sites, maxYawDegrees: 25, depth: 0.02, tint: 0xa8c890};
             return [createSeed(style.resolveValues(SAC)), seed].map(template =>
                 createSeedLayer(style, template, layer),
             );
@@ -143,5 +143,5 @@ export default function buildKiwano(style: Style): Mesh[] {
     const lowerSites = sites.filter(({position}) => position.z < -0.16);
     const body = createBody(style, profile, sites);
     const piece = [...createCrosswiseHalf(style, body, createFlesh(style)), createHorns(style, lowerSites)];
-    return poseWithPiece(style, {whole: [createWhole(body), createHorns(style, sites)], piece}, LAYOUT);
+    return arrangePieces(style, ARRANGEMENT, [createWhole(body), createHorns(style, sites)], piece);
 }

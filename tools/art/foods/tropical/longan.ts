@@ -5,8 +5,8 @@ import {type Mesh, shadeMesh} from '../../geometry/mesh';
 import {createInstance} from '../../geometry/scatter';
 import {createPathCurve} from '../../geometry/sweep';
 import {transformMesh} from '../../geometry/transform';
+import {type Arrangement, arrangePieces} from '../../parts/arrangement';
 import {type Body, createWhole} from '../../parts/body';
-import {type CutLayout, poseWithPiece} from '../../parts/cutLayout';
 import {createLeaf} from '../../parts/leaf';
 import {type MottledSkin, createMottledSkinShader} from '../../parts/mottledSkin';
 import {createStem, createTwig} from '../../parts/stem';
@@ -54,11 +54,11 @@ const LEAF = {length: {realistic: 3, toy: 2.3}, width: 0.95, veinCount: 12, bend
 const LEAF_POSE = {rotation: [-55, -14, 180], position: [1.12, 0.98, 4.65]} as const;
 const INTERIOR: SoapberryInterior = {arilRadii: [0.93, 0.93, 0.36], shellColor: 0xb08446, liningColor: 0xe0cc9c};
 const SEED = {radii: [0.56, 0.52, 0.52], segmentCount: 120, color: 0x38140a, lift: 0.26} as const;
-const LAYOUT: CutLayout = {
-    wholePose: {realistic: {}, toy: {}},
-    piecePose: {
-        realistic: {scale: 1.08, rotation: [26, 10, 0], position: [1.95, -1.8, 0]},
-        toy: {scale: 0.92, rotation: [28, 10, 0], position: [2, -1.6, 0]},
+const ARRANGEMENT: Arrangement = {
+    mainPose: {realistic: {}, toy: {}},
+    accessoryPoses: {
+        realistic: [{scale: 1.08, rotation: [26, 10, 0], position: [1.95, -1.8, 0]}],
+        toy: [{scale: 0.92, rotation: [28, 10, 0], position: [2, -1.6, 0]}],
     },
     face: {expression: 'smile', size: 1.4},
 };
@@ -94,5 +94,5 @@ export default function buildLongan(style: Style): Mesh[] {
     };
     const seed = shadeMesh(createEllipsoid(SEED), 'polished', () => ({color: SEED.color, roughness: 0.2}));
     const piece = [...createPeeledSoapberry(style, body, INTERIOR), transformMesh(seed, {position: [0, 0, SEED.lift]})];
-    return poseWithPiece(style, {whole: createCluster(style, createWhole(body)), piece}, LAYOUT);
+    return arrangePieces(style, ARRANGEMENT, createCluster(style, createWhole(body)), piece);
 }

@@ -6,9 +6,9 @@ import type {Mesh} from '../../geometry/mesh';
 import {poseGroup} from '../../geometry/pose';
 import {scatterEvenly} from '../../geometry/scatter';
 import {transformMesh} from '../../geometry/transform';
+import {type Arrangement, arrangePieces} from '../../parts/arrangement';
 import {createAxialStem} from '../../parts/axialStem';
 import {type Body, createWhole} from '../../parts/body';
-import {type CutLayout, poseWithPiece} from '../../parts/cutLayout';
 import {getReliefWeight} from '../../parts/faceArea';
 import {createLeaf} from '../../parts/leaf';
 import {createTubercleSampler} from '../../parts/tubercles';
@@ -44,11 +44,11 @@ const BACK_FRUIT_POSE = {
     realistic: {scale: 0.94, rotation: [-20, -40, 180], position: [1.9, 0.55, 0]},
     toy: {scale: 0.7, rotation: [0, -20, 180], position: [1.6, 0.8, 0]},
 } as const;
-const LAYOUT: CutLayout = {
-    wholePose: {realistic: {rotation: [6, -16, 0]}, toy: {rotation: [0, -6, 0]}},
-    piecePose: {
-        realistic: {scale: 0.92, rotation: [-14, -14, 180], position: [1.1, -1.8, 0]},
-        toy: {scale: 0.58, rotation: [-10, -12, 180], position: [1.2, -1.1, 0]},
+const ARRANGEMENT: Arrangement = {
+    mainPose: {realistic: {rotation: [6, -16, 0]}, toy: {rotation: [0, -6, 0]}},
+    accessoryPoses: {
+        realistic: [{scale: 0.92, rotation: [-14, -14, 180], position: [1.1, -1.8, 0]}],
+        toy: [{scale: 0.58, rotation: [-10, -12, 180], position: [1.2, -1.1, 0]}],
     },
     face: {expression: 'cat', offset: [-0.02, 0], roll: 6, blushColor: 0xffb0b0},
 };
@@ -88,7 +88,7 @@ export default function buildLychee(style: Style): Mesh[] {
     const fruit = [createWhole(body), createAxialStem(style, STEM)];
     const leaf = transformMesh(createLeaf(style, style.resolveValues(LEAF)), LEAF_POSE);
     return [
-        ...poseWithPiece(style, {whole: [...fruit, leaf], piece: createPeeledSoapberry(style, body, INTERIOR)}, LAYOUT),
+        ...arrangePieces(style, ARRANGEMENT, [...fruit, leaf], createPeeledSoapberry(style, body, INTERIOR)),
         ...poseGroup(fruit, style.selectValue(BACK_FRUIT_POSE)),
     ];
 }

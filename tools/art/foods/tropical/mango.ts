@@ -5,7 +5,7 @@ import {evaluateGaussian, smoothstep, vec3} from '../../geometry/math';
 import {type Mesh, mergeMeshes, shadeMesh} from '../../geometry/mesh';
 import {warpPosition} from '../../geometry/noise';
 import {deformMesh, transformMesh} from '../../geometry/transform';
-import {type CutLayout, poseWithPiece} from '../../parts/cutLayout';
+import {type Arrangement, arrangePieces} from '../../parts/arrangement';
 import {createLeaf} from '../../parts/leaf';
 import {createStem} from '../../parts/stem';
 import type {Style} from '../../style';
@@ -52,11 +52,11 @@ const CUBES = {
     height: {realistic: 0.62, toy: 0.54},
     fill: {realistic: 0.95, toy: 0.93},
 };
-const LAYOUT: CutLayout = {
-    wholePose: {realistic: {rotation: [-6, 34, 0]}, toy: {rotation: [0, 14, 0]}},
-    piecePose: {
-        realistic: {scale: 0.98, rotation: [20, 0, 20], position: [0.75, -1.75, 0]},
-        toy: {scale: 0.58, rotation: [34, 0, 20], position: [1.05, -1.05, 0]},
+const ARRANGEMENT: Arrangement = {
+    mainPose: {realistic: {rotation: [-6, 34, 0]}, toy: {rotation: [0, 14, 0]}},
+    accessoryPoses: {
+        realistic: [{scale: 0.98, rotation: [20, 0, 20], position: [0.75, -1.75, 0]}],
+        toy: [{scale: 0.58, rotation: [34, 0, 20], position: [1.05, -1.05, 0]}],
     },
     face: {expression: 'joy', offset: [0.08, 0.08], roll: -6, blushColor: 0xff5440},
 };
@@ -155,5 +155,5 @@ function createCheek(style: Style): Mesh[] {
 export default function buildMango(style: Style): Mesh[] {
     const stem = createStem(style, style.resolveValues(STEM));
     const leaf = transformMesh(createLeaf(style, style.resolveValues(LEAF)), style.selectValue(LEAF_POSE));
-    return poseWithPiece(style, {whole: [createFruit(style), stem, leaf], piece: createCheek(style)}, LAYOUT);
+    return arrangePieces(style, ARRANGEMENT, [createFruit(style), stem, leaf], createCheek(style));
 }

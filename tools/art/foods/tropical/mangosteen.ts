@@ -5,10 +5,10 @@ import {type Mesh, mergeMeshes, shadeMesh} from '../../geometry/mesh';
 import {getStreakPosition} from '../../geometry/noise';
 import {sampleSectors} from '../../geometry/sectors';
 import {deformMesh, transformMesh} from '../../geometry/transform';
+import {type Arrangement, arrangePieces} from '../../parts/arrangement';
 import {createAxialStem} from '../../parts/axialStem';
 import {type Body, createCrosswiseHalf, createWhole} from '../../parts/body';
 import type {Flesh} from '../../parts/cutFace';
-import {type CutLayout, poseWithPiece} from '../../parts/cutLayout';
 import {type MottledSkin, createMottledSkinShader} from '../../parts/mottledSkin';
 import {getRindCoverage} from '../../parts/rind';
 import {GREEN_STEM} from '../../parts/stem';
@@ -42,11 +42,11 @@ const STEM = {
     lean: 0.25,
     palette: {base: 0x70842a, tip: 0x747c2c, cut: 0x8a6a3c},
 };
-const LAYOUT: CutLayout = {
-    wholePose: {realistic: {rotation: [-3, -12, 0]}, toy: {rotation: [8, -6, 0]}},
-    piecePose: {
-        realistic: {scale: 0.95, rotation: [30, 4, 0], position: [1.1, -1.6, 0]},
-        toy: {scale: 0.68, rotation: [36, 4, 0], position: [1.22, -1.15, 0]},
+const ARRANGEMENT: Arrangement = {
+    mainPose: {realistic: {rotation: [-3, -12, 0]}, toy: {rotation: [8, -6, 0]}},
+    accessoryPoses: {
+        realistic: [{scale: 0.95, rotation: [30, 4, 0], position: [1.1, -1.6, 0]}],
+        toy: [{scale: 0.68, rotation: [36, 4, 0], position: [1.22, -1.15, 0]}],
     },
     face: {expression: 'laugh', offset: [-0.05, -0.08], roll: 6},
 };
@@ -122,5 +122,5 @@ export default function buildMangosteen(style: Style): Mesh[] {
         shadeSkin: createMottledSkinShader(style, SKIN),
     };
     const whole = [createWhole(body), createCap(style), createAxialStem(style, STEM)];
-    return poseWithPiece(style, {whole, piece: createCrosswiseHalf(style, body, createRind(style))}, LAYOUT);
+    return arrangePieces(style, ARRANGEMENT, whole, createCrosswiseHalf(style, body, createRind(style)));
 }

@@ -3,10 +3,10 @@ import {TAU, clamp, smoothstep} from '../../geometry/math';
 import type {Mesh, Vertex} from '../../geometry/mesh';
 import {getStreakPosition} from '../../geometry/noise';
 import {scatterEvenly} from '../../geometry/scatter';
+import {type Arrangement, arrangePieces} from '../../parts/arrangement';
 import {createAxialStem} from '../../parts/axialStem';
 import {type Body, createLengthwiseHalf, createWhole} from '../../parts/body';
 import type {Flesh} from '../../parts/cutFace';
-import {type CutLayout, poseWithPiece} from '../../parts/cutLayout';
 import {type MottledSkin, createMottledSkinShader} from '../../parts/mottledSkin';
 import {getRindCoverage} from '../../parts/rind';
 import {createSeed} from '../../parts/seed';
@@ -47,11 +47,11 @@ const CAVITY = {halfWidth: 0.47, halfLength: 1.2, centerY: -0.12, depth: {realis
 const SEED = {radii: {realistic: [0.056, 0.068, 0.07], toy: [0.1, 0.11, 0.1]}, color: 0x30281e, taper: 0.1} as const;
 const FACE_SITE_COUNT = {realistic: 560, toy: 170};
 const STEM = {baseZ: 1.74, length: 0.22, radius: 0.085};
-const LAYOUT: CutLayout = {
-    wholePose: {realistic: {rotation: [0, 52, 24]}, toy: {scale: [1.08, 1, 0.84], rotation: [0, -7, 0]}},
-    piecePose: {
-        realistic: {scale: 0.96, rotation: [42, 30, -22], position: [0.95, -1.6, 0]},
-        toy: {scale: [0.76, 0.64, 0.7], rotation: [60, 10, -4], position: [1.42, -1, 0]},
+const ARRANGEMENT: Arrangement = {
+    mainPose: {realistic: {rotation: [0, 52, 24]}, toy: {scale: [1.08, 1, 0.84], rotation: [0, -7, 0]}},
+    accessoryPoses: {
+        realistic: [{scale: 0.96, rotation: [42, 30, -22], position: [0.95, -1.6, 0]}],
+        toy: [{scale: [0.76, 0.64, 0.7], rotation: [60, 10, -4], position: [1.42, -1, 0]}],
     },
     face: {expression: 'calm', offset: [-0.02, -0.2], roll: 7, blushColor: 0xff6a50},
 };
@@ -71,7 +71,7 @@ function createFlesh(style: Style): Flesh {
             const faceSites = scatterEvenly(face, {count: style.selectValue(FACE_SITE_COUNT)});
             const sites = faceSites.filter(site => getCavityRadius(site) < 0.92);
             const seed = createSeed(style.resolveValues(SEED));
-            return [createSeedLayer(style, seed, {sites, turn: 180, depth: 0.04, tint: 0x707070})];
+            return [createSeedLayer(style, seed, {sites, maxYawDegrees: 180, depth: 0.04, tint: 0x707070})];
         },
         shadeFace: vertex => {
             const {position, u, v, depth} = vertex;
@@ -102,5 +102,5 @@ export default function buildPapaya(style: Style): Mesh[] {
         shadeSkin: createMottledSkinShader(style, SKIN),
     };
     const whole = [createWhole(body), createAxialStem(style, STEM)];
-    return poseWithPiece(style, {whole, piece: createLengthwiseHalf(style, body, createFlesh(style))}, LAYOUT);
+    return arrangePieces(style, ARRANGEMENT, whole, createLengthwiseHalf(style, body, createFlesh(style)));
 }

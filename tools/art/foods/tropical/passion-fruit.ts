@@ -4,10 +4,10 @@ import {smoothstep} from '../../geometry/math';
 import type {Mesh} from '../../geometry/mesh';
 import {scatterEvenly} from '../../geometry/scatter';
 import {transformMesh} from '../../geometry/transform';
+import {type Arrangement, arrangePieces} from '../../parts/arrangement';
 import {createAxialStem} from '../../parts/axialStem';
 import {type Body, createCrosswiseHalf, createWhole} from '../../parts/body';
 import type {Flesh} from '../../parts/cutFace';
-import {type CutLayout, poseWithPiece} from '../../parts/cutLayout';
 import {type MottledSkin, createMottledSkinShader} from '../../parts/mottledSkin';
 import {getRindCoverage} from '../../parts/rind';
 import {createSeed} from '../../parts/seed';
@@ -49,11 +49,11 @@ const STEM = {
     lean: -0.4,
     toyPalette: GREEN_STEM.toyPalette,
 };
-const LAYOUT: CutLayout = {
-    wholePose: {realistic: {rotation: [14, -22, 0]}, toy: {rotation: [0, -6, 0]}},
-    piecePose: {
-        realistic: {scale: 0.95, rotation: [44, 0, -8], position: [1.05, -1.55, 0]},
-        toy: {scale: 0.68, rotation: [54, 0, 6], position: [1.16, -1.05, 0]},
+const ARRANGEMENT: Arrangement = {
+    mainPose: {realistic: {rotation: [14, -22, 0]}, toy: {rotation: [0, -6, 0]}},
+    accessoryPoses: {
+        realistic: [{scale: 0.95, rotation: [44, 0, -8], position: [1.05, -1.55, 0]}],
+        toy: [{scale: 0.68, rotation: [54, 0, 6], position: [1.16, -1.05, 0]}],
     },
     face: {expression: 'wink', offset: [-0.06, 0.1], roll: 6},
 };
@@ -62,7 +62,7 @@ function createPulp(style: Style, face: Mesh): Mesh[] {
     const faceSites = scatterEvenly(face, {count: style.selectValue(SECTION.siteCount)});
     const layer = {
         sites: faceSites.filter(({v}) => v < SECTION.pulpRatio - 0.08),
-        turn: 70,
+        maxYawDegrees: 70,
         depth: 0.03,
         tint: 0xf0d090,
     };
@@ -102,5 +102,5 @@ export default function buildPassionFruit(style: Style): Mesh[] {
         shadeSkin: createMottledSkinShader(style, SKIN),
     };
     const whole = [createWhole(body), createAxialStem(style, STEM)];
-    return poseWithPiece(style, {whole, piece: createCrosswiseHalf(style, body, createFlesh(style))}, LAYOUT);
+    return arrangePieces(style, ARRANGEMENT, whole, createCrosswiseHalf(style, body, createFlesh(style)));
 }

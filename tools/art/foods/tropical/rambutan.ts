@@ -6,8 +6,8 @@ import {type Mesh, type Vertex, mergeMeshes, shadeMesh} from '../../geometry/mes
 import {createInstance, scatterEvenly} from '../../geometry/scatter';
 import {createSweep} from '../../geometry/sweep';
 import {deformMesh, transformMesh} from '../../geometry/transform';
+import {type Arrangement, arrangePieces} from '../../parts/arrangement';
 import {type Body, createWhole} from '../../parts/body';
-import {type CutLayout, poseWithPiece} from '../../parts/cutLayout';
 import {getReliefWeight} from '../../parts/faceArea';
 import {type MottledSkin, createMottledSkinShader} from '../../parts/mottledSkin';
 import type {Style} from '../../style';
@@ -53,11 +53,11 @@ const SPINES = {count: {realistic: 420, toy: 110}, scale: {realistic: 1, toy: 0.
 const FLOOR_DISTANCE = 1.28;
 const INTERIOR: SoapberryInterior = {arilRadii: [0.84, 0.84, 1], shellColor: 0xc02a2c, liningColor: 0xecd8a8};
 const FACE_AREA = {radii: [0.8, 0.58], centerZ: 0.14} as const;
-const LAYOUT: CutLayout = {
-    wholePose: {realistic: {rotation: [0, 0, 20]}, toy: {rotation: [0, -4, 0]}},
-    piecePose: {
-        realistic: {scale: 0.92, rotation: [16, 10, 0], position: [1.6, -2.15, 0]},
-        toy: {scale: 0.6, rotation: [14, 8, 0], position: [1.4, -1.3, 0]},
+const ARRANGEMENT: Arrangement = {
+    mainPose: {realistic: {rotation: [0, 0, 20]}, toy: {rotation: [0, -4, 0]}},
+    accessoryPoses: {
+        realistic: [{scale: 0.92, rotation: [16, 10, 0], position: [1.6, -2.15, 0]}],
+        toy: [{scale: 0.6, rotation: [14, 8, 0], position: [1.4, -1.3, 0]}],
     },
     face: {expression: 'laugh', offset: [0, -0.02], roll: 4, blushColor: 0xffa0a0},
 };
@@ -100,5 +100,5 @@ export default function buildRambutan(style: Style): Mesh[] {
     const wholeSites = sites.filter(({position}) => getReliefWeight(style, position, FACE_AREA) > 0.5);
     const lowerSites = sites.filter(({v}) => v < 0.46);
     const piece = [...createPeeledSoapberry(style, body, INTERIOR), createSpines(style, lowerSites)];
-    return poseWithPiece(style, {whole: [fruit, createSpines(style, wholeSites)], piece}, LAYOUT);
+    return arrangePieces(style, ARRANGEMENT, [fruit, createSpines(style, wholeSites)], piece);
 }

@@ -30,9 +30,9 @@ const SEED_RING_RADIUS = 0.24;
 const SLICE_THICKNESS = 0.26;
 const STEM = {baseZ: {realistic: 1.64, toy: 1.34}, length: 0.26, radius: {realistic: 0.03, toy: 0.07}};
 /** The realistic fruit rests on two ridges; the toy turns a valley toward the camera for its face. */
-const WHOLE_TURN = {realistic: {rotation: [0, 0, 3]}, toy: {rotation: [0, 0, 18]}} as const;
+const WHOLE_ROLL = {realistic: {rotation: [0, 0, 3]}, toy: {rotation: [0, 0, 18]}} as const;
 /** Turns a ridge upward. */
-const SLICE_TURN = {rotation: [0, 0, 18]} as const;
+const SLICE_ROLL = {rotation: [0, 0, 18]} as const;
 const WHOLE_POSE = {realistic: {rotation: [0, -84, 40]}, toy: {rotation: [-8, -8, 0]}} as const;
 const SLICE_POSE = {
     realistic: {scale: 0.95, rotation: [52, 0, -8], position: [0.8, -1.3, 0]},
@@ -93,7 +93,7 @@ function createFlesh(style: Style): Flesh {
     }));
     return {
         createDetails: () => [
-            createSeedLayer(style, createSeed(style.resolveValues(SEED)), {sites, turn: 10, depth: 0.014}),
+            createSeedLayer(style, createSeed(style.resolveValues(SEED)), {sites, maxYawDegrees: 10, depth: 0.014}),
         ],
         shadeFace: ({position, u, depth}) => {
             const grain = style.sampleNoise(position, {frequency: 11, octaves: 4});
@@ -135,12 +135,12 @@ export default function buildStarFruit(style: Style): Mesh[] {
     const body = createBody(style);
     const whole = transformGroup(
         warpRidges(style, [createWhole(body), createAxialStem(style, STEM)]),
-        style.selectValue(WHOLE_TURN),
+        style.selectValue(WHOLE_ROLL),
     );
     const slice = createSlice(style, body, {...createFlesh(style), thickness: SLICE_THICKNESS});
     // The slice forms the silhouette, because the outline of the whole fruit is a plain oval.
     return [
         ...addToyFace(style, poseAccessory(whole, style.selectValue(WHOLE_POSE)), FACE),
-        ...poseGroup(transformGroup(warpRidges(style, slice), SLICE_TURN), style.selectValue(SLICE_POSE)),
+        ...poseGroup(transformGroup(warpRidges(style, slice), SLICE_ROLL), style.selectValue(SLICE_POSE)),
     ];
 }

@@ -6,10 +6,10 @@ import {warpPosition} from '../../geometry/noise';
 import {scatterPhyllotaxis} from '../../geometry/scatter';
 import {sampleSectors} from '../../geometry/sectors';
 import {transformMesh} from '../../geometry/transform';
+import {type Arrangement, arrangePieces} from '../../parts/arrangement';
 import {createAxialStem} from '../../parts/axialStem';
 import {type Body, createLengthwiseHalf, createWhole} from '../../parts/body';
 import type {Flesh} from '../../parts/cutFace';
-import {type CutLayout, poseWithPiece} from '../../parts/cutLayout';
 import {getReliefWeight} from '../../parts/faceArea';
 import {createLeaf} from '../../parts/leaf';
 import {getRindCoverage} from '../../parts/rind';
@@ -43,11 +43,11 @@ const STEM = {baseZ: 0.78, length: 0.62, radius: 0.07, lean: -0.2};
 const LEAF = {length: {realistic: 1.4, toy: 1}, width: 0.48, veinCount: 9};
 const LEAF_POSE = {rotation: [52, -14, 6], position: [-0.06, 0, 1.25]} as const;
 const FACE_AREA = {radii: [0.68, 0.42], centerZ: 0.14} as const;
-const LAYOUT: CutLayout = {
-    wholePose: {realistic: {rotation: [8, -14, 0]}, toy: {rotation: [0, -5, 0]}},
-    piecePose: {
-        realistic: {scale: 0.76, rotation: [50, 10, -8], position: [1.25, -1.5, 0]},
-        toy: {scale: 0.56, rotation: [58, 8, 0], position: [1.3, -1.15, 0]},
+const ARRANGEMENT: Arrangement = {
+    mainPose: {realistic: {rotation: [8, -14, 0]}, toy: {rotation: [0, -5, 0]}},
+    accessoryPoses: {
+        realistic: [{scale: 0.76, rotation: [50, 10, -8], position: [1.25, -1.5, 0]}],
+        toy: [{scale: 0.56, rotation: [58, 8, 0], position: [1.3, -1.15, 0]}],
     },
     face: {expression: 'cat', offset: [0, -0.04], roll: 5},
 };
@@ -99,7 +99,7 @@ function createFlesh(style: Style): Flesh {
                     position: findNearestPosition(face, vec3(Math.cos(angle), Math.sin(angle)).multiplyScalar(0.48)),
                 };
             });
-            return [createSeedLayer(style, createSeed(SEED), {sites, turn: 12, depth: 0.025})];
+            return [createSeedLayer(style, createSeed(SEED), {sites, maxYawDegrees: 12, depth: 0.025})];
         },
         shadeFace: ({position, depth}) => {
             const grain = style.sampleNoise(position, {frequency: 4, octaves: 5});
@@ -125,5 +125,5 @@ export default function buildSugarApple(style: Style): Mesh[] {
     const body = createBody(style);
     const leaf = transformMesh(createLeaf(style, style.resolveValues(LEAF)), LEAF_POSE);
     const whole = [createWhole(body), createAxialStem(style, STEM), leaf];
-    return poseWithPiece(style, {whole, piece: createLengthwiseHalf(style, body, createFlesh(style))}, LAYOUT);
+    return arrangePieces(style, ARRANGEMENT, whole, createLengthwiseHalf(style, body, createFlesh(style)));
 }

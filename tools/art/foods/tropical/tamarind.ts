@@ -36,8 +36,8 @@ const SHAPE = {
     radius: {realistic: 0.39, toy: 0.55},
     capLength: {realistic: 0.08, toy: 0.13},
 };
-const SHELL = {radiusRatio: 1, waistDepth: {realistic: 0.15, toy: 0.17}};
-const PULP = {radiusRatio: 0.76, waistDepth: {realistic: 0.15, toy: 0.32}};
+const SHELL = {radiusRatio: 1, constrictionDepth: {realistic: 0.15, toy: 0.17}};
+const PULP = {radiusRatio: 0.76, constrictionDepth: {realistic: 0.15, toy: 0.32}};
 const FIBER_TURNS = {realistic: [0.02, 0.2, 0.62, 0.84], toy: []};
 const FIBER_POINT_COUNT = 24;
 const STEM = {
@@ -71,15 +71,16 @@ const LEAF_POSES = {
 const FACE = {expression: 'smile', offset: [-0.38, 0.05], size: 0.74} as const;
 
 /** Returns 1 between two seeds and 0 over a seed. */
-function getWaist(style: Style, {seedCount}: Pod, v: number): number {
+function getConstriction(style: Style, {seedCount}: Pod, v: number): number {
     const phase = v * seedCount + 0.2 * style.sampleNoise(vec3(v, seedCount), {frequency: 2.5});
     return Math.cos(phase * Math.PI) ** 4 * smoothstep(0.04, 0.14, Math.min(v, 1 - v));
 }
 
 function createPodSurface(style: Style, pod: Pod, layer: typeof SHELL): Mesh {
     const {radius, capLength} = style.resolveValues(SHAPE);
-    const {radiusRatio, waistDepth} = style.resolveValues(layer);
-    const getSectionScale = (_u: number, v: number): number => radiusRatio - waistDepth * getWaist(style, pod, v);
+    const {radiusRatio, constrictionDepth} = style.resolveValues(layer);
+    const getSectionScale = (_u: number, v: number): number =>
+        radiusRatio - constrictionDepth * getConstriction(style, pod, v);
     return createSweep({path: PATH, radius, capLength, getSectionScale, resolution: [200, 560]});
 }
 
@@ -104,7 +105,7 @@ function createShell(style: Style, pod: Pod): Mesh {
                 [palette.lightShell, 0.7 * patch + 0.25 * grain],
                 [
                     palette.darkShell,
-                    0.35 * (getWaist(style, pod, v) + seam - patch) +
+                    0.35 * (getConstriction(style, pod, v) + seam - patch) +
                         0.7 * style.sampleSpots(position, {frequency: 12, radius: 0.22}),
                 ],
                 [palette.lining, smoothstep(-0.004, 0, crackDistance)],
@@ -121,7 +122,10 @@ function createPulp(style: Style, pod: Pod): Mesh {
     return shadeMesh(createPodSurface(style, pod, PULP), 'wet', ({position, v}) => {
         const wrinkle = style.sampleNoise(position, {frequency: 5, octaves: 3});
         return {
-            color: blendColors(palette.pulp, [palette.darkPulp, 0.2 + 0.5 * getWaist(style, pod, v) - 0.5 * wrinkle]),
+            color: blendColors(palette.pulp, [
+                palette.darkPulp,
+                0.2 + 0.5 * getConstriction(style, pod, v) - 0.5 * wrinkle,
+            ]),
             roughness: 0.28,
             height: 0.012 * wrinkle,
         };
@@ -130,7 +134,7 @@ function createPulp(style: Style, pod: Pod): Mesh {
 
 function createFibers(style: Style, pod: Pod): Mesh[] {
     const radius = style.selectValue(SHAPE.radius);
-    const {radiusRatio, waistDepth} = style.resolveValues(PULP);
+    const {radiusRatio, constrictionDepth} = style.resolveValues(PULP);
     const curve = createPathCurve(PATH);
     return style.selectValue(FIBER_TURNS).map(turns => {
         const path = Array.from({length: FIBER_POINT_COUNT}, (_, index): Tuple3 => {
@@ -138,7 +142,7 @@ function createFibers(style: Style, pod: Pod): Mesh[] {
             const angle = turns * TAU + 0.3 * style.sampleNoise(vec3(v, turns * 9), {frequency: 4});
             const distance =
                 radius *
-                (radiusRatio + 0.04 - 0.5 * waistDepth * getWaist(style, pod, v)) *
+                (radiusRatio + 0.04 - 0.5 * constrictionDepth * getConstriction(style, pod, v)) *
                 Math.sqrt(smoothstep(1.01, 0.93, v));
             return vec3(0, -distance).applyAxisAngle(curve.getTangent(v), angle).add(curve.getPoint(v)).toArray();
         });

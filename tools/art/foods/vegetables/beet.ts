@@ -1,14 +1,14 @@
-import {createCrinkledBlade, createFoliage} from '../../builders/rootFoliage';
+import {createCrinkledBlade} from '../../builders/crinkledBlade';
+import {createFoliage} from '../../builders/rootFoliage';
 import {createTaproot, createTaprootBody} from '../../builders/taproot';
 import {blendColors} from '../../geometry/color';
 import {TAU, smoothstep, vec3} from '../../geometry/math';
 import type {Mesh} from '../../geometry/mesh';
 import {getStreakPosition} from '../../geometry/noise';
-import {poseAccessory, poseGroup} from '../../geometry/pose';
+import {type Arrangement, arrangePieces} from '../../parts/arrangement';
 import {createSlice} from '../../parts/body';
 import type {Flesh} from '../../parts/cutFace';
-import {distortGroup} from '../../parts/distortion';
-import {addToyFace} from '../../parts/toyFace';
+import {distortGroup} from '../../parts/variation';
 import type {Style} from '../../style';
 
 const SKIN_COLOR = {realistic: 0x5c1a2c, toy: 0x981844};
@@ -111,12 +111,14 @@ const LEAF_SCARS = {
 const DISTORTION = {frequency: 0.75, octaves: 3, amplitude: 0.035};
 const SLICE = {level: 0.62, thickness: {realistic: 0.95, toy: 0.22}};
 const SLICE_DISTORTION = {frequency: 0.55, amplitude: 0.05};
-const WHOLE_POSE = {realistic: {rotation: [-18, 56, 0]}, toy: {rotation: [0, 8, 0]}} as const;
-const SLICE_POSE = {
-    realistic: {scale: 0.92, rotation: [41, 0, -5], position: [1.45, -1.3, 0]},
-    toy: {scale: 0.68, rotation: [64, 0, 8], position: [1.25, -0.9, 0]},
-} as const;
-const FACE = {expression: 'laugh', offset: [-0.04, 0.24], size: 1.05, roll: -6, blushColor: 0xff6c98} as const;
+const ARRANGEMENT: Arrangement = {
+    mainPose: {realistic: {rotation: [-18, 56, 0]}, toy: {rotation: [0, 8, 0]}},
+    accessoryPoses: {
+        realistic: [{scale: 0.92, rotation: [41, 0, -5], position: [1.45, -1.3, 0]}],
+        toy: [{scale: 0.68, rotation: [64, 0, 8], position: [1.25, -0.9, 0]}],
+    },
+    face: {expression: 'laugh', offset: [-0.04, 0.24], size: 1.05, roll: -6, blushColor: 0xff6c98},
+};
 
 function createFlesh(style: Style): Flesh {
     const palette = style.resolveValues(FLESH_PALETTE);
@@ -156,8 +158,5 @@ export default function buildBeet(style: Style): Mesh[] {
         ...createFlesh(style),
         ...style.resolveValues(SLICE),
     });
-    return [
-        ...addToyFace(style, poseGroup(whole, style.selectValue(WHOLE_POSE)), FACE),
-        ...poseAccessory(distortGroup(style, slice, SLICE_DISTORTION), style.selectValue(SLICE_POSE)),
-    ];
+    return arrangePieces(style, ARRANGEMENT, whole, distortGroup(style, slice, SLICE_DISTORTION));
 }

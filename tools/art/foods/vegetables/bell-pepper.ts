@@ -4,10 +4,9 @@ import {createLatheSurface} from '../../geometry/lathe';
 import {TAU, clamp, evaluateGaussian, fract, smoothstep, vec3} from '../../geometry/math';
 import {type Mesh, shadeMesh} from '../../geometry/mesh';
 import {getStreakPosition, warpPosition} from '../../geometry/noise';
-import {poseAccessory, poseGroup} from '../../geometry/pose';
+import {type Arrangement, arrangePieces} from '../../parts/arrangement';
 import {createWhole} from '../../parts/body';
 import {GREEN_STEM, createStem} from '../../parts/stem';
-import {addToyFace} from '../../parts/toyFace';
 import type {Style, Styled} from '../../style';
 
 type PepperPalette = Record<'skin' | 'shade', Styled<number>>;
@@ -60,12 +59,14 @@ const STEM = {
     ],
     radius: {realistic: 0.088, toy: 0.115},
 } as const;
-const RED_POSE = {realistic: {rotation: [8, -5, -14]}, toy: {scale: [1.08, 1, 0.95]}} as const;
-const GREEN_POSE = {
-    realistic: {scale: 0.95, rotation: [4, 8, 40], position: [1.42, 1.25, 0]},
-    toy: {scale: 0.8, rotation: [0, 8, 0], position: [1.42, 0.95, 0]},
-} as const;
-const FACE = {expression: 'wink', size: 0.9, offset: [0, -0.02], blushColor: 0xff9a9a} as const;
+const ARRANGEMENT: Arrangement = {
+    mainPose: {realistic: {rotation: [8, -5, -14]}, toy: {scale: [1.08, 1, 0.95]}},
+    accessoryPoses: {
+        realistic: [{scale: 0.95, rotation: [4, 8, 40], position: [1.42, 1.25, 0]}],
+        toy: [{scale: 0.8, rotation: [0, 8, 0], position: [1.42, 0.95, 0]}],
+    },
+    face: {expression: 'wink', size: 0.9, offset: [0, -0.02], blushColor: 0xff9a9a},
+};
 
 /** Returns 1 in a full crease and 0 on the crest of a lobe. */
 function getCreaseDepth(style: Style, u: number): number {
@@ -116,8 +117,5 @@ function createPepper(style: Style, palette: PepperPalette): Mesh[] {
 }
 
 export default function buildBellPepper(style: Style): Mesh[] {
-    return [
-        ...addToyFace(style, poseGroup(createPepper(style, RED_PALETTE), style.selectValue(RED_POSE)), FACE),
-        ...poseAccessory(createPepper(style, GREEN_PALETTE), style.selectValue(GREEN_POSE)),
-    ];
+    return arrangePieces(style, ARRANGEMENT, createPepper(style, RED_PALETTE), createPepper(style, GREEN_PALETTE));
 }

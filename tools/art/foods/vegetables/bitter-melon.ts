@@ -4,15 +4,14 @@ import {createLathe} from '../../geometry/lathe';
 import {evaluateGaussian, mix, smoothstep, vec3} from '../../geometry/math';
 import type {Mesh} from '../../geometry/mesh';
 import {getStreakPosition} from '../../geometry/noise';
-import {poseAccessory, poseGroup} from '../../geometry/pose';
 import {scatterEvenly} from '../../geometry/scatter';
 import {sampleSectors} from '../../geometry/sectors';
 import {createSiteSampler} from '../../geometry/sites';
 import {deformMesh} from '../../geometry/transform';
+import {type Arrangement, arrangePieces} from '../../parts/arrangement';
 import {type Body, createSlice, createWhole} from '../../parts/body';
 import {getReliefWeight} from '../../parts/faceArea';
 import {GREEN_STEM, createStem} from '../../parts/stem';
-import {addToyFace} from '../../parts/toyFace';
 import type {Style} from '../../style';
 
 const PALETTE = {
@@ -66,12 +65,14 @@ const STEM = {
 const SCALLOPS = {count: {realistic: 15, toy: 11}, irregularity: {realistic: 0.25, toy: 0}};
 const SLICE = {level: 0.54, thickness: 0.18, hollow: 0.5};
 const BEND = {curvature: -0.13};
-const WHOLE_POSE = {realistic: {rotation: [0, 58, 22]}, toy: {rotation: [0, 24, 0]}} as const;
-const SLICE_POSE = {
-    realistic: {scale: 1.1, rotation: [52, 0, -8], position: [1.1, -1.05, 0]},
-    toy: {scale: 0.8, rotation: [62, 0, 4], position: [1.15, -0.9, 0]},
-} as const;
-const FACE = {expression: 'wink', offset: [0.17, 0.03], size: 0.85, roll: -16} as const;
+const ARRANGEMENT: Arrangement = {
+    mainPose: {realistic: {rotation: [0, 58, 22]}, toy: {rotation: [0, 24, 0]}},
+    accessoryPoses: {
+        realistic: [{scale: 1.1, rotation: [52, 0, -8], position: [1.1, -1.05, 0]}],
+        toy: [{scale: 0.8, rotation: [62, 0, 4], position: [1.15, -0.9, 0]}],
+    },
+    face: {expression: 'wink', offset: [0.17, 0.03], size: 0.85, roll: -16},
+};
 const FACE_AREA = {radii: [0.6, 0.46], centerZ: 0.32} as const;
 
 function createFruit(style: Style): Mesh {
@@ -142,8 +143,5 @@ function createRing(style: Style): Mesh[] {
 
 export default function buildBitterMelon(style: Style): Mesh[] {
     const whole = [createFruit(style), createStem(style, style.resolveValues(STEM))].map(mesh => bendAxis(mesh, BEND));
-    return [
-        ...addToyFace(style, poseGroup(whole, style.selectValue(WHOLE_POSE)), FACE),
-        ...poseAccessory(createRing(style), style.selectValue(SLICE_POSE)),
-    ];
+    return arrangePieces(style, ARRANGEMENT, whole, createRing(style));
 }

@@ -73,28 +73,31 @@ const BLADE_SPINE = [
 ] as const;
 /** `lean` tilts a leaf outward about the base, in degrees. The first leaf carries the toy's face. */
 const LEAVES = [
-    {azimuth: -4, girth: 1.12, height: 0.88, lean: 4},
-    {azimuth: 80, girth: 0.96, height: 0.96, lean: 4},
-    {azimuth: -84, girth: 0.96, height: 0.98, lean: 4},
-    {azimuth: 150, girth: 0.95, height: 1.06, lean: 4},
-    {azimuth: -145, girth: 0.9, height: 1.08, lean: 4},
-    {azimuth: 38, girth: 0.8, height: 1.08, lean: 1},
-    {azimuth: -42, girth: 0.78, height: 1.12, lean: 1},
+    {azimuth: -4, radialScale: 1.12, height: 0.88, lean: 4},
+    {azimuth: 80, radialScale: 0.96, height: 0.96, lean: 4},
+    {azimuth: -84, radialScale: 0.96, height: 0.98, lean: 4},
+    {azimuth: 150, radialScale: 0.95, height: 1.06, lean: 4},
+    {azimuth: -145, radialScale: 0.9, height: 1.08, lean: 4},
+    {azimuth: 38, radialScale: 0.8, height: 1.08, lean: 1},
+    {azimuth: -42, radialScale: 0.78, height: 1.12, lean: 1},
 ];
 const POSE = {realistic: {rotation: [-22, 30, 0]}, toy: {scale: [1.35, 1.1, 0.95], rotation: [-10, 0, 0]}} as const;
 const FACE = {expression: 'smile', size: 0.72, offset: [0, -0.3]} as const;
 
 export default function buildBokChoy(style: Style): Mesh[] {
-    const leaves = LEAVES.flatMap(({azimuth, girth, height, lean}, seed) => {
+    const leaves = LEAVES.flatMap(({azimuth, radialScale, height, lean}, seed) => {
         const petiole = createSheath(style, PETIOLE, {spine: PETIOLE_SPINE, width: 1.05, cup: [1.7, 1.9], seed});
         const blade = createBroadLeaf(style, BLADE, {
             spine: BLADE_SPINE,
             width: 1.3,
             cup: [0.8, 0.6],
-            maturity: girth - 0.15,
+            maturity: radialScale - 0.15,
             seed,
         });
-        return transformGroup([petiole, blade], {scale: [girth, girth, height], rotation: [lean, 0, azimuth]});
+        return transformGroup([petiole, blade], {
+            scale: [radialScale, radialScale, height],
+            rotation: [lean, 0, azimuth],
+        });
     });
     return addToyFace(style, poseGroup(leaves, style.selectValue(POSE)), FACE);
 }

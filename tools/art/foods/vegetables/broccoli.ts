@@ -61,7 +61,7 @@ function createToyBranch(side: number): Metaball[] {
     return [...createBranch({start, end, startRadius: 0.2, endRadius: 0.15}), filler];
 }
 
-function createStalk(style: Style, florets: Floret[]): Mesh {
+function createBranchedStalk(style: Style, florets: Floret[]): Mesh {
     const palette = style.resolveValues(PALETTE);
     const branches = style.isToy ? [-1, 0, 1].flatMap(createToyBranch) : florets.flatMap(createFloretBranches);
     const blendRadius = style.selectValue({realistic: 0.011, toy: 0.03});
@@ -118,5 +118,9 @@ export default function buildBroccoli(style: Style): Mesh[] {
     const florets = createFlorets(style, CROWN);
     const crown = createCrown(style, florets);
     const buds = style.isToy ? [] : [createBuds(style, crown)];
-    return addToyFace(style, poseGroup([createStalk(style, florets), crown, ...buds], style.selectValue(POSE)), FACE);
+    return addToyFace(
+        style,
+        poseGroup([createBranchedStalk(style, florets), crown, ...buds], style.selectValue(POSE)),
+        FACE,
+    );
 }

@@ -3,12 +3,11 @@ import {createGourdBody, createGourdStem} from '../../builders/gourd';
 import {blendColors} from '../../geometry/color';
 import {TAU, evaluateGaussian, smoothstep, vec3} from '../../geometry/math';
 import {type Mesh, findNearestPosition} from '../../geometry/mesh';
-import {poseAccessory, poseGroup} from '../../geometry/pose';
 import {transformMesh} from '../../geometry/transform';
+import {type Arrangement, arrangePieces} from '../../parts/arrangement';
 import {createLengthwiseHalf, createWhole} from '../../parts/body';
 import type {Flesh} from '../../parts/cutFace';
 import {createSeed} from '../../parts/seed';
-import {addToyFace} from '../../parts/toyFace';
 import type {Style} from '../../style';
 
 const FLESH_PALETTE = {
@@ -78,12 +77,14 @@ const SEED = {
     material: 'wet',
 } as const;
 const FIBER_SCALE = vec3(1, 0.2, 1);
-const WHOLE_POSE = {realistic: {rotation: [0, -3, 0]}, toy: {scale: [1.08, 1.08, 0.92], rotation: [0, -4, 0]}} as const;
-const HALF_POSE = {
-    realistic: {scale: 0.92, rotation: [66, 4, -10], position: [1.7, -0.95, 0]},
-    toy: {scale: [0.78, 0.7, 0.78], rotation: [74, 6, -6], position: [1.6, -1, 0]},
-} as const;
-const FACE = {expression: 'calm', offset: [-0.02, -0.55], size: 1.1, roll: 4} as const;
+const ARRANGEMENT: Arrangement = {
+    mainPose: {realistic: {rotation: [0, -3, 0]}, toy: {scale: [1.08, 1.08, 0.92], rotation: [0, -4, 0]}},
+    accessoryPoses: {
+        realistic: [{scale: 0.92, rotation: [66, 4, -10], position: [1.7, -0.95, 0]}],
+        toy: [{scale: [0.78, 0.7, 0.78], rotation: [74, 6, -6], position: [1.6, -1, 0]}],
+    },
+    face: {expression: 'calm', offset: [-0.02, -0.55], size: 1.1, roll: 4},
+};
 
 function createSeeds(style: Style, face: Mesh): Mesh[] {
     const seed = createSeed(style.resolveValues(SEED));
@@ -130,7 +131,7 @@ function createFlesh(style: Style): Flesh {
 export default function buildButternutSquash(style: Style): Mesh[] {
     const body = createGourdBody(style, style.resolveValues(GOURD));
     const stem = createGourdStem(style, style.resolveValues(STEM));
-    const whole = poseGroup([createWhole(body), stem], style.selectValue(WHOLE_POSE));
+    const whole = [createWhole(body), stem];
     const half = createLengthwiseHalf(style, body, createFlesh(style));
-    return [...addToyFace(style, whole, FACE), ...poseAccessory(half, style.selectValue(HALF_POSE))];
+    return arrangePieces(style, ARRANGEMENT, whole, half);
 }

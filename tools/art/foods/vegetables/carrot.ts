@@ -6,9 +6,9 @@ import {mix, vec3} from '../../geometry/math';
 import {type Mesh, mergeMeshes, shadeMesh} from '../../geometry/mesh';
 import {poseAccessory, poseGroup, poseOnSupports} from '../../geometry/pose';
 import {transformMesh} from '../../geometry/transform';
-import {distortGroup} from '../../parts/distortion';
 import {createLeaf} from '../../parts/leaf';
 import {addToyFace} from '../../parts/toyFace';
+import {distortGroup} from '../../parts/variation';
 import type {Style} from '../../style';
 
 const FROND_PALETTE = {base: 0x7cb038, tip: 0x529628};

@@ -52,17 +52,17 @@ const LEAF = {
 /** The first stalk carries the toy's face. */
 const STALKS = {
     realistic: [
-        {azimuth: -8, height: 2.7, reach: 0.36},
-        {azimuth: 52, height: 3, reach: 0.44},
-        {azimuth: -66, height: 2.95, reach: 0.5},
-        {azimuth: 108, height: 2.8, reach: 0.66},
-        {azimuth: -122, height: 2.7, reach: 0.78},
-        {azimuth: 175, height: 3.2, reach: 0.3},
+        {azimuth: -8, height: 2.7, tipOffset: 0.36},
+        {azimuth: 52, height: 3, tipOffset: 0.44},
+        {azimuth: -66, height: 2.95, tipOffset: 0.5},
+        {azimuth: 108, height: 2.8, tipOffset: 0.66},
+        {azimuth: -122, height: 2.7, tipOffset: 0.78},
+        {azimuth: 175, height: 3.2, tipOffset: 0.3},
     ],
     toy: [
-        {azimuth: 0, height: 2.3, reach: 0.36},
-        {azimuth: 84, height: 2.3, reach: 0.75},
-        {azimuth: -84, height: 2.3, reach: 0.75},
+        {azimuth: 0, height: 2.3, tipOffset: 0.36},
+        {azimuth: 84, height: 2.3, tipOffset: 0.75},
+        {azimuth: -84, height: 2.3, tipOffset: 0.75},
     ],
 };
 const SPRIG = {
@@ -93,14 +93,14 @@ function createSprig(style: Style, leaf: Mesh, seed: number): Mesh[] {
 
 export default function buildCelery(style: Style): Mesh[] {
     const leaf = createPalmateLeaf(style, style.resolveValues(LEAF));
-    const parts = style.selectValue(STALKS).flatMap(({azimuth, height, reach}, seed) => {
+    const parts = style.selectValue(STALKS).flatMap(({azimuth, height, tipOffset}, seed) => {
         const path: Tuple3[] = [
             [0, -0.14, 0],
             [0, -0.29, 0.5],
-            [0, -0.18 - 0.28 * reach, 0.6 * height],
-            [0, -reach, height],
+            [0, -0.18 - 0.28 * tipOffset, 0.6 * height],
+            [0, -tipOffset, height],
         ];
-        const top = vec3(0, -reach, height - 0.08).applyAxisAngle(vec3(0, 0, 1), MathUtils.degToRad(azimuth));
+        const top = vec3(0, -tipOffset, height - 0.08).applyAxisAngle(vec3(0, 0, 1), MathUtils.degToRad(azimuth));
         return [
             transformMesh(createStalk(style, STALK, path, seed), {rotation: [0, 0, azimuth]}),
             ...transformGroup(createSprig(style, leaf, seed), {rotation: [0, 24 * top.x, 0], position: top.toArray()}),

@@ -1,7 +1,6 @@
 import {type Pod, createPod} from '../../builders/pod';
 import type {Mesh} from '../../geometry/mesh';
-import {poseAccessory, poseGroup} from '../../geometry/pose';
-import {addToyFace} from '../../parts/toyFace';
+import {type Arrangement, arrangePieces} from '../../parts/arrangement';
 import type {Style} from '../../style';
 
 const CHILI: Pod = {
@@ -50,16 +49,20 @@ const BACK_PATH = [
     [-1, 0, 0.5],
     [-1.55, 0, 0.62],
 ] as const;
-const FRONT_POSE = {realistic: {rotation: [-50, 6, 0]}, toy: {rotation: [-10, 0, 0]}} as const;
-const BACK_POSE = {
-    realistic: {scale: 0.92, rotation: [-90, 0, 105], position: [1.5, 1.5, 0]},
-    toy: {scale: 0.85, rotation: [-10, -24, 0], position: [0.05, 1.2, 0]},
-} as const;
-const FACE = {expression: 'wink', size: 0.6, offset: [0.8, 0.48], roll: -12, blushColor: 0xffa090} as const;
+const ARRANGEMENT: Arrangement = {
+    mainPose: {realistic: {rotation: [-50, 6, 0]}, toy: {rotation: [-10, 0, 0]}},
+    accessoryPoses: {
+        realistic: [{scale: 0.92, rotation: [-90, 0, 105], position: [1.5, 1.5, 0]}],
+        toy: [{scale: 0.85, rotation: [-10, -24, 0], position: [0.05, 1.2, 0]}],
+    },
+    face: {expression: 'wink', size: 0.6, offset: [0.8, 0.48], roll: -12, blushColor: 0xffa090},
+};
 
 export default function buildChiliPepper(style: Style): Mesh[] {
-    return [
-        ...addToyFace(style, poseGroup(createPod(style, CHILI, FRONT_PATH), style.selectValue(FRONT_POSE)), FACE),
-        ...poseAccessory(createPod(style, CHILI, BACK_PATH, 1), style.selectValue(BACK_POSE)),
-    ];
+    return arrangePieces(
+        style,
+        ARRANGEMENT,
+        createPod(style, CHILI, FRONT_PATH),
+        createPod(style, CHILI, BACK_PATH, 1),
+    );
 }

@@ -8,10 +8,10 @@ import {sampleSectors} from '../../geometry/sectors';
 import {transformGroup, transformMesh} from '../../geometry/transform';
 import {createCrosswiseHalf, createSlice, createWhole} from '../../parts/body';
 import type {Flesh} from '../../parts/cutFace';
-import {distortGroup} from '../../parts/distortion';
 import {createSeed} from '../../parts/seed';
 import {GREEN_STEM, createStem} from '../../parts/stem';
 import {addToyFace} from '../../parts/toyFace';
+import {distortGroup} from '../../parts/variation';
 import type {Style} from '../../style';
 
 const FLESH_PALETTE = {

@@ -1,9 +1,10 @@
-import {createCrinkledBlade, createFoliage} from '../../builders/rootFoliage';
+import {createCrinkledBlade} from '../../builders/crinkledBlade';
+import {createFoliage} from '../../builders/rootFoliage';
 import {createTaproot} from '../../builders/taproot';
 import type {Mesh} from '../../geometry/mesh';
 import {poseGroup} from '../../geometry/pose';
-import {distortGroup} from '../../parts/distortion';
 import {addToyFace} from '../../parts/toyFace';
+import {distortGroup} from '../../parts/variation';
 import type {Style} from '../../style';
 
 const ROOT = {

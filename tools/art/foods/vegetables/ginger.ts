@@ -44,7 +44,7 @@ const SEGMENTS = [
 const METABALLS_PER_SEGMENT = 5;
 const NODES = {frequency: {realistic: 4, toy: 2.6}, width: {realistic: 0.07, toy: 0.06}};
 const SLICE_PROFILE = createOvalProfile({radius: 0.45, halfHeight: 1});
-const HAND_POSE = {
+const RHIZOME_POSE = {
     realistic: {scale: [1, 0.85, 1], rotation: [-36, 4, 6]},
     toy: {scale: [0.92, 1, 1.08], rotation: [-8, 4, 0]},
 } as const;
@@ -116,7 +116,7 @@ function createSkinShader(style: Style): Shader {
 export default function buildGinger(style: Style): Mesh[] {
     const shadeSkin = createSkinShader(style);
     const blendRadius = style.selectValue({realistic: 0.035, toy: 0.06});
-    const hand = shadeMesh(createSmoothUnion(createMetaballs(), {blendRadius, cellSize: 0.009}), 'satin', shadeSkin);
+    const rhizome = shadeMesh(createSmoothUnion(createMetaballs(), {blendRadius, cellSize: 0.009}), 'satin', shadeSkin);
     const sliceBody: Body = {
         profile: SLICE_PROFILE,
         resolution: [300, 200],
@@ -129,7 +129,7 @@ export default function buildGinger(style: Style): Mesh[] {
         thickness: 0.11,
     });
     return [
-        ...addToyFace(style, poseGroup([hand], style.selectValue(HAND_POSE)), FACE),
+        ...addToyFace(style, poseGroup([rhizome], style.selectValue(RHIZOME_POSE)), FACE),
         ...SLICE_POSES.flatMap(pose => poseAccessory(slice, pose)),
     ];
 }

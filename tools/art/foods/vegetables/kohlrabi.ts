@@ -164,7 +164,7 @@ function createGlobe(style: Style): Mesh {
     });
 }
 
-function createLeaf(style: Style, {azimuth, latitude, height, blade}: LeafNode, seed: number): Mesh[] {
+function createNodeLeaf(style: Style, {azimuth, latitude, height, blade}: LeafNode, seed: number): Mesh[] {
     const [radius, z] = getProfilePoint(latitude);
     const spine: Tuple2[] = [
         getProfilePoint(latitude - 26, 0.96),
@@ -179,6 +179,6 @@ function createLeaf(style: Style, {azimuth, latitude, height, blade}: LeafNode, 
 }
 
 export default function buildKohlrabi(style: Style): Mesh[] {
-    const leaves = style.selectValue(NODES).flatMap((node, seed) => createLeaf(style, node, seed));
+    const leaves = style.selectValue(NODES).flatMap((node, seed) => createNodeLeaf(style, node, seed));
     return addToyFace(style, poseGroup([createGlobe(style), ...leaves], style.selectValue(POSE)), FACE);
 }

@@ -5,12 +5,11 @@ import {blendColors} from '../../geometry/color';
 import {TAU, evaluateGaussian, smoothstep} from '../../geometry/math';
 import type {Mesh, Vertex} from '../../geometry/mesh';
 import {getStreakPosition} from '../../geometry/noise';
-import {poseAccessory, poseGroup} from '../../geometry/pose';
+import {type Arrangement, arrangePieces} from '../../parts/arrangement';
 import {type Body, createSlice, createWhole} from '../../parts/body';
 import type {Flesh} from '../../parts/cutFace';
 import {getReliefWeight} from '../../parts/faceArea';
 import {createHairs} from '../../parts/hairs';
-import {addToyFace} from '../../parts/toyFace';
 import type {Style} from '../../style';
 
 /** An air canal, in polar coordinates on the cut face. */
@@ -77,15 +76,17 @@ const TOY_GROOVE_COUNT = 8;
 const SLICE = {level: 0.73, thickness: 0.16};
 const NODE_ROOTLETS = {count: 5000, length: 0.16, radius: 0.008, color: 0x6c4c2c};
 const BEND = {curvature: 0.14};
-const WHOLE_POSE = {
-    realistic: {rotation: [0, 70, 30]},
-    toy: {scale: [1.05, 1.05, 0.95], rotation: [-12, 34, 0]},
-} as const;
-const SLICE_POSE = {
-    realistic: {scale: 1.2, rotation: [58, 0, -4], position: [1.1, -1.25, 0]},
-    toy: {scale: 1.12, rotation: [68, 0, 0], position: [1, -1.1, 0]},
-} as const;
-const FACE = {expression: 'laugh', offset: [0.52, 0.92], size: 0.92, roll: -14} as const;
+const ARRANGEMENT: Arrangement = {
+    mainPose: {
+        realistic: {rotation: [0, 70, 30]},
+        toy: {scale: [1.05, 1.05, 0.95], rotation: [-12, 34, 0]},
+    },
+    accessoryPoses: {
+        realistic: [{scale: 1.2, rotation: [58, 0, -4], position: [1.1, -1.25, 0]}],
+        toy: [{scale: 1.12, rotation: [68, 0, 0], position: [1, -1.1, 0]}],
+    },
+    face: {expression: 'laugh', offset: [0.52, 0.92], size: 0.92, roll: -14},
+};
 const FACE_AREA = {radii: [0.7, 0.55], centerZ: 1.15} as const;
 
 function getNodeCoverage({position}: Vertex): number {
@@ -166,14 +167,11 @@ function removeCanalFloors(face: Mesh): Mesh {
 
 export default function buildLotusRoot(style: Style): Mesh[] {
     const body = createBody(style);
-    const links = createWhole(body);
+    const rhizome = createWhole(body);
     const rootlets = style.isToy
         ? []
-        : [createHairs(links, {...NODE_ROOTLETS, getCoverage: vertex => getNodeCoverage(vertex) ** 3})];
-    const whole = [links, ...rootlets].map(mesh => bendAxis(mesh, BEND));
+        : [createHairs(rhizome, {...NODE_ROOTLETS, getCoverage: vertex => getNodeCoverage(vertex) ** 3})];
+    const whole = [rhizome, ...rootlets].map(mesh => bendAxis(mesh, BEND));
     const [rim, face] = createSlice(style, {...body, resolution: [800, 400]}, {...createFlesh(style), ...SLICE});
-    return [
-        ...addToyFace(style, poseGroup(whole, style.selectValue(WHOLE_POSE)), FACE),
-        ...poseAccessory([rim, removeCanalFloors(face)], style.selectValue(SLICE_POSE)),
-    ];
+    return arrangePieces(style, ARRANGEMENT, whole, [rim, removeCanalFloors(face)]);
 }

@@ -3,11 +3,10 @@ import {blendColors} from '../../geometry/color';
 import {computeSmoothMin, evaluateGaussian, mix, smoothstep, vec3} from '../../geometry/math';
 import type {Mesh} from '../../geometry/mesh';
 import {getStreakPosition} from '../../geometry/noise';
-import {poseAccessory, poseGroup} from '../../geometry/pose';
+import {type Arrangement, arrangePieces} from '../../parts/arrangement';
 import {type Body, createCrosswiseHalf} from '../../parts/body';
 import type {FaceVertex, Flesh} from '../../parts/cutFace';
-import {distortGroup} from '../../parts/distortion';
-import {addToyFace} from '../../parts/toyFace';
+import {distortGroup} from '../../parts/variation';
 import type {Style} from '../../style';
 
 const FLESH_PALETTE = {
@@ -46,17 +45,19 @@ const WHOLE = {
     ],
     flapColor: 0xe8bc78,
     neckZ: 0.9,
-    rootLength: {realistic: 0.2, toy: 0.09},
+    rootLength: {realistic: 0.2, toy: 0.11},
 } as const;
 const SECTION = {ringCount: {realistic: 8, toy: 4}, skinThickness: {realistic: 0.012, toy: 0.08}};
 const GROWING_POINTS = [vec3(-0.1, -0.06), vec3(0.02, 0.17)];
 const HALF_DISTORTION = {frequency: 0.6, amplitude: 0.04};
-const WHOLE_POSE = {realistic: {rotation: [-8, 46, 0]}, toy: {rotation: [0, -4, 0]}} as const;
-const HALF_POSE = {
-    realistic: {scale: 0.82, rotation: [40, 0, -16], position: [1.05, -1.55, 0]},
-    toy: {scale: 0.64, rotation: [58, 0, 8], position: [1.15, -1.1, 0]},
-} as const;
-const FACE = {expression: 'joy', offset: [-0.06, -0.2], roll: 4} as const;
+const ARRANGEMENT: Arrangement = {
+    mainPose: {realistic: {rotation: [-8, 46, 0]}, toy: {rotation: [0, -4, 0]}},
+    accessoryPoses: {
+        realistic: [{scale: 0.82, rotation: [40, 0, -16], position: [1.05, -1.55, 0]}],
+        toy: [{scale: 0.64, rotation: [58, 0, 8], position: [1.15, -1.1, 0]}],
+    },
+    face: {expression: 'joy', offset: [-0.06, -0.2], roll: 4},
+};
 
 /** Adds the creases and pale, detached patches of dry skin to a realistic `body`. */
 function addCreases(style: Style, body: Body): Body {
@@ -125,13 +126,7 @@ function createFlesh(style: Style): Flesh {
 
 export default function buildOnion(style: Style): Mesh[] {
     const body = createBulbBody(style, style.resolveValues(BULB));
-    const whole = poseGroup(
-        createWholeBulb(style, addCreases(style, body), style.resolveValues(WHOLE)),
-        style.selectValue(WHOLE_POSE),
-    );
+    const whole = createWholeBulb(style, addCreases(style, body), style.resolveValues(WHOLE));
     const half = createCrosswiseHalf(style, body, {...createFlesh(style), level: 0.42});
-    return [
-        ...addToyFace(style, whole, FACE),
-        ...poseAccessory(distortGroup(style, half, HALF_DISTORTION), style.selectValue(HALF_POSE)),
-    ];
+    return arrangePieces(style, ARRANGEMENT, whole, distortGroup(style, half, HALF_DISTORTION));
 }

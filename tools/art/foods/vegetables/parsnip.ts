@@ -2,8 +2,8 @@ import {createFoliage} from '../../builders/rootFoliage';
 import {createTaproot} from '../../builders/taproot';
 import type {Mesh} from '../../geometry/mesh';
 import {poseGroup, poseOnSupports} from '../../geometry/pose';
-import {distortGroup} from '../../parts/distortion';
 import {addToyFace} from '../../parts/toyFace';
+import {distortGroup} from '../../parts/variation';
 import type {Style} from '../../style';
 
 const ROOT = {

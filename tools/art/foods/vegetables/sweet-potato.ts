@@ -6,8 +6,8 @@ import type {Mesh} from '../../geometry/mesh';
 import {poseAccessory, poseOnSupports} from '../../geometry/pose';
 import {type Body, createCrosswiseHalf, createSlice, createWhole} from '../../parts/body';
 import type {Flesh} from '../../parts/cutFace';
-import {distortGroup} from '../../parts/distortion';
 import {addToyFace} from '../../parts/toyFace';
+import {distortGroup} from '../../parts/variation';
 import type {Style} from '../../style';
 
 const SKIN_COLOR = {realistic: 0x9c4448, toy: 0xa42c5c};

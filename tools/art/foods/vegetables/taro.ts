@@ -3,11 +3,10 @@ import {blendColors} from '../../geometry/color';
 import {evaluateGaussian, fract, smoothstep} from '../../geometry/math';
 import type {Mesh, Vertex} from '../../geometry/mesh';
 import {getStreakPosition} from '../../geometry/noise';
-import {poseAccessory, poseGroup} from '../../geometry/pose';
+import {type Arrangement, arrangePieces} from '../../parts/arrangement';
 import {type Body, createCrosswiseHalf, createWhole} from '../../parts/body';
 import {getReliefWeight} from '../../parts/faceArea';
 import {createHairs} from '../../parts/hairs';
-import {addToyFace} from '../../parts/toyFace';
 import type {Style} from '../../style';
 
 const SKIN_COLOR = {realistic: 0x88603c, toy: 0x946038};
@@ -46,12 +45,14 @@ const FIBERS = {
     realistic: {count: 9000, length: 0.11, radius: 0.0035, color: 0xb88c58, curl: 1.8, spread: 1.2},
     toy: {count: 420, length: 0.16, radius: 0.036, color: 0xc89458, curl: 0.6, spread: 0.4},
 };
-const WHOLE_POSE = {realistic: {rotation: [0, -56, -14]}, toy: {rotation: [0, -8, 0]}} as const;
-const HALF_POSE = {
-    realistic: {scale: 0.85, rotation: [56, 0, -14], position: [1.05, -1.5, 0]},
-    toy: {scale: 0.74, rotation: [58, 0, 6], position: [1.15, -1.15, 0]},
-} as const;
-const FACE = {expression: 'smile', offset: [-0.03, 0.04], size: 1, roll: 8} as const;
+const ARRANGEMENT: Arrangement = {
+    mainPose: {realistic: {rotation: [0, -56, -14]}, toy: {rotation: [0, -8, 0]}},
+    accessoryPoses: {
+        realistic: [{scale: 0.85, rotation: [56, 0, -14], position: [1.05, -1.5, 0]}],
+        toy: [{scale: 0.74, rotation: [58, 0, 6], position: [1.15, -1.15, 0]}],
+    },
+    face: {expression: 'smile', offset: [-0.03, 0.04], size: 1, roll: 8},
+};
 const FACE_AREA = {radii: [0.75, 0.46], centerZ: 0.3} as const;
 
 /** Returns the signed distance to the nearest leaf scar, in ring spacings. */
@@ -104,8 +105,5 @@ export default function buildTaro(style: Style): Mesh[] {
         ...createTuberFlesh(style, style.resolveValues(FLESH)),
         level: 0.44,
     });
-    return [
-        ...addToyFace(style, poseGroup([corm, fibers], style.selectValue(WHOLE_POSE)), FACE),
-        ...poseAccessory(half, style.selectValue(HALF_POSE)),
-    ];
+    return arrangePieces(style, ARRANGEMENT, [corm, fibers], half);
 }

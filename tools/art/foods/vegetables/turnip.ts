@@ -1,4 +1,5 @@
-import {createCrinkledBlade, createFoliage} from '../../builders/rootFoliage';
+import {createCrinkledBlade} from '../../builders/crinkledBlade';
+import {createFoliage} from '../../builders/rootFoliage';
 import {createTaproot} from '../../builders/taproot';
 import type {Mesh} from '../../geometry/mesh';
 import {poseGroup} from '../../geometry/pose';
