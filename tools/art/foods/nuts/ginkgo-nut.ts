@@ -8,6 +8,7 @@ import {type Mesh, shadeMesh} from '../../geometry/mesh';
 import {flipNormals, transformGroup, transformMesh} from '../../geometry/transform';
 import {type Arrangement, arrangePieces} from '../../parts/arrangement';
 import {createTube} from '../../parts/stem';
+import {distortGroup} from '../../parts/variation';
 import type {Style} from '../../style';
 
 const WHOLE_NUT: Nut = {
@@ -35,15 +36,17 @@ const CRACKED_SHELL = {
     rimColor: 0xf4e8cc,
     liningColor: 0xb88450,
 } as const;
-const CRACK = {level: {realistic: 0.47, toy: 0.42}, amplitude: 0.07};
+const CRACK = {level: {realistic: 0.47, toy: 0.42}, amplitude: {realistic: 0.13, toy: 0.07}};
 const KERNEL: Nut = {
     profile: createOvalProfile({radius: 0.69, halfHeight: 0.9}),
     thicknessRatio: 0.92,
-    palette: {base: {realistic: 0xa8b834, toy: 0xa4d034}, light: 0xc8c840, dark: {realistic: 0x7c9c24, toy: 0xa4d034}},
+    palette: {base: {realistic: 0xa4ac3c, toy: 0xa4d034}, light: 0xc8c840, dark: {realistic: 0x6c8828, toy: 0xa4d034}},
     material: 'satin',
-    roughness: 0.38,
+    roughness: 0.5,
     grooves: {frequency: {realistic: 1.2, toy: 0}, axialScale: 0.6, depth: 0.003, opacity: 0.2},
 };
+const PELLICLE_PALETTE = {light: 0xc89058, dark: 0x7c4420};
+const LEAF_DISTORTION = {frequency: 0.75, octaves: 2, amplitude: 0.06};
 const KERNEL_POSE = {position: [0, 0, 0.04]} as const;
 const LEAF_PALETTE = {
     yellow: {realistic: 0xf4c41c, toy: 0xffc81c},
@@ -61,13 +64,17 @@ const PETIOLE = {
     radius: 0.045,
     color: 0xb8ac30,
 } as const;
-const LEAF_POSE = {rotation: [66, 22, 0], position: [0.5, 1.1, -0.1]} as const;
+const LEAF_POSE = {
+    realistic: {scale: 1.12, rotation: [34, 16, -14], position: [1.5, 0.1, -0.17]},
+    toy: {rotation: [66, 22, 0], position: [0.5, 1.1, -0.1]},
+} as const;
+const CRACKED_NUT_POSE = {realistic: {rotation: [0, -66, 24]}, toy: {}} as const;
 const ARRANGEMENT: Arrangement = {
-    mainPose: {realistic: {rotation: [6, -8, 0]}, toy: {scale: 1.1, rotation: [0, -5, 0]}},
+    mainPose: {realistic: {}, toy: {scale: 1.1, rotation: [0, -5, 0]}},
     accessoryPoses: {
         realistic: [
-            {scale: 0.85, rotation: [-10, 62, 20], position: [1.5, -0.7, 0]},
-            {scale: 0.8, rotation: [-20, -74, -10], position: [-0.95, -1.6, 0]},
+            {scale: 0.8, rotation: [-84, 20, -52], position: [2.55, -2.1, 0]},
+            {scale: [0.8, 0.8, 0.88], rotation: [88, -38, 72], position: [0.55, -2.9, 0]},
         ],
         toy: [
             {scale: 0.7, rotation: [0, 28, 24], position: [1.5, -0.5, 0]},
@@ -86,7 +93,7 @@ function createFanSheet(style: Style): Mesh {
         const radius = LEAF.length * lengthRatio * (1 - notch + scallop - 0.5 * (v - 0.5) ** 2);
         const angle = (0.5 - v) * LEAF.spreadRadians * mix(0.55, 1, radius / LEAF.length);
         const position = vec3(radius * Math.sin(angle), radius * Math.cos(angle));
-        return position.setZ(0.05 * radius * style.sampleNoise(vec3(angle, 0.2 * radius), {frequency: 1.8}));
+        return position.setZ(0.085 * radius * style.sampleNoise(vec3(angle, 0.2 * radius), {frequency: 1.8}));
     });
 }
 
@@ -97,23 +104,40 @@ function createFanLeaf(style: Style): Mesh[] {
     const blade = (style.isToy ? [sheet, flipNormals(sheet)] : [sheet]).map(side =>
         shadeMesh(side, 'leaf', ({position, u, v}) => {
             const patch = style.sampleNoise(position, {frequency: 1.6, octaves: 4});
-            const vein = evaluateGaussian(Math.sin(v * veinCount * Math.PI + patch), 0.45);
+            const vein = evaluateGaussian(Math.sin(v * veinCount * Math.PI + 2 * patch), 0.45);
             const speck = style.sampleSpots(position, {frequency: 6, radius: 0.16, density: 0.3});
             return {
                 color: blendColors(
                     palette.yellow,
-                    [palette.base, smoothstep(0.45, 0, u) + 0.35 * patch],
-                    [palette.vein, 0.4 * vein],
+                    [palette.base, smoothstep(0.45, 0, u) + 0.7 * patch],
+                    [palette.vein, (0.4 - 0.18 * style.realism) * vein - 0.3 * patch],
                     [palette.margin, 0.5 * speck + 0.5 * style.realism * smoothstep(0.85, 1.05, u + 0.1 * patch)],
                 ),
                 roughness: 0.55,
                 height: style.isToy
                     ? LEAF.toyThickness * Math.sqrt(Math.sin(u * Math.PI) * Math.sin(v * Math.PI))
-                    : 0.003 * vein,
+                    : 0.0015 * vein + 0.008 * patch,
             };
         }),
     );
-    return transformGroup([...blade, createTube(PETIOLE)], LEAF_POSE);
+    return transformGroup(
+        distortGroup(style, [...blade, createTube(PETIOLE)], LEAF_DISTORTION),
+        style.selectValue(LEAF_POSE),
+    );
+}
+
+/** Returns the papery brown skin of the kernel. Where it is torn off, it sinks out of sight inside the kernel. */
+function createPellicle(style: Style, kernel: Mesh): Mesh {
+    return shadeMesh(kernel, 'matte', ({position}) => {
+        const tear = style.sampleNoise(position, {frequency: 1.2, octaves: 4});
+        const wrinkle = style.sampleNoise(position.clone().multiply(vec3(1, 1, 0.25)), {frequency: 9, octaves: 3});
+        const coverage = smoothstep(0.26, 0.23, position.z + 0.3 * tear);
+        return {
+            color: blendColors(PELLICLE_PALETTE.light, [PELLICLE_PALETTE.dark, 0.55 - 0.5 * wrinkle - position.z]),
+            roughness: 0.45,
+            height: mix(-0.015, 0.016 + 0.01 * wrinkle, coverage),
+        };
+    });
 }
 
 export default function buildGinkgoNut(style: Style): Mesh[] {
@@ -122,10 +146,7 @@ export default function buildGinkgoNut(style: Style): Mesh[] {
         ...CRACKED_SHELL,
         getRimLevel: createCrackedRim(style, style.resolveValues(CRACK)),
     });
-    return arrangePieces(
-        style,
-        ARRANGEMENT,
-        [kernel, ...shell, ...createFanLeaf(style)],
-        [createNut(style, WHOLE_NUT)],
-    );
+    const pellicle = style.isToy ? [] : [createPellicle(style, kernel)];
+    const crackedNut = transformGroup([kernel, ...shell, ...pellicle], style.selectValue(CRACKED_NUT_POSE));
+    return arrangePieces(style, ARRANGEMENT, [...crackedNut, ...createFanLeaf(style)], [createNut(style, WHOLE_NUT)]);
 }

@@ -1,8 +1,8 @@
 import {blendColors} from '../../geometry/color';
 import {createLathe} from '../../geometry/lathe';
-import {TAU, evaluateGaussian, smoothstep, vec3} from '../../geometry/math';
+import {TAU, evaluateGaussian, mix, smoothstep, vec3} from '../../geometry/math';
 import {type Mesh, findNearestPosition} from '../../geometry/mesh';
-import {warpPosition} from '../../geometry/noise';
+import {sampleCells, warpPosition} from '../../geometry/noise';
 import {scatterPhyllotaxis} from '../../geometry/scatter';
 import {sampleSectors} from '../../geometry/sectors';
 import {transformMesh} from '../../geometry/transform';
@@ -16,14 +16,15 @@ import {getRindCoverage} from '../../parts/rind';
 import {createSeed} from '../../parts/seed';
 import {createSeedLayer} from '../../parts/seedLayer';
 import {createTubercleSampler} from '../../parts/tubercles';
+import {distortGroup} from '../../parts/variation';
 import type {Style} from '../../style';
 
 const PALETTE = {
-    green: {realistic: 0x86a84a, toy: 0x64b444},
-    bloom: {realistic: 0xb8ce94, toy: 0x90cc5c},
+    green: {realistic: 0x90ac54, toy: 0x64b444},
+    bloom: {realistic: 0xb4c698, toy: 0x90cc5c},
     groove: {realistic: 0xdcd898, toy: 0xd8f0a0},
     bruise: 0x3c3420,
-    pulp: {realistic: 0xeee8d2, toy: 0xfffae8},
+    pulp: {realistic: 0xece2c4, toy: 0xfffae8},
     pulpCrease: 0xd0bc88,
 };
 const PROFILE = [
@@ -35,8 +36,16 @@ const PROFILE = [
     [0.46, 0.88],
     [0, 0.8],
 ] as const;
-const KNOBS = {count: {realistic: 92, toy: 64}, range: 0.7, height: 0.19, radius: 0.3};
-const SEED = {radii: [0.075, 0.16, 0.05], color: 0x24140c} as const;
+const KNOBS = {
+    count: {realistic: 92, toy: 64},
+    range: 0.7,
+    height: 0.19,
+    radius: {realistic: 0.36, toy: 0.3},
+    edgeSlope: {realistic: 22, toy: 26},
+};
+const DISTORTION = {frequency: 1, octaves: 2, amplitude: 0.035};
+const SEED = {radii: {realistic: [0.085, 0.19, 0.065], toy: [0.075, 0.16, 0.05]}, color: 0x24140c} as const;
+const SEED_POSE = {realistic: {position: [0, 0, -0.004]}, toy: {}} as const;
 const SEED_SECTOR_INDICES = [0, 2, 3, 5, 7, 8, 10, 11];
 const SECTOR_COUNT = 13;
 const STEM = {baseZ: 0.78, length: 0.62, radius: 0.07, lean: -0.2};
@@ -46,7 +55,7 @@ const FACE_AREA = {radii: [0.68, 0.42], centerZ: 0.14} as const;
 const ARRANGEMENT: Arrangement = {
     mainPose: {realistic: {rotation: [8, -14, 0]}, toy: {rotation: [0, -5, 0]}},
     accessoryPoses: {
-        realistic: [{scale: 0.76, rotation: [50, 10, -8], position: [1.25, -1.5, 0]}],
+        realistic: [{scale: 0.9, rotation: [44, 6, -20], position: [1.3, -1.8, 0]}],
         toy: [{scale: 0.56, rotation: [58, 8, 0], position: [1.3, -1.15, 0]}],
     },
     face: {expression: 'cat', offset: [0, -0.04], roll: 5},
@@ -60,7 +69,7 @@ function createBody(style: Style): Body {
     const sampleKnob = createTubercleSampler(sites, knobs);
     return {
         ...shape,
-        material: 'satin',
+        material: 'matte',
         shadeSkin: ({position, v}) => {
             const {edgeDistance, offset, id} = sampleKnob(
                 warpPosition(position, {frequency: 1.5, amplitude: 0.06 * style.realism}),
@@ -68,7 +77,7 @@ function createBody(style: Style): Body {
             const grain = style.sampleNoise(position, {frequency: 24, octaves: 3});
             const patch = style.sampleNoise(position, {frequency: 2.2, octaves: 3});
             const dome =
-                (1 - Math.exp(-edgeDistance * 26)) *
+                (1 - Math.exp(-edgeDistance * knobs.edgeSlope)) *
                 evaluateGaussian(Math.hypot(offset.x, offset.y + 0.05), knobs.radius);
             // A knob on a pole would split along the cut.
             const poleFade = smoothstep(0, 0.07, Math.min(v, 1 - v));
@@ -82,8 +91,8 @@ function createBody(style: Style): Body {
                     [palette.groove, smoothstep(0.62, 0.95, groove)],
                     [palette.bruise, bruiseWeight * smoothstep(1, 1.55, dome + 0.35 * (patch + grain) + 0.2 * id)],
                 ),
-                roughness: 0.58,
-                height: knobs.height * poleFade * (1 - groove) * (1 + 0.4 * style.realism * (id - 0.5)) + 0.002 * grain,
+                roughness: 0.72,
+                height: knobs.height * poleFade * (1 - groove) * (1 + 0.6 * style.realism * (id - 0.5)) + 0.002 * grain,
             };
         },
     };
@@ -93,13 +102,16 @@ function createFlesh(style: Style): Flesh {
     const palette = style.resolveValues(PALETTE);
     return {
         createDetails: face => {
+            const getJitter = style.createJitter(4);
             const sites = SEED_SECTOR_INDICES.map(index => {
                 const angle = ((index + 0.5) / SECTOR_COUNT) * TAU;
+                const radius = 0.48 + 0.09 * getJitter();
                 return {
-                    position: findNearestPosition(face, vec3(Math.cos(angle), Math.sin(angle)).multiplyScalar(0.48)),
+                    position: findNearestPosition(face, vec3(Math.cos(angle), Math.sin(angle)).multiplyScalar(radius)),
                 };
             });
-            return [createSeedLayer(style, createSeed(SEED), {sites, maxYawDegrees: 12, depth: 0.025})];
+            const seed = transformMesh(createSeed(style.resolveValues(SEED)), style.selectValue(SEED_POSE));
+            return [createSeedLayer(style, seed, {sites, maxYawDegrees: 22, depth: 0.012})];
         },
         shadeFace: ({position, depth}) => {
             const grain = style.sampleNoise(position, {frequency: 4, octaves: 5});
@@ -107,15 +119,24 @@ function createFlesh(style: Style): Flesh {
             const {edgeDistance} = sampleSectors(Math.atan2(position.y, position.x) / TAU + 0.008 * grain, radius, {
                 count: SECTOR_COUNT,
             });
-            const crease = Math.exp(-edgeDistance * 28) * smoothstep(0.08, 0.25, depth) * smoothstep(0.1, 0.3, radius);
+            // Compressing the radial coordinate elongates the lobes toward the skin.
+            const lobePosition = position
+                .clone()
+                .divideScalar(0.3 + radius)
+                .setZ(0.25 * radius)
+                .addScalar(0.012 * grain);
+            const lobe = sampleCells(lobePosition, {frequency: 3.6});
+            const pulp = smoothstep(0.08, 0.25, depth) * smoothstep(0.1, 0.3, radius);
+            const crease = pulp * Math.exp(-mix(28 * edgeDistance, 5 * lobe.edge, style.realism));
+            const swelling = style.realism * (pulp - crease) * (0.5 + lobe.id);
             return {
                 color: blendColors(
                     palette.pulp,
                     [palette.pulpCrease, 0.6 * crease + 0.2 * grain + 0.7 * smoothstep(0.16, 0.03, depth)],
                     [palette.green, getRindCoverage(depth + 0.02 * grain, 0.03)],
                 ),
-                roughness: 0.3,
-                height: 0.012 * grain - 0.04 * crease,
+                roughness: 0.17,
+                height: 0.005 * grain - 0.04 * crease + 0.02 * swelling,
             };
         },
     };
@@ -125,5 +146,11 @@ export default function buildSugarApple(style: Style): Mesh[] {
     const body = createBody(style);
     const leaf = transformMesh(createLeaf(style, style.resolveValues(LEAF)), LEAF_POSE);
     const whole = [createWhole(body), createAxialStem(style, STEM), leaf];
-    return arrangePieces(style, ARRANGEMENT, whole, createLengthwiseHalf(style, body, createFlesh(style)));
+    const half = createLengthwiseHalf(style, body, createFlesh(style));
+    return arrangePieces(
+        style,
+        ARRANGEMENT,
+        distortGroup(style, whole, DISTORTION),
+        distortGroup(style, half, DISTORTION, 2),
+    );
 }

@@ -1,12 +1,14 @@
 import {blendColors} from '../../geometry/color';
 import {TAU, type Tuple3, evaluateGaussian, mix, smoothstep, vec3} from '../../geometry/math';
 import {type Mesh, type Vertex, shadeMesh} from '../../geometry/mesh';
+import {getStreakPosition, sampleCells} from '../../geometry/noise';
 import {poseGroup} from '../../geometry/pose';
 import {createPathCurve, createSweep} from '../../geometry/sweep';
 import {transformGroup, transformMesh} from '../../geometry/transform';
 import {createLeaf} from '../../parts/leaf';
 import {createStem, createTube} from '../../parts/stem';
 import {addToyFace} from '../../parts/toyFace';
+import {distortGroup, offsetNoise} from '../../parts/variation';
 import type {Style} from '../../style';
 
 interface Pod {
@@ -16,8 +18,8 @@ interface Pod {
 }
 
 const PALETTE = {
-    shell: {realistic: 0xa47448, toy: 0xc48a4c},
-    lightShell: 0xbc9468,
+    shell: {realistic: 0x9c7048, toy: 0xc48a4c},
+    lightShell: 0xc4a480,
     darkShell: {realistic: 0x6a4426, toy: 0xa06c38},
     lining: 0xdcb888,
     pulp: {realistic: 0x7a3010, toy: 0xa04418},
@@ -36,7 +38,7 @@ const SHAPE = {
     radius: {realistic: 0.39, toy: 0.55},
     capLength: {realistic: 0.08, toy: 0.13},
 };
-const SHELL = {radiusRatio: 1, constrictionDepth: {realistic: 0.15, toy: 0.17}};
+const SHELL = {radiusRatio: 1, constrictionDepth: {realistic: 0.12, toy: 0.17}};
 const PULP = {radiusRatio: 0.76, constrictionDepth: {realistic: 0.15, toy: 0.32}};
 const FIBER_TURNS = {realistic: [0.02, 0.2, 0.62, 0.84], toy: []};
 const FIBER_POINT_COUNT = 24;
@@ -51,8 +53,8 @@ const STEM = {
 const PODS = {
     realistic: [
         {seedCount: 5, pose: {rotation: [-60, 0, 30], position: [-0.1, 0.45, 0]}},
-        {seedCount: 6, pose: {scale: 1.04, rotation: [-35, -12, 30], position: [-0.45, 1.75, 0]}},
-        {seedCount: 5, crackLevel: 0.36, pose: {rotation: [-72, 0, 16], position: [0.35, -1.1, 0]}},
+        {seedCount: 6, pose: {scale: 1.04, rotation: [-35, -12, 30], position: [-0.45, 2.05, 0]}},
+        {seedCount: 5, crackLevel: 0.43, pose: {rotation: [-72, 0, 16], position: [0.35, -1.35, 0]}},
     ],
     toy: [
         {seedCount: 5, pose: {scale: [1.05, 0.85, 1.1], rotation: [0, 90, 0]}},
@@ -62,18 +64,21 @@ const PODS = {
 const LEAF = {length: 2.1, pairCount: {realistic: 11, toy: 5}, rachisRadius: {realistic: 0.014, toy: 0.04}};
 const LEAFLET = {length: 0.56, width: {realistic: 0.16, toy: 0.3}, roundness: 1, bend: 0.3};
 const LEAF_POSES = {
-    realistic: [{rotation: [-62, -54, 172], position: [-0.3, 2.45, 0.2]}],
+    realistic: [{scale: 1.2, rotation: [14, 0, -8], position: [-1.5, -3.65, 0]}],
     toy: [
         {scale: 0.9, rotation: [74, 6, 0]},
         {scale: 0.72, rotation: [106, -166, 0]},
     ],
 } as const;
+const POD_DISTORTION = {frequency: 0.9, octaves: 2, amplitude: 0.06};
+const LEAF_DISTORTION = {frequency: 0.55, octaves: 2, amplitude: 0.11};
 const FACE = {expression: 'smile', offset: [-0.38, 0.05], size: 0.74} as const;
 
 /** Returns 1 between two seeds and 0 over a seed. */
 function getConstriction(style: Style, {seedCount}: Pod, v: number): number {
-    const phase = v * seedCount + 0.2 * style.sampleNoise(vec3(v, seedCount), {frequency: 2.5});
-    return Math.cos(phase * Math.PI) ** 4 * smoothstep(0.04, 0.14, Math.min(v, 1 - v));
+    const phase = v * seedCount + 0.3 * style.sampleNoise(vec3(v, seedCount), {frequency: 2});
+    const depth = 1 + 0.8 * style.sampleNoise(vec3(seedCount, v), {frequency: 3});
+    return depth * Math.cos(phase * Math.PI) ** 4 * smoothstep(0.04, 0.14, Math.min(v, 1 - v));
 }
 
 function createPodSurface(style: Style, pod: Pod, layer: typeof SHELL): Mesh {
@@ -85,8 +90,10 @@ function createPodSurface(style: Style, pod: Pod, layer: typeof SHELL): Mesh {
 }
 
 /** Returns a positive value where the shell is broken off. A toy loses only the side that faces the camera. */
-function getCrackDistance(style: Style, {crackLevel = 2}: Pod, {position, u, v}: Vertex): number {
-    const axialDistance = v - crackLevel + 0.035 * style.sampleNoise(position, {frequency: 2.2, octaves: 3});
+function getCrackDistance(style: Style, {crackLevel = 2}: Pod, {u, v}: Vertex): number {
+    // The absolute value creases the noise, which gives the rim sharp points.
+    const shard = Math.abs(style.sampleNoise(getStreakPosition(u, v, {axialScale: 0}), {frequency: 0.9, octaves: 3}));
+    const axialDistance = v - crackLevel + 0.16 * shard;
     return style.isToy ? Math.min(axialDistance, 0.03 * (Math.cos(u * TAU) - 0.3)) : axialDistance;
 }
 
@@ -98,21 +105,30 @@ function createShell(style: Style, pod: Pod): Mesh {
         const patch = style.sampleNoise(position.clone().addScalar(pod.seedCount), {frequency: 1.5, octaves: 4});
         const grain = style.sampleNoise(position, {frequency: 26, octaves: 2});
         const seam = style.realism * evaluateGaussian(Math.cos(u * TAU), 0.05);
+        const scuff = smoothstep(0.25, 0.5, style.sampleNoise(position, {frequency: 3, octaves: 5}));
+        const fissure =
+            smoothstep(0.03, 0, sampleCells(position, {frequency: 2.2}).edge + 0.012 * grain) *
+            smoothstep(0.05, 0.3, patch);
         const crackDistance = getCrackDistance(style, pod, vertex);
         return {
             color: blendColors(
                 palette.shell,
-                [palette.lightShell, 0.7 * patch + 0.25 * grain],
+                [palette.lightShell, 0.9 * patch + 0.45 * grain],
                 [
                     palette.darkShell,
-                    0.35 * (getConstriction(style, pod, v) + seam - patch) +
+                    0.35 * (getConstriction(style, pod, v) + seam + scuff - patch - grain) +
+                        fissure +
                         0.7 * style.sampleSpots(position, {frequency: 12, radius: 0.22}),
                 ],
                 [palette.lining, smoothstep(-0.004, 0, crackDistance)],
             ),
-            roughness: 0.62,
+            roughness: 0.72,
             // Beyond the crack, the shell sinks out of sight inside the pulp.
-            height: 0.014 * patch + 0.001 * grain - sinkDepth * smoothstep(0, 0.004, crackDistance),
+            height:
+                0.014 * patch +
+                0.0025 * grain +
+                0.008 * (seam - fissure) -
+                sinkDepth * smoothstep(0, 0.004, crackDistance),
         };
     });
 }
@@ -199,10 +215,14 @@ function moveStemToOrigin(pod: Mesh[]): Mesh[] {
 
 export default function buildTamarind(style: Style): Mesh[] {
     const leaf = createPinnateLeaf(style);
-    const leaves = style.selectValue(LEAF_POSES).flatMap(pose => transformGroup(leaf, pose));
     if (style.isToy) {
+        const leaves = LEAF_POSES.toy.flatMap(pose => transformGroup(leaf, pose));
         const pods = PODS.toy.flatMap(pod => transformGroup(moveStemToOrigin(createPod(style, pod)), pod.pose));
         return addToyFace(style, poseGroup([...pods, ...leaves]), FACE);
     }
-    return [...PODS.realistic.flatMap(pod => poseGroup(createPod(style, pod), pod.pose)), ...leaves];
+    const pods = PODS.realistic.flatMap((pod, index) =>
+        poseGroup(distortGroup(style, createPod(offsetNoise(style, index), pod), POD_DISTORTION, index), pod.pose),
+    );
+    const leaves = LEAF_POSES.realistic.flatMap(pose => poseGroup(distortGroup(style, leaf, LEAF_DISTORTION), pose));
+    return [...pods, ...leaves];
 }

@@ -8,7 +8,9 @@ import {type Mesh, type Shader, shadeMesh} from '../../geometry/mesh';
 import {poseAccessory, poseGroup} from '../../geometry/pose';
 import {type Body, createSlice} from '../../parts/body';
 import {getReliefWeight} from '../../parts/faceArea';
+import {createHairs} from '../../parts/hairs';
 import {addToyFace} from '../../parts/toyFace';
+import {distortGroup, offsetNoise} from '../../parts/variation';
 import type {Style} from '../../style';
 
 interface SegmentSample {
@@ -18,12 +20,14 @@ interface SegmentSample {
     axialDistance: number;
     /** Coverage of the bud at the end of the segment. */
     bud: number;
+    /** Noise coordinates that stretch a pattern along the segment. */
+    streakPosition: Vector3;
 }
 
-const SKIN_COLOR = {realistic: 0xd4b078, toy: 0xd8a45c};
-const SKIN_PALETTE = {light: 0xe8cc98, dark: 0xa87848, node: 0x845830, bud: 0xe8cc8c};
+const SKIN_COLOR = {realistic: 0xcca468, toy: 0xd8a45c};
+const SKIN_PALETTE = {light: 0xe8cc98, dark: 0x9c6c40, node: 0x845830, bud: 0xe8cc8c, cork: 0xd4b884};
 const FLESH = {
-    color: {realistic: 0xecd060, toy: 0xf8d848},
+    color: {realistic: 0xf0d874, toy: 0xf8d848},
     skinColor: SKIN_COLOR,
     ringColor: 0xccac3c,
     speckColor: {realistic: 0xf8e8a0, toy: 0xe0b028},
@@ -43,9 +47,12 @@ const SEGMENTS = [
 ];
 const METABALLS_PER_SEGMENT = 5;
 const NODES = {frequency: {realistic: 4, toy: 2.6}, width: {realistic: 0.07, toy: 0.06}};
+const FIBERS = {count: 1300, length: 0.036, radius: 0.0035, color: 0xfffcd0, spread: 2.4};
+const RHIZOME_DISTORTION = {frequency: 0.9, octaves: 2, amplitude: 0.085};
+const SLICE_DISTORTION = {frequency: 1.1, octaves: 2, amplitude: 0.022};
 const SLICE_PROFILE = createOvalProfile({radius: 0.45, halfHeight: 1});
 const RHIZOME_POSE = {
-    realistic: {scale: [1, 0.85, 1], rotation: [-36, 4, 6]},
+    realistic: {scale: [1, 0.85, 1], rotation: [-42, 4, 6]},
     toy: {scale: [0.92, 1, 1.08], rotation: [-8, 4, 0]},
 } as const;
 const SLICE_POSES = [
@@ -73,6 +80,7 @@ function sampleSegments(position: Vector3): SegmentSample[] {
             distance: axis.closestPointToPoint(position, true, vec3()).distanceTo(position) - radius,
             axialDistance,
             bud: smoothstep(0.6 * radius, radius, axialDistance - axis.distance()),
+            streakPosition: position.clone().addScaledVector(axis.delta(vec3()).normalize(), -0.82 * axialDistance),
         };
     });
     return samples.sort((left, right) => left.distance - right.distance);
@@ -92,44 +100,65 @@ function createSkinShader(style: Style): Shader {
             ) - 0.5;
         const reliefWeight = getReliefWeight(style, position, FACE_AREA);
         const nodeWeight = smoothstep(0, 0.06, second.distance - nearest.distance) * reliefWeight;
-        const node = nodeWeight * evaluateGaussian(phase, nodes.width);
-        const sheath = style.realism * nodeWeight * evaluateGaussian(phase + 0.15, 0.15);
+        const wear = style.sampleNoise(position, {frequency: 2.9, octaves: 2});
+        const wrinkle = style.sampleNoise(nearest.streakPosition, {frequency: 19, octaves: 2});
+        const node = nodeWeight * smoothstep(0.55, 0, wear) * evaluateGaussian(phase + 0.05 * wrinkle, nodes.width);
+        const sheath = style.realism * nodeWeight * (1 - wear) * evaluateGaussian(phase + 0.15 + 0.05 * wrinkle, 0.13);
+        const joint = style.realism * smoothstep(0.09, 0, second.distance - nearest.distance);
+        const abrasion =
+            style.sampleNoise(position.clone().addScalar(4), {frequency: 1.5, octaves: 5}) +
+            0.4 * style.realism * nearest.bud;
+        const scar = smoothstep(0.62, 0.68, abrasion);
+        const scarRim = smoothstep(0.46, 0.62, abrasion) - scar;
+        const speck = style.sampleSpots(position, {frequency: 12, radius: 0.2});
         return {
             color: blendColors(
                 skinColor,
-                [SKIN_PALETTE.light, 0.5 * patch + 0.3 * grain + 0.4 * sheath],
-                [SKIN_PALETTE.dark, -0.55 * patch - 0.35 * grain],
+                [SKIN_PALETTE.light, 0.5 * patch + 0.3 * (grain + wrinkle) + 0.5 * sheath],
                 [SKIN_PALETTE.bud, 0.7 * nearest.bud],
-                [
-                    SKIN_PALETTE.node,
-                    node * (0.55 + 0.5 * grain + 0.4 * patch) +
-                        0.6 * style.sampleSpots(position, {frequency: 12, radius: 0.2}),
-                ],
+                [SKIN_PALETTE.dark, 0.4 * joint - 0.7 * patch - 0.3 * (grain + wrinkle)],
+                [SKIN_PALETTE.cork, scar],
+                [SKIN_PALETTE.node, node * (0.55 + 0.7 * grain) + 0.6 * speck + 0.5 * scarRim - scar * grain],
             ),
-            roughness: 0.46 + 0.3 * node,
+            roughness: 0.4 + 0.3 * Math.max(node, scar),
             height:
-                0.011 * sheath - 0.004 * node + 0.0016 * grain + 0.025 * style.sampleNoise(position, {frequency: 1.9}),
+                0.011 * sheath -
+                0.004 * node +
+                0.003 * wrinkle +
+                0.0016 * grain +
+                0.01 * wear +
+                scar * (0.006 * grain - 0.014),
         };
     };
 }
 
-export default function buildGinger(style: Style): Mesh[] {
-    const shadeSkin = createSkinShader(style);
-    const blendRadius = style.selectValue({realistic: 0.035, toy: 0.06});
-    const rhizome = shadeMesh(createSmoothUnion(createMetaballs(), {blendRadius, cellSize: 0.009}), 'satin', shadeSkin);
-    const sliceBody: Body = {
+function createFibrousSlice(style: Style, seed: number): Mesh[] {
+    const body: Body = {
         profile: SLICE_PROFILE,
         resolution: [300, 200],
         asymmetry: 0.14 * style.realism,
         material: 'matte',
-        shadeSkin,
+        shadeSkin: createSkinShader(style),
     };
-    const slice = createSlice(style, sliceBody, {
-        ...createTuberFlesh(style, style.resolveValues(FLESH)),
+    const flesh = createTuberFlesh(offsetNoise(style, seed), style.resolveValues(FLESH));
+    const [skin, face] = createSlice(style, body, {
         thickness: 0.11,
+        shadeFace: vertex => ({
+            color: flesh.shadeFace(vertex).color,
+            roughness: 0.26,
+            height: 0.003 * style.sampleNoise(vertex.position.clone().multiply(vec3(0.3, 1, 1)), {frequency: 22}),
+        }),
     });
+    const fibers = style.isToy ? [] : [createHairs(face, {...FIBERS, getCoverage: ({v}) => smoothstep(0.9, 0.7, v)})];
+    return distortGroup(style, [skin, face, ...fibers], SLICE_DISTORTION, seed);
+}
+
+export default function buildGinger(style: Style): Mesh[] {
+    const blendRadius = style.selectValue({realistic: 0.035, toy: 0.06});
+    const surface = createSmoothUnion(createMetaballs(), {blendRadius, cellSize: 0.009});
+    const rhizome = distortGroup(style, [shadeMesh(surface, 'satin', createSkinShader(style))], RHIZOME_DISTORTION);
     return [
-        ...addToyFace(style, poseGroup([rhizome], style.selectValue(RHIZOME_POSE)), FACE),
-        ...SLICE_POSES.flatMap(pose => poseAccessory(slice, pose)),
+        ...addToyFace(style, poseGroup(rhizome, style.selectValue(RHIZOME_POSE)), FACE),
+        ...SLICE_POSES.flatMap((pose, index) => poseAccessory(createFibrousSlice(style, index), pose)),
     ];
 }
