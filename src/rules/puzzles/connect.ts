@@ -15,7 +15,7 @@ export type ConnectState = {
     wrongConnection: Connection | null;
 };
 
-type ConnectAction =
+export type ConnectAction =
     | {type: 'selectItem' | 'tapItem'; item: ConnectItem}
     | {type: 'connectItems'; source: ConnectItem; target: ConnectItem}
     | {type: 'clearMistake'};

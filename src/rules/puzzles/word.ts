@@ -11,7 +11,7 @@ export type WordState = {
     placements: Placement[];
 };
 
-type WordAction = {type: 'placeTile' | 'removeTile'; tileIndex: number} | {type: 'undoPlacement'};
+export type WordAction = {type: 'placeTile' | 'removeTile'; tileIndex: number} | {type: 'undoPlacement'};
 
 export const INITIAL_WORD_STATE: WordState = {answers: [], placements: []};
 

@@ -1,6 +1,7 @@
 import {useRef, useState} from 'react';
 import {usePausableTimeout} from '../../hooks/usePausableTimeout';
 import {useSound} from '../../hooks/useSound';
+import {useStableHandler} from '../../hooks/useStableHandler';
 
 export const LOCK_DURATION_MS = 1500;
 
@@ -39,5 +40,5 @@ export function useSideTaps({targetId, isPaused, onCorrectTap}: Options): SideTa
         }
     }
 
-    return {lockingOptionId, tapOption};
+    return {lockingOptionId, tapOption: useStableHandler(tapOption)};
 }

@@ -5,7 +5,6 @@ import {FoodImage} from '../../../../components/FoodImage';
 import {PopIn, STAGGER_MS} from '../../../../components/motion/PopIn';
 import type {ImageStyle} from '../../../../entities/ImageStyle';
 import {useFoodLabels} from '../../../../hooks/useFoodLabels';
-import {useStableHandler} from '../../../../hooks/useStableHandler';
 import {BORDER_WIDTH, EDGE_HEIGHT} from '../../../../styles/metrics';
 import type {ItemState} from '../Puzzle/itemState';
 import {PuzzleCard} from '../Puzzle/PuzzleCard';
@@ -18,14 +17,13 @@ export function ConnectCard({layout: {item, rowIndex, rect}, imageStyle, state, 
     const {column, foodId} = item;
     const {t} = useTranslation();
     const getFoodLabels = useFoodLabels();
-    const handlePress = useStableHandler(onPress);
     // A picture's label must not give its name away.
     const name = column === 'name' ? getFoodLabels(foodId).name.text : t('play.pictureNumber', {number: rowIndex + 1});
     const pictureSize = Math.min(rect.width, rect.height) - EDGE_HEIGHT - 2 * BORDER_WIDTH;
 
     return (
         <PopIn delayMs={rowIndex * STAGGER_MS} style={styles.filled}>
-            <PuzzleCard testID={`${column}-${foodId}`} name={name} state={state} onPress={handlePress}>
+            <PuzzleCard testID={`${column}-${foodId}`} name={name} state={state} onPress={onPress}>
                 {column === 'name' ? (
                     <NameFace foodId={foodId} cardSize={rect} />
                 ) : (

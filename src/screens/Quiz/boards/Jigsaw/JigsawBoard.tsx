@@ -6,14 +6,18 @@ import {useAnnouncement} from '../../../../hooks/useAnnouncement';
 import {useScreenSize} from '../../../../hooks/useScreenSize';
 import {INITIAL_JIGSAW_STATE, reduceJigsaw, type JigsawState} from '../../../../rules/puzzles/jigsaw';
 import type {BoardProps} from '../BoardProps';
+import type {Rect} from '../Puzzle/geometry';
 import type {ItemState} from '../Puzzle/itemState';
 import {PuzzleFrame} from '../Puzzle/PuzzleFrame';
 import {useMistakeTimeout} from '../Puzzle/useMistakeTimeout';
 import {useBoardReducer} from '../useBoardReducer';
 import {getJigsawLayout, type JigsawLayout} from './getJigsawLayout';
+import type {Picture} from './PictureCrop';
 import {Piece} from './Piece';
 import {SlotGrid} from './SlotGrid';
 import {Tray} from './Tray';
+
+type Scene = {layout: JigsawLayout; picture: Picture};
 
 function getPieceState(state: JigsawState, pieceIndex: number): ItemState {
     if (state.placedIndexes.includes(pieceIndex)) {
@@ -44,8 +48,12 @@ export function JigsawBoard(props: BoardProps<JigsawQuestion>): ReactElement {
         placedCount > 0 && placedCount < pieceCount ? t('puzzle.jigsaw.progress', {placedCount, pieceCount}) : null,
     );
 
-    function renderPuzzle(layout: JigsawLayout): ReactElement {
-        const picture = {foodId: targetId, imageStyle, size: layout.pictureRect.width};
+    function getScene(area: Rect): Scene {
+        const layout = getJigsawLayout(question, area, gap);
+        return {layout, picture: {foodId: targetId, imageStyle, size: layout.pictureRect.width}};
+    }
+
+    function renderPuzzle({layout, picture}: Scene): ReactElement {
         return (
             <>
                 <SlotGrid
@@ -64,8 +72,7 @@ export function JigsawBoard(props: BoardProps<JigsawQuestion>): ReactElement {
                         state={getPieceState(state, pieceIndex)}
                         isLastPlaced={state.placedIndexes.at(-1) === pieceIndex}
                         isPaused={isPaused}
-                        onSelect={() => dispatch({type: 'selectPiece', pieceIndex})}
-                        onDrop={distanceToSlot => dispatch({type: 'dropPiece', pieceIndex, distanceToSlot})}
+                        dispatch={dispatch}
                     />
                 ))}
             </>
@@ -81,11 +88,7 @@ export function JigsawBoard(props: BoardProps<JigsawQuestion>): ReactElement {
     );
 
     return (
-        <PuzzleFrame
-            question={question}
-            getLayout={area => getJigsawLayout(question, area, gap)}
-            phase={phase}
-            footer={skipButton}>
+        <PuzzleFrame question={question} getLayout={getScene} phase={phase} footer={skipButton}>
             {renderPuzzle}
         </PuzzleFrame>
     );

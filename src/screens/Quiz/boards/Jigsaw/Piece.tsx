@@ -1,9 +1,10 @@
-import type {ReactElement} from 'react';
+import type {Dispatch, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Animated, Pressable, StyleSheet, View} from 'react-native';
 import {Reaction} from '../../../../components/motion/Reaction';
 import {useIsReduceMotionEnabled} from '../../../../hooks/useAccessibility';
 import {useTimedValue} from '../../../../hooks/useTimedValue';
+import type {JigsawAction} from '../../../../rules/puzzles/jigsaw';
 import {COLORS, HUES} from '../../../../styles/colors';
 import {RADII} from '../../../../styles/metrics';
 import {DragSource} from '../Puzzle/DragSource';
@@ -26,8 +27,7 @@ type Props = {
     /** Keeps the piece's bounce and sparkles above its placed neighbours. */
     isLastPlaced: boolean;
     isPaused: boolean;
-    onSelect: () => void;
-    onDrop: (distanceToSlot: number) => void;
+    dispatch: Dispatch<JigsawAction>;
 };
 
 /**
@@ -35,16 +35,21 @@ type Props = {
  * applies a zIndex change by re-inserting views, which must not happen to the view that holds the touch.
  */
 export function Piece(props: Props): ReactElement {
-    const {pieceIndex, picture, layout, state, isLastPlaced, isPaused, onSelect, onDrop} = props;
+    const {pieceIndex, picture, layout, state, isLastPlaced, isPaused, dispatch} = props;
     const {cropRect, slotRect, cellRect, trayScale} = layout;
     const {t} = useTranslation();
     const isPlaced = state === 'correct' || state === 'revealed';
     const isSelected = state === 'selected' || state === 'wrong';
+
+    function selectPiece(): void {
+        dispatch({type: 'selectPiece', pieceIndex});
+    }
+
     const {dragHandlers, offset, isDragging} = usePieceDrag({
         slotRect,
         restRect: isPlaced ? slotRect : cellRect,
-        onStart: onSelect,
-        onDrop,
+        onStart: selectPiece,
+        onDrop: distanceToSlot => dispatch({type: 'dropPiece', pieceIndex, distanceToSlot}),
     });
     const targetScale = isPlaced || isDragging ? 1 : trayScale;
     const scale = useTimedValue(targetScale, {durationMs: useIsReduceMotionEnabled() ? 0 : SCALE_DURATION_MS});
@@ -71,8 +76,8 @@ export function Piece(props: Props): ReactElement {
                     aria-selected={isSelected}
                     aria-hidden={isPlaced}
                     disabled={isPlaced}
-                    onPressIn={onSelect}
-                    onPress={onSelect}
+                    onPressIn={selectPiece}
+                    onPress={selectPiece}
                     style={styles.filled}
                 />
             </DragSource>

@@ -1,7 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
-import {useStableHandler} from '../../../../hooks/useStableHandler';
 import type {Point} from '../../../../styles/metrics';
 import {getRectStyle, type Rect} from './geometry';
 
@@ -22,10 +21,6 @@ type Props = DragHandlers & {
 
 /** Positions its children in `rect` and reports a drag that starts on them, in the board's coordinates. */
 export function DragSource({rect, isEnabled, gestureTestId, onStart, onMove, onEnd, children}: Props): ReactElement {
-    const handleStart = useStableHandler(onStart);
-    const handleMove = useStableHandler(onMove);
-    const handleEnd = useStableHandler(onEnd);
-
     // A gesture's x and y stay relative to its view after the finger has left that view. Its translation would omit
     // the movement before activation.
     function getBoardPoint({x, y}: Point): Point {
@@ -36,9 +31,9 @@ export function DragSource({rect, isEnabled, gestureTestId, onStart, onMove, onE
         .withTestId(gestureTestId)
         .runOnJS(true)
         .enabled(isEnabled)
-        .onStart(handleStart)
-        .onUpdate(event => handleMove(getBoardPoint(event)))
-        .onEnd((event, isReleased) => handleEnd(isReleased ? getBoardPoint(event) : null));
+        .onStart(onStart)
+        .onUpdate(event => onMove(getBoardPoint(event)))
+        .onEnd((event, isReleased) => onEnd(isReleased ? getBoardPoint(event) : null));
 
     return (
         <GestureDetector gesture={gesture}>

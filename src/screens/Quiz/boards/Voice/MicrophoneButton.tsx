@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useDeferredValue} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {CountdownRing} from '../../../../components/CountdownRing';
@@ -20,12 +20,13 @@ type Props = {
 export function MicrophoneButton({size, status, onPress}: Props): ReactElement {
     const {t} = useTranslation();
     const isListening = status === 'listening';
+    const isRingShown = useDeferredValue(isListening);
     const isMuted = status === 'requestingPermission';
     const diameter = size * (isListening ? 0.62 : 0.72);
 
     return (
         <View style={[styles.centered, {width: size, height: size}]}>
-            {isListening && (
+            {isRingShown && (
                 <View style={[StyleSheet.absoluteFill, styles.centered]}>
                     <PulsingHalo size={size} color={HUES.purple.tint} />
                     <CountdownRing size={size * 0.82} hue="purple" durationMs={LISTEN_TIMEOUT_MS} isPaused={false} />

@@ -14,15 +14,14 @@ import {
 import type {BoardProps} from '../BoardProps';
 import {getRectStyle} from '../Puzzle/geometry';
 import type {ItemState} from '../Puzzle/itemState';
-import {MoveIn} from '../Puzzle/MoveIn';
 import {PuzzleFrame} from '../Puzzle/PuzzleFrame';
 import {useBoardReducer} from '../useBoardReducer';
 import {getWordLayout, type WordLayout} from './getWordLayout';
-import {LetterTile} from './LetterTile';
 import {SlotRow} from './SlotRow';
 import {SolutionRow} from './SolutionRow';
 import {TileTray} from './TileTray';
 import {WordPicture} from './WordPicture';
+import {WordTile} from './WordTile';
 
 const TILE_SIZES = {compact: 56, regular: 76, tablet: 108};
 
@@ -51,23 +50,18 @@ export function WordBoard(props: BoardProps<WordQuestion>): ReactElement {
                 {answer && !answer.isCorrect ? (
                     <SolutionRow slots={slots} rects={solutionRects} />
                 ) : (
-                    <TileTray
-                        tiles={tiles}
-                        rects={tileRects}
-                        state={state}
-                        onPlace={tileIndex => dispatch({type: 'placeTile', tileIndex})}
-                    />
+                    <TileTray tiles={tiles} rects={tileRects} state={state} dispatch={dispatch} />
                 )}
                 {state.placements.map(({tileIndex, slotIndex}) => (
-                    <MoveIn key={tileIndex} sourceRect={tileRects[tileIndex]} rect={slotRects[slotIndex]}>
-                        <LetterTile
-                            testID="placed-tile"
-                            text={tiles[tileIndex]}
-                            rect={slotRects[slotIndex]}
-                            state={getPlacedTileState({tileIndex, slotIndex})}
-                            onPress={() => dispatch({type: 'removeTile', tileIndex})}
-                        />
-                    </MoveIn>
+                    <WordTile
+                        key={tileIndex}
+                        tileIndex={tileIndex}
+                        text={tiles[tileIndex]}
+                        trayRect={tileRects[tileIndex]}
+                        slotRect={slotRects[slotIndex]}
+                        state={getPlacedTileState({tileIndex, slotIndex})}
+                        dispatch={dispatch}
+                    />
                 ))}
             </>
         );

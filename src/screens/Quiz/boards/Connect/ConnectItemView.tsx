@@ -1,0 +1,45 @@
+import type {Dispatch, ReactElement} from 'react';
+import type {ImageStyle} from '../../../../entities/ImageStyle';
+import type {ConnectAction} from '../../../../rules/puzzles/connect';
+import type {Point} from '../../../../styles/metrics';
+import type {ItemState} from '../Puzzle/itemState';
+import {ConnectCard} from './ConnectCard';
+import {findDropTarget, type ItemLayout} from './connectLayout';
+import {LineSource} from './LineSource';
+
+type Props = {
+    layout: ItemLayout;
+    /** The layouts of all items, on any of which a line can end. */
+    boardLayouts: ItemLayout[];
+    imageStyle: ImageStyle;
+    state: ItemState;
+    isEnabled: boolean;
+    dispatch: Dispatch<ConnectAction>;
+};
+
+/** A name or a picture that can be tapped, or dragged from. */
+export function ConnectItemView({layout, boardLayouts, imageStyle, state, isEnabled, dispatch}: Props): ReactElement {
+    const {item} = layout;
+
+    function dropLine(releasePoint: Point): void {
+        const target = findDropTarget(boardLayouts, releasePoint);
+        if (target) {
+            dispatch({type: 'connectItems', source: item, target});
+        }
+    }
+
+    return (
+        <LineSource
+            layout={layout}
+            isEnabled={isEnabled}
+            onStart={() => dispatch({type: 'selectItem', item})}
+            onDrop={dropLine}>
+            <ConnectCard
+                layout={layout}
+                imageStyle={imageStyle}
+                state={state}
+                onPress={() => dispatch({type: 'tapItem', item})}
+            />
+        </LineSource>
+    );
+}
