@@ -13,6 +13,7 @@ module.exports = {
     preset: '@react-native/jest-preset',
     roots: ['<rootDir>/src', '<rootDir>/test'],
     testMatch: ['**/*.test.{ts,tsx}'],
+    maxWorkers: '100%',
     testTimeout: 120000,
     transform: {'\\.wav$': '@react-native/jest-preset/jest/assetFileTransformer.js'},
     transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],

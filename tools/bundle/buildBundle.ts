@@ -1,5 +1,6 @@
 import {execFileSync} from 'node:child_process';
 import {mkdirSync, rmSync} from 'node:fs';
+import {availableParallelism} from 'node:os';
 import path from 'node:path';
 
 type BundlePaths = {bytecodePath: string; assetDirectory: string};
@@ -25,6 +26,7 @@ export function buildBundle(platform: string): BundlePaths {
         `--platform=${platform}`,
         '--dev=false',
         '--minify=false',
+        `--max-workers=${availableParallelism()}`,
         '--entry-file=index.js',
         `--bundle-output=${scriptPath}`,
         `--assets-dest=${assetDirectory}`,
