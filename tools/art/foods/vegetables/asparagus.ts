@@ -1,10 +1,10 @@
 import {MathUtils} from 'three';
 import {type Sheath, createSheath} from '../../builders/sheath';
 import {type Stalk, createStalk} from '../../builders/stalk';
-import {GOLDEN_ANGLE, type Tuple2, type Tuple3, createRamp} from '../../geometry/math';
+import {GOLDEN_ANGLE, type Tuple2, type Tuple3, createRamp, smoothstep, vec3} from '../../geometry/math';
 import {type Mesh, mergeMeshes} from '../../geometry/mesh';
-import {poseGroup} from '../../geometry/pose';
-import {transformGroup} from '../../geometry/transform';
+import {poseAccessory, poseGroup} from '../../geometry/pose';
+import {deformMesh, transformGroup} from '../../geometry/transform';
 import {createBunchTie} from '../../parts/bunchTie';
 import {createTube} from '../../parts/stem';
 import {addToyFace} from '../../parts/toyFace';
@@ -15,10 +15,10 @@ const SHAFT: Stalk = {
     colors: {
         realistic: [
             [0, 0xdcd4b0],
-            [0.1, 0xb8a890],
-            [0.24, 0x9cbc50],
-            [0.6, 0x80b43c],
-            [1, 0x78a83c],
+            [0.08, 0xb49c90],
+            [0.24, 0xacc068],
+            [0.6, 0x8cb448],
+            [1, 0x78a040],
         ],
         toy: [
             [0.05, 0xe4f4b0],
@@ -34,14 +34,16 @@ const SHAFT: Stalk = {
         [0.6, 1],
         [1, 0.8],
     ],
+    flecking: 0.35,
+    ribs: {realistic: {count: 13, height: 0.018}, toy: {count: 0, height: 0}},
     resolution: [96, 260],
 };
 const SCALE: Sheath = {
     colors: {
         realistic: [
-            [0, 0x90bc48],
-            [0.55, 0x80a048],
-            [0.95, 0x80587c],
+            [0, 0x9cc050],
+            [0.65, 0x90ac48],
+            [1, 0x785070],
         ],
         toy: [
             [0.1, 0x58b83c],
@@ -67,9 +69,9 @@ const SHAFT_LENGTH = 3.3;
 const TIP = {
     baseZ: SHAFT_LENGTH - 0.2,
     coreColor: 0x48a03c,
-    scaleCount: {realistic: 26, toy: 11},
-    length: {realistic: 0.52, toy: 0.95},
-    scaleLength: {realistic: 0.2, toy: 0.55},
+    scaleCount: {realistic: 22, toy: 11},
+    length: {realistic: 0.44, toy: 0.95},
+    scaleLength: {realistic: 0.19, toy: 0.55},
 };
 const getTipRadius = createRamp([
     [0, 0.09],
@@ -82,13 +84,15 @@ const NODE_HEIGHTS = {realistic: [0.6, 1, 1.55, 1.9, 2.2, 2.45, 2.68, 2.86, 3], 
 /** `lean` is in degrees about the tie. */
 const SPEARS = {
     realistic: [
-        {x: -0.24, y: -0.14, z: 0, lean: -2.5},
-        {x: 0, y: -0.2, z: -0.12, lean: 0},
-        {x: 0.24, y: -0.14, z: 0.04, lean: 2.5},
-        {x: -0.38, y: 0.07, z: -0.08, lean: -6},
-        {x: -0.12, y: 0.06, z: 0.2, lean: -1.5},
-        {x: 0.12, y: 0.06, z: 0.26, lean: 1.5},
-        {x: 0.38, y: 0.07, z: 0.02, lean: 6.5},
+        {x: -0.24, y: -0.17, z: 0, lean: -4},
+        {x: 0, y: -0.22, z: 0, lean: 0.5},
+        {x: 0.24, y: -0.17, z: 0, lean: 4},
+        {x: -0.39, y: 0.03, z: 0, lean: -8},
+        {x: -0.12, y: 0.02, z: 0, lean: -2.5},
+        {x: 0.12, y: 0.02, z: 0, lean: 2},
+        {x: 0.39, y: 0.03, z: 0, lean: 9},
+        {x: -0.2, y: 0.2, z: -0.02, lean: -15},
+        {x: 0.2, y: 0.2, z: -0.02, lean: 17},
     ],
     toy: [
         {x: -0.64, y: 0.05, z: -0.04, lean: -7},
@@ -96,10 +100,14 @@ const SPEARS = {
         {x: 0.64, y: 0.05, z: -0.04, lean: 7},
     ],
 };
+const LOOSE_SPEAR_POSES = [
+    {scale: 0.85, rotation: [0, 90, -10], position: [-0.6, -0.68, 0]},
+    {scale: 0.8, rotation: [0, 90, -19], position: [-0.45, -1.05, 0]},
+] as const;
 const SPEAR_SCALE = {realistic: [1, 1, 1], toy: [2.9, 2.6, 0.88]} as const;
 const TIE_HEIGHT = 1.15;
 const TIE = {radii: {realistic: [0.52, 0.34], toy: [1.02, 0.49]}, level: 0, toyColor: 0x9c5ce0} as const;
-const POSE = {realistic: {rotation: [-22, 42, -6]}, toy: {rotation: [-6, 0, 0]}} as const;
+const POSE = {realistic: {scale: [1, 1, 0.9], rotation: [0, 0, -8]}, toy: {rotation: [-6, 0, 0]}} as const;
 const EXPRESSIONS = ['smile', 'joy', 'wink'] as const;
 const FACE = {size: 0.42, offset: [0, 0.3], blushColor: 0xff9a86} as const;
 
@@ -125,6 +133,26 @@ function createTipScales(style: Style): Mesh[] {
     });
 }
 
+/** Gives a spear its own length, head width and curvature above the tie. */
+function varySpear(style: Style, spear: Mesh[], seed: number): Mesh[] {
+    const getJitter = style.createJitter(17 * seed + 5);
+    const [stretch, bend, headScale] = [
+        0.13 * getJitter(),
+        0.022 * getJitter(),
+        1 - 0.08 * style.realism + 0.1 * getJitter(),
+    ];
+    return spear.map(mesh =>
+        deformMesh(mesh, ({x, y, z}) => {
+            const freeLength = Math.max(0, z - TIE_HEIGHT);
+            const radialScale = 1 + (headScale - 1) * smoothstep(TIE_HEIGHT, SHAFT_LENGTH, z);
+            const wave = 0.026 * style.sampleNoise(vec3(z, 3.7 * seed), {frequency: 0.55});
+            return vec3(x * radialScale, y * radialScale, z).add(
+                vec3(wave + bend * freeLength ** 2, wave, stretch * freeLength),
+            );
+        }),
+    );
+}
+
 function createSpear(style: Style, seed: number): Mesh[] {
     const shaft = createStalk(
         style,
@@ -140,7 +168,7 @@ function createSpear(style: Style, seed: number): Mesh[] {
         const radius = SHAFT_RADIUS * getTaper(z / SHAFT_LENGTH);
         const spine: Tuple2[] = [
             [radius - 0.004, z],
-            [radius + 0.014, z + 0.19],
+            [radius + 0.014 + 0.02 * style.realism, z + 0.19],
         ];
         return createSheath(style, SCALE, {
             spine,
@@ -150,7 +178,10 @@ function createSpear(style: Style, seed: number): Mesh[] {
         });
     });
     const spear = [shaft, mergeMeshes([createTipCore(style), ...nodeScales, ...createTipScales(style)])];
-    return transformGroup(spear, {scale: style.selectValue(SPEAR_SCALE), position: [0, 0, -TIE_HEIGHT]});
+    return transformGroup(varySpear(style, spear, seed), {
+        scale: style.selectValue(SPEAR_SCALE),
+        position: [0, 0, -TIE_HEIGHT],
+    });
 }
 
 export default function buildAsparagus(style: Style): Mesh[] {
@@ -158,5 +189,9 @@ export default function buildAsparagus(style: Style): Mesh[] {
         const spear = addToyFace(style, createSpear(style, index), {...FACE, expression: EXPRESSIONS[index]});
         return transformGroup(spear, {rotation: [0, lean, 0], position: [x, y, z]});
     });
-    return poseGroup([...spears, createBunchTie(style, style.resolveValues(TIE))], style.selectValue(POSE));
+    const bunch = poseGroup([...spears, createBunchTie(style, style.resolveValues(TIE))], style.selectValue(POSE));
+    if (style.isToy) {
+        return bunch;
+    }
+    return [...bunch, ...LOOSE_SPEAR_POSES.flatMap((pose, seed) => poseAccessory(createSpear(style, seed), pose))];
 }

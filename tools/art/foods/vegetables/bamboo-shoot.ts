@@ -1,11 +1,12 @@
 import {type Sheath, createSheath} from '../../builders/sheath';
 import {blendColors} from '../../geometry/color';
 import {createLathe} from '../../geometry/lathe';
-import {TAU, type Tuple2, type Tuple3, createRamp} from '../../geometry/math';
+import {TAU, type Tuple2, type Tuple3, createRamp, mix, smoothstep} from '../../geometry/math';
 import {type Mesh, mergeMeshes, shadeMesh} from '../../geometry/mesh';
-import {getStreakPosition} from '../../geometry/noise';
-import {poseGroup} from '../../geometry/pose';
-import {transformMesh} from '../../geometry/transform';
+import {getStreakPosition, warpPosition} from '../../geometry/noise';
+import {poseAccessory, poseGroup} from '../../geometry/pose';
+import {deformMesh, transformMesh} from '../../geometry/transform';
+import {createHairs} from '../../parts/hairs';
 import {createSeed} from '../../parts/seed';
 import {addToyFace} from '../../parts/toyFace';
 import type {Style} from '../../style';
@@ -13,9 +14,9 @@ import type {Style} from '../../style';
 const PALETTE = {
     flesh: {realistic: 0xecdcac, toy: 0xfcecc0},
     node: {realistic: 0xb89860, toy: 0xe8c888},
-    rootBud: {realistic: 0x985450, toy: 0xc8606c},
+    rootBud: {realistic: 0xac7864, toy: 0xc8606c},
 };
-const HUSK: Sheath = {
+const HUSK: Omit<Sheath, 'resolution'> = {
     colors: {
         realistic: [
             [0.05, 0xdcc088],
@@ -40,12 +41,12 @@ const HUSK: Sheath = {
         [1, 0.04],
     ],
     halfThickness: {realistic: 0, toy: 0.04},
-    fiberHeight: 0.002,
-    waviness: 0.012,
+    fiberHeight: 0.004,
+    waviness: 0.028,
     mottling: 0.35,
     material: 'satin',
-    resolution: [300, 150],
 };
+const HUSK_RESOLUTION = {realistic: [220, 80], toy: [300, 150]} as const;
 const getConeRadius = createRamp([
     [0, 0.76],
     [0.6, 0.78],
@@ -92,11 +93,14 @@ const HUSKS = {
     ],
 } as const;
 const ROOT_BUDS = {
-    count: {realistic: 26, toy: 14},
-    radius: {realistic: 0.03, toy: 0.055},
+    count: {realistic: 34, toy: 14},
+    radius: {realistic: 0.034, toy: 0.055},
     levels: {realistic: [0.14, 0.3], toy: [0.13]},
 };
-const POSE = {realistic: {rotation: [-14, 44, 10]}, toy: {scale: [1.36, 1.2, 0.95], rotation: [0, 0, 0]}} as const;
+const HUSK_HAIRS = {count: 800, length: 0.055, radius: 0.0018, color: 0x6c4428, tipColor: 0xb88c58, curl: 0.9};
+const TIP_CURVATURE = 0.04;
+const TOY_POSE = {scale: [1.36, 1.2, 0.95]} as const;
+const LYING_SHOOT_POSE = {scale: [0.56, 0.56, 0.74], rotation: [97, 0, 128], position: [0.62, -1.22, 0]} as const;
 const FACE = {expression: 'smile', size: 0.72, offset: [0, -0.36]} as const;
 
 function createBase(style: Style): Mesh {
@@ -105,9 +109,14 @@ function createBase(style: Style): Mesh {
         const fiber = style.sampleNoise(getStreakPosition(u, v, {axialScale: 1}), {frequency: 12, octaves: 3});
         const patch = style.sampleNoise(position, {frequency: 3, octaves: 4});
         const node = style.realism * Math.sin(20 * position.z + 0.3 * patch) ** 16;
+        const vascularBundle =
+            smoothstep(0.15, 0.6, style.sampleNoise(position, {frequency: 22})) * smoothstep(0.05, 0, position.z);
         return {
-            color: blendColors(palette.flesh, [palette.node, 0.7 * node + 0.25 * fiber + 0.3 * patch]),
-            height: 0.008 * node + 0.002 * fiber,
+            color: blendColors(palette.flesh, [
+                palette.node,
+                0.7 * node + 0.25 * fiber + 0.3 * patch + 0.45 * vascularBundle,
+            ]),
+            height: 0.016 * node + 0.005 * fiber + 0.012 * patch,
         };
     });
 }
@@ -132,17 +141,33 @@ function createRootBuds(style: Style): Mesh {
 }
 
 function createHusks(style: Style): Mesh[] {
-    const tipLift = style.selectValue({realistic: 0.1, toy: 0.16});
+    const husk = {...HUSK, resolution: style.selectValue(HUSK_RESOLUTION)};
+    const tipLift = style.selectValue({realistic: 0.125, toy: 0.16});
     return style.selectValue(HUSKS).map(([baseZ, azimuth], index) => {
         const spine = [0, 0.3, 0.6, 0.85, 1].map((ratio): Tuple2 => {
             const z = baseZ + ratio * HUSK_LENGTH;
             return [getConeRadius(z) + tipLift * (ratio + 0.7 * ratio ** 8) + 0.015 - 0.005 * index, z];
         });
-        return createSheath(style, HUSK, {spine, azimuth, width: 3.3 * spine[0][0], seed: index});
+        return createSheath(style, husk, {spine, azimuth, width: 3.3 * spine[0][0], seed: index});
+    });
+}
+
+/** Curves the tip toward +X and makes the cone irregular. The cut face stays flat. */
+function warpPart(part: Mesh): Mesh {
+    return deformMesh(part, point => {
+        const warped = warpPosition(point, {frequency: 0.9, octaves: 3, amplitude: 0.07});
+        warped.x += TIP_CURVATURE * point.z ** 2;
+        return warped.setZ(mix(point.z, warped.z, smoothstep(0, 0.3, point.z)));
     });
 }
 
 export default function buildBambooShoot(style: Style): Mesh[] {
-    const shoot = [createBase(style), createRootBuds(style), ...createHusks(style)];
-    return addToyFace(style, poseGroup(shoot, style.selectValue(POSE)), FACE);
+    const husks = createHusks(style);
+    const parts = [createBase(style), createRootBuds(style), ...husks];
+    if (style.isToy) {
+        return addToyFace(style, poseGroup(parts, TOY_POSE), FACE);
+    }
+    const hairs = husks.map(husk => ({...createHairs(husk, HUSK_HAIRS), isAccessory: true}));
+    const shoot = [...parts, ...hairs].map(warpPart);
+    return [...poseGroup(shoot), ...poseAccessory(shoot, LYING_SHOOT_POSE)];
 }

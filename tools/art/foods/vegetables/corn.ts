@@ -15,7 +15,7 @@ import type {Style} from '../../style';
 const PALETTE = {
     kernel: {realistic: 0xf4c420, toy: 0xffc010},
     paleKernel: 0xf8e070,
-    crevice: {realistic: 0xe0a010, toy: 0xf09a08},
+    crevice: {realistic: 0xe4a818, toy: 0xf09a08},
 };
 const PROFILE = [
     [0, 0.1],
@@ -35,17 +35,18 @@ const KERNELS = {
 const HUSK: Sheath = {
     colors: {
         realistic: [
-            [0, 0xd0dc90],
-            [0.35, 0x9cc254],
-            [0.8, 0x74a83c],
-            [1, 0xc4b874],
+            [0, 0xe0e4a8],
+            [0.3, 0xbcd474],
+            [0.72, 0x94bc50],
+            [0.88, 0xb0c064],
+            [1, 0xd0b478],
         ],
         toy: [
             [0, 0x7cd040],
             [0.8, 0x34a838],
         ],
     },
-    streakColor: 0x568c2c,
+    streakColor: 0x5c8c30,
     marginColor: {realistic: 0xdce4a4, toy: 0x6ccc40},
     outline: [
         [0, 0.3],
@@ -57,8 +58,8 @@ const HUSK: Sheath = {
     halfThickness: {realistic: 0, toy: 0.05},
     fiberHeight: 0.008,
     waviness: 0.13,
-    mottling: 0.15,
-    material: 'leaf',
+    mottling: 0.1,
+    material: 'papery',
     resolution: [170, 150],
 };
 const HUSK_SPINES = {
@@ -79,16 +80,18 @@ const HUSK_SPINES = {
         [1.8, 1.5],
     ],
 } as const;
+const HUSK_LAYER_SPACING = 0.016;
+/** From the innermost husk to the outermost. */
 const HUSKS = {
     realistic: [
+        {azimuth: -6, peel: 0, lengthScale: 0.55},
         {azimuth: 170, peel: 0, lengthScale: 1.1},
-        {azimuth: -104, peel: 0.06, lengthScale: 1},
-        {azimuth: 104, peel: 0.14, lengthScale: 1.05},
+        {azimuth: -104, peel: 0.04, lengthScale: 1},
+        {azimuth: 104, peel: 0.1, lengthScale: 1.05},
         {azimuth: -128, peel: 0.4, lengthScale: 1.2},
-        {azimuth: -78, peel: 0.8, lengthScale: 0.75},
-        {azimuth: 66, peel: 0.7, lengthScale: 0.9},
-        {azimuth: -26, peel: 0.75, lengthScale: 0.5},
-        {azimuth: 26, peel: 0.9, lengthScale: 0.55},
+        {azimuth: 48, peel: 0.3, lengthScale: 0.7},
+        {azimuth: -78, peel: 0.85, lengthScale: 0.85},
+        {azimuth: 72, peel: 0.75, lengthScale: 0.9},
     ],
     toy: [
         {azimuth: 180, peel: 0.05, lengthScale: 0.9},
@@ -107,25 +110,33 @@ const SHANK = {
     radius: 0.12,
 } as const;
 
-const CLOSED_HUSKS = [0, 130, 250, 60, 190, 310].map((azimuth, index) => ({
-    azimuth,
-    scale: 1 + 0.035 * index,
-    lengthScale: 1 - 0.025 * index,
-}));
+const CLOSED_HUSK: Sheath = {
+    ...HUSK,
+    outline: [
+        [0, 0.7],
+        [0.3, 1],
+        [0.8, 0.8],
+        [1, 0.7],
+    ],
+    waviness: 0.04,
+    fiberHeight: 0.006,
+};
+const CLOSED_HUSK_AZIMUTHS = [0, 130, 250, 60, 190, 310];
 const CLOSED_HUSK_SPINE = [
     [0.1, -0.05],
     [0.42, 0.3],
     [0.5, 1.3],
     [0.43, 2.5],
-    [0.24, 3.3],
-    [0.12, 3.7],
+    [0.24, 3.2],
+    [0.1, 3.52],
+    [0.05, 3.72],
 ] as const;
-const CLOSED_EAR_POSE = {scale: 0.88, rotation: [0, 90, -66], position: [1.3, 1.75, 0]} as const;
+const CLOSED_EAR_POSE = {scale: 0.88, rotation: [0, 90, -58], position: [0.95, 1.75, 0]} as const;
 const SILK = {
-    count: 220,
-    radius: 0.003,
-    color: 0xf8f4c0,
-    tipColor: 0xe0b468,
+    count: 420,
+    radius: 0.0028,
+    color: 0xfcfcc8,
+    tipColor: 0xf4cc80,
     smoothing: 0,
     resolution: [5, 36],
 } as const;
@@ -141,7 +152,7 @@ function createKernelShader(style: Style): Shader {
     const {rowCount, countPerRow, height} = style.resolveValues(KERNELS);
     return ({position, u, v}) => {
         const rowPhase =
-            u * rowCount + (0.26 + 0.5 * v ** 6) * style.sampleNoise(position, {frequency: 1.1, octaves: 3});
+            u * rowCount + (0.28 + 0.5 * v ** 6) * style.sampleNoise(position, {frequency: 1.1, octaves: 3});
         const rowIndex = (Math.floor(rowPhase) + rowCount) % rowCount;
         const kernelPhase = v * countPerRow + 0.9 * style.sampleNoise(vec3(rowIndex, v), {frequency: 3, octaves: 2});
         const tone = style.sampleNoise(vec3(rowIndex, Math.floor(kernelPhase)), {frequency: 3.3});
@@ -165,7 +176,8 @@ function createHusks(style: Style): Mesh[] {
     return style.selectValue(HUSKS).map(({azimuth, peel, lengthScale}, seed) => {
         const spine = mixSpines(HUSK_SPINES.closed, HUSK_SPINES.peeled, peel);
         const husk = createSheath(style, HUSK, {spine, azimuth, seed, width: 1.05, cup: [1.9, 1.2]});
-        return deformMesh(transformMesh(husk, {scale: [1, 1, lengthScale]}), point => {
+        const layerScale = 1 + HUSK_LAYER_SPACING * style.realism * seed;
+        return deformMesh(transformMesh(husk, {scale: [layerScale, layerScale, lengthScale]}), point => {
             const amplitude = 0.09 * style.realism * smoothstep(0.55, 1.2, Math.hypot(point.x, point.y));
             return warpPosition(point, {frequency: 0.9, octaves: 2, amplitude});
         });
@@ -176,11 +188,11 @@ function createHusks(style: Style): Mesh[] {
 function createSilk(style: Style): Mesh {
     const getJitter = style.createJitter(1);
     const threads = Array.from({length: SILK.count}, () => {
-        const [x, y, length] = [0.09 * getJitter(), 0.09 * getJitter(), 0.5 + 0.2 * getJitter()];
-        const path = [0, 0.35, 0.7, 1].map((t): Tuple3 => [
-            x + 0.85 * length * t * t + 0.06 * t * getJitter(),
-            y * (1 + 2 * t) + 0.12 * t * getJitter(),
-            3.45 + length * Math.sin(1.7 * t) + 0.06 * t * getJitter(),
+        const [x, y, length] = [0.03 * getJitter(), 0.03 * getJitter(), 0.48 + 0.26 * getJitter()];
+        const path = [0, 0.25, 0.5, 0.75, 1].map((t): Tuple3 => [
+            x + 0.8 * length * t ** 2.5 + 0.05 * t * getJitter(),
+            y * (1 + 8 * t * t) + 0.05 * t * (Math.sin(7 * t) + 2.4 * getJitter()),
+            3.55 + length * Math.sin(1.7 * t) + 0.06 * t * getJitter(),
         ]);
         return createTube({...SILK, path});
     });
@@ -188,13 +200,10 @@ function createSilk(style: Style): Mesh {
 }
 
 function createClosedEar(style: Style): Mesh[] {
-    return CLOSED_HUSKS.map(({azimuth, scale, lengthScale}, seed) => {
-        const husk = createSheath(
-            style,
-            {...HUSK, waviness: 0.04},
-            {spine: CLOSED_HUSK_SPINE, azimuth, seed, width: 3},
-        );
-        return transformMesh(husk, {scale: [scale, scale, lengthScale]});
+    return CLOSED_HUSK_AZIMUTHS.map((azimuth, seed) => {
+        const husk = createSheath(style, CLOSED_HUSK, {spine: CLOSED_HUSK_SPINE, azimuth, seed, width: 1.7});
+        const radialScale = 1 + 0.035 * seed;
+        return transformMesh(husk, {scale: [radialScale, radialScale, 1]});
     });
 }
 
