@@ -19,6 +19,6 @@ export default defineConfig(({mode}) => ({
     plugins: [{...reactCompiler, enforce: 'pre'}],
     define: {__DEV__: JSON.stringify(mode !== 'production'), global: 'globalThis'},
     resolve: {alias: [{find: /^react-native$/, replacement: 'react-native-web'}], extensions},
-    optimizeDeps: {rolldownOptions: {resolve: {extensions}}},
+    optimizeDeps: {include: ['react/compiler-runtime'], rolldownOptions: {resolve: {extensions}}},
     build: {outDir: '../build/preview', emptyOutDir: true, reportCompressedSize: false, assetsInlineLimit: 0},
 }));
