@@ -1,4 +1,4 @@
-export type Note = {frequencyHz: number; startSeconds: number; durationSeconds: number};
+type Note = {frequencyHz: number; startSeconds: number; durationSeconds: number};
 
 export type SoundDefinition = {
     notes: Note[];

@@ -11,7 +11,7 @@ import {type Vein, createVeinMap} from '../geometry/veins';
 import type {MaterialName} from '../materials';
 import type {Style, Styled} from '../style';
 
-export interface Ruffle {
+interface Ruffle {
     wavelength: number;
     height: number;
     /** Fraction of the way from the margin to the midrib over which the wave fades out. */

@@ -11,7 +11,7 @@ import {type Body, createWhole} from '../parts/body';
 import {createRootTuft} from '../parts/rootTuft';
 import type {Style} from '../style';
 
-export interface BulbOptions extends Pick<LatheOptions, 'profile' | 'resolution' | 'getSectionScale'> {
+interface BulbOptions extends Pick<LatheOptions, 'profile' | 'resolution' | 'getSectionScale'> {
     color: number;
     veinColor: number;
     /** The patches of the realistic tunic, and its dry ends. */
@@ -22,14 +22,14 @@ export interface BulbOptions extends Pick<LatheOptions, 'profile' | 'resolution'
 }
 
 /** A torn piece of the outermost tunic, over a part of the body's (u, v) domain. */
-export interface TunicFlap {
+interface TunicFlap {
     uRange: Tuple2;
     vRange: Tuple2;
     /** Height of the loose edge above the body. */
     lift?: number;
 }
 
-export interface WholeBulbOptions {
+interface WholeBulbOptions {
     flaps: readonly TunicFlap[];
     flapColor: number;
     /** The z above which the neck twists and frays. */

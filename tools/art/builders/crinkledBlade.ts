@@ -8,7 +8,7 @@ import type {LeafPalette} from '../parts/blade';
 import {createLeaf, getOutlineArch} from '../parts/leaf';
 import type {Style} from '../style';
 
-export interface CrinkledBladeOptions {
+interface CrinkledBladeOptions {
     length: number;
     width: number;
     /** Fraction of the length at which the blade is widest. */

@@ -10,7 +10,7 @@ import {createSweep} from '../geometry/sweep';
 import type {Body} from '../parts/body';
 import type {Style} from '../style';
 
-export interface GourdOptions extends Pick<LatheOptions, 'profile' | 'resolution'> {
+interface GourdOptions extends Pick<LatheOptions, 'profile' | 'resolution'> {
     color: number;
     stripeColor: number;
     /** The patches and flecks of the realistic skin. */
@@ -23,7 +23,7 @@ export interface GourdOptions extends Pick<LatheOptions, 'profile' | 'resolution
     roughness: number;
 }
 
-export interface GourdStemOptions {
+interface GourdStemOptions {
     path: readonly Tuple3[];
     /** [v, radius] keyframes. */
     radius: readonly Tuple2[];
@@ -32,7 +32,7 @@ export interface GourdStemOptions {
     twist?: number;
 }
 
-export interface WartOptions {
+interface WartOptions {
     count: number;
     radius: number;
     height: number;

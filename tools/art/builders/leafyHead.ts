@@ -10,7 +10,7 @@ import {type Vein, createVeinMap} from '../geometry/veins';
 import type {Style} from '../style';
 import {type HeadPalette, createToyHeadLeaves} from './toyHeadLeaves';
 
-export interface WrapperLeaf {
+interface WrapperLeaf {
     /** Degrees about Z; 0 faces the camera. */
     azimuth: number;
     radius: number;

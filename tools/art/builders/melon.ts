@@ -10,7 +10,7 @@ import {type SeedOptions, createSeed} from '../parts/seed';
 import type {Style, Styled} from '../style';
 
 /** Seeds on an arc around the center of the face, each pointing at that center. */
-export interface SeedRow {
+interface SeedRow {
     radius: number;
     count: number;
 }

@@ -8,7 +8,7 @@ import {deformMesh} from '../geometry/transform';
 import type {Style} from '../style';
 import {type Pod, createPod} from './pod';
 
-export interface OpenPodOptions {
+interface OpenPodOptions {
     /** In the XZ plane, from the stem end. */
     path: readonly Tuple3[];
     /** Centered on the origin, with its long axis along X. */

@@ -16,7 +16,7 @@ export interface LeafPose {
     scale: number;
 }
 
-export interface FoliageOptions {
+interface FoliageOptions {
     crown: {z: number; radius: number};
     /** `length` includes the midrib. The base of the blade is at `bladeStart`. */
     petiole: {length: number; radius: number; tipRadius: number; bladeStart?: number; baseColor: number; color: number};

@@ -28,7 +28,7 @@ export interface Sheath {
     mottling?: number;
 }
 
-export interface SheathPose extends SpinePose {
+interface SheathPose extends SpinePose {
     width: number;
     seed: number;
 }

@@ -15,7 +15,7 @@ interface ColorZone {
     range: Tuple2;
 }
 
-export interface TaprootOptions extends Pick<LatheOptions, 'profile' | 'resolution'> {
+interface TaprootOptions extends Pick<LatheOptions, 'profile' | 'resolution'> {
     color: number;
     zones: readonly ColorZone[];
     /** The transverse grooves, and the corky dashes from which the rootlets grow. */

@@ -11,7 +11,7 @@ import type {Flesh} from '../parts/cutFace';
 import {getReliefWeight} from '../parts/faceArea';
 import type {Style} from '../style';
 
-export interface TuberOptions extends Pick<LatheOptions, 'profile' | 'resolution'> {
+interface TuberOptions extends Pick<LatheOptions, 'profile' | 'resolution'> {
     color: number;
     /** The patches, the corky flakes and the specks of the realistic skin. */
     palette: {light: number; dark: number; cork: number; speck: number};
@@ -24,7 +24,7 @@ export interface TuberOptions extends Pick<LatheOptions, 'profile' | 'resolution
     seed?: number;
 }
 
-export interface TuberFleshOptions {
+interface TuberFleshOptions {
     color: number;
     skinColor: number;
     /** Color of the cloudy patches and of the vascular ring. */

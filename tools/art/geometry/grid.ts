@@ -9,7 +9,7 @@ export interface GridDomain {
     vRange?: Tuple2;
 }
 
-export interface GridOptions extends GridDomain {
+interface GridOptions extends GridDomain {
     /** Vertex counts along u and v in a final realistic render; toys and previews use fewer. */
     resolution: Tuple2;
     /** Joins the last column to the first. */

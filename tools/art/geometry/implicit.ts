@@ -9,7 +9,7 @@ export interface Metaball {
     radius: number;
 }
 
-export interface BranchOptions {
+interface BranchOptions {
     start: Vector3;
     /** Control point of the quadratic Bezier curve; the branch is straight without it. */
     control?: Vector3;
@@ -18,7 +18,7 @@ export interface BranchOptions {
     endRadius: number;
 }
 
-export interface UnionOptions {
+interface UnionOptions {
     /** Size of the fillet between metaballs. */
     blendRadius: number;
     /** Edge length of the mesh. The cost is inversely proportional to its cube. */

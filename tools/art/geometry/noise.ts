@@ -18,7 +18,7 @@ export interface SpotOptions {
     density?: number;
 }
 
-export interface CellSample {
+interface CellSample {
     /** Distance to the nearest cell center (F1), in cell sizes. */
     distance: number;
     /** 0 on a cell boundary, increasing inward (F2 - F1). */

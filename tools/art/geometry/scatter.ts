@@ -5,7 +5,7 @@ import {type Mesh, type Vertex, computeNormals, getVertex} from './mesh';
 import {createRandom} from './noise';
 import {deformMesh} from './transform';
 
-export interface InstanceOptions {
+interface InstanceOptions {
     position: Vector3;
     /** Direction of the template's +Z. Its +Y turns toward world +Z. */
     normal: Vector3;

@@ -1,6 +1,6 @@
 import {TAU, fract} from './math';
 
-export interface SectorOptions {
+interface SectorOptions {
     count: number;
     /** Variation of the sector widths; 0.1 looks natural. */
     irregularity?: number;

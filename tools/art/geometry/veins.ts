@@ -14,7 +14,7 @@ export interface Vein {
     branchDepth: number;
 }
 
-export interface VeinMapOptions {
+interface VeinMapOptions {
     roots: readonly Vein[];
     /** Random change of direction per step, in radians. */
     tortuosity: number;
@@ -22,7 +22,7 @@ export interface VeinMapOptions {
     seed?: number;
 }
 
-export interface VeinSample {
+interface VeinSample {
     /** Height of the rounded vein cross-section. */
     ridge: number;
     /** Distance to the nearest vein, at most 0.07. */

@@ -2,7 +2,7 @@ import type {Mesh} from '../geometry/mesh';
 import type {Style, Styled} from '../style';
 import {type StemOptions, createStem} from './stem';
 
-export interface AxialStemOptions extends Pick<StemOptions, 'palette' | 'toyPalette'> {
+interface AxialStemOptions extends Pick<StemOptions, 'palette' | 'toyPalette'> {
     baseZ: number | Styled<number>;
     length: number | Styled<number>;
     radius: number | Styled<number>;

@@ -3,7 +3,7 @@ import {createGridByRow} from '../geometry/grid';
 import {TAU, type Tuple2, vec3} from '../geometry/math';
 import type {Mesh} from '../geometry/mesh';
 
-export interface BractOptions {
+interface BractOptions {
     length: number;
     width: number;
     thickness: number;

@@ -3,7 +3,7 @@ import {transformMesh} from '../geometry/transform';
 import type {Style} from '../style';
 import {type LeafOptions, createLeaf} from './leaf';
 
-export interface CalyxOptions extends LeafOptions {
+interface CalyxOptions extends LeafOptions {
     count: number;
     /** Elevation of each sepal at its base, in degrees. */
     lift: number;

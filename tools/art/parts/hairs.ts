@@ -5,7 +5,7 @@ import {createRandom} from '../geometry/noise';
 import {createInstance, scatterRandomly} from '../geometry/scatter';
 import {createTube} from './stem';
 
-export interface HairOptions {
+interface HairOptions {
     count: number;
     /** Length of the longest hairs; most are shorter. */
     length: number;

@@ -15,7 +15,7 @@ interface Outline {
     toothCount: number;
 }
 
-export type PalmateLeafOptions = BladeOptions & Partial<Outline>;
+type PalmateLeafOptions = BladeOptions & Partial<Outline>;
 type PalmateLeaf = BladeOptions & Outline;
 
 const DEFAULT_OUTLINE: Outline = {lobeCount: 5, lobeDepth: 0.3, spread: 310, toothCount: 45};

@@ -6,7 +6,7 @@ import {createInstance} from '../geometry/scatter';
 import {transformMesh} from '../geometry/transform';
 import type {Style} from '../style';
 
-export interface SeedLayerOptions {
+interface SeedLayerOptions {
     /** Points of a cut face. */
     sites: readonly {position: Vector3}[];
     /** Largest random deviation of a seed from the direction of the face's center, in degrees. */

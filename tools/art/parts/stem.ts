@@ -5,7 +5,7 @@ import {getStreakPosition} from '../geometry/noise';
 import {type SweepOptions, createSweep} from '../geometry/sweep';
 import type {Style} from '../style';
 
-export interface StemPalette {
+interface StemPalette {
     base: number;
     tip: number;
     /** The cut end and the light fibers. */
@@ -19,7 +19,7 @@ export interface StemOptions {
     toyPalette?: StemPalette;
 }
 
-export interface TubeOptions extends Pick<SweepOptions, 'path' | 'resolution' | 'smoothing' | 'capLength'> {
+interface TubeOptions extends Pick<SweepOptions, 'path' | 'resolution' | 'smoothing' | 'capLength'> {
     radius: number;
     tipRadius?: number;
     color: ColorInput;

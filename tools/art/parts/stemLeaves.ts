@@ -6,7 +6,7 @@ import {type LeafOptions, createLeaf} from './leaf';
 import type {Style} from '../style';
 
 /** `v` is the position along the stem, and `angle` the counterclockwise degrees from +X as the camera sees it. */
-export type LeafSite = readonly [v: number, angle: number];
+type LeafSite = readonly [v: number, angle: number];
 
 /** Returns leaves that grow from the stem along `path` and face the camera. */
 export function createStemLeaves(

@@ -4,7 +4,7 @@ import {type NoiseOptions, warpPosition} from '../geometry/noise';
 import {deformMesh} from '../geometry/transform';
 import type {Style} from '../style';
 
-export interface Distortion extends NoiseOptions {
+interface Distortion extends NoiseOptions {
     amplitude: number;
 }
 

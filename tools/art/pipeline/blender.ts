@@ -7,7 +7,7 @@ import {MATERIAL_PRESETS, resolveMaterial} from '../materials';
 import type {StyleName} from '../style';
 import type {RenderQuality} from './quality';
 
-export interface RenderSettings extends RenderQuality {
+interface RenderSettings extends RenderQuality {
     styleName: StyleName;
     threadCount: number;
     denoiserPath: string;
