@@ -1,6 +1,6 @@
 import {blendColors} from '../geometry/color';
 import {getTopPole} from '../geometry/lathe';
-import {type Tuple2, evaluateGaussian, mix, smoothstep, vec3} from '../geometry/math';
+import {type Tuple2, evaluateGaussian, mixValues, evaluateSmoothstep, createVector} from '../geometry/math';
 import {type Mesh, type Shader, type Vertex, shadeMesh} from '../geometry/mesh';
 import {getStreakPosition} from '../geometry/noise';
 import {sampleSectors} from '../geometry/sectors';
@@ -31,10 +31,10 @@ const REMNANT_TIP_COLOR = 0xa8845a;
 
 function sampleBloom(style: Style, {position}: Vertex): number {
     const haze = style.sampleNoise(position, {frequency: 1.1, octaves: 4});
-    const wear = style.sampleNoise(position.clone().multiply(vec3(1, 1, 2.2)), {frequency: 9, octaves: 3});
-    const scuff = smoothstep(0.45, 0.72, 0.75 * haze + 0.45 * wear);
+    const wear = style.sampleNoise(position.clone().multiply(createVector(1, 1, 2.2)), {frequency: 9, octaves: 3});
+    const scuff = evaluateSmoothstep(0.45, 0.72, 0.75 * haze + 0.45 * wear);
     const scratchLine = evaluateGaussian(style.sampleNoise(position, {frequency: 1.9, octaves: 2}), 0.025);
-    const scratch = scratchLine * smoothstep(0.25, 0.6, style.sampleNoise(position, {frequency: 2.7}));
+    const scratch = scratchLine * evaluateSmoothstep(0.25, 0.6, style.sampleNoise(position, {frequency: 2.7}));
     const speck = style.sampleSpots(position, {frequency: 9, radius: 0.24, density: 0.4});
     const powder = style.sampleNoise(position, {frequency: 17, octaves: 3});
     return style.realism * (0.55 + 0.15 * powder - 0.22 * haze - 0.3 * scuff - 0.5 * scratch - 0.5 * speck);
@@ -48,7 +48,7 @@ function sampleVein(style: Style, {position, u, v}: Vertex, count: number): numb
     const branch = evaluateGaussian(style.sampleNoise(position, {frequency: 3.4, octaves: 2}), 0.06);
     const halo = style.realism * (0.3 + 0.3 * branch) * evaluateGaussian(edgeDistance, 5 * width);
     const strength = 0.75 + 0.3 * style.sampleNoise(position, {frequency: 2.1});
-    return (strength * evaluateGaussian(edgeDistance, width) + halo) * smoothstep(0, 0.1, Math.min(v, 1 - v));
+    return (strength * evaluateGaussian(edgeDistance, width) + halo) * evaluateSmoothstep(0, 0.1, Math.min(v, 1 - v));
 }
 
 function createSkinShader(style: Style, berry: Berry): Shader {
@@ -59,19 +59,19 @@ function createSkinShader(style: Style, berry: Berry): Shader {
         const patch = style.sampleNoise(position, {frequency: 0.55, octaves: 2});
         const mottle = style.sampleNoise(position, {frequency: 9, octaves: 3});
         const speck = style.sampleSpots(position, {frequency: 7, radius: 0.16, density: 0.3});
-        const scar = smoothstep(scarLength, 0.7 * scarLength, 1 - v + 0.004 * mottle);
+        const scar = evaluateSmoothstep(scarLength, 0.7 * scarLength, 1 - v + 0.004 * mottle);
         const bloom = bloomColor ? sampleBloom(style, vertex) : 0;
         const vein = veins ? veins.opacity * sampleVein(style, vertex, veins.count) : 0;
         return {
             color: blendColors(
                 palette.skin,
-                [palette.light, 0.6 * smoothstep(0.5, 0, v) + 0.55 * patch + 0.06 * mottle],
-                [palette.dark, 0.5 * smoothstep(0.6, 1, v) - 0.6 * patch - 0.06 * mottle],
+                [palette.light, 0.6 * evaluateSmoothstep(0.5, 0, v) + 0.55 * patch + 0.06 * mottle],
+                [palette.dark, 0.5 * evaluateSmoothstep(0.6, 1, v) - 0.6 * patch - 0.06 * mottle],
                 [bloomColor ?? palette.skin, bloom],
                 [veins?.color ?? palette.skin, vein],
                 [palette.scar, scar * (0.85 + 0.3 * mottle) + 0.45 * speck],
             ),
-            roughness: mix(berry.roughness + 0.04 * mottle, 0.75, Math.max(0.7 * bloom, scar)),
+            roughness: mixValues(berry.roughness + 0.04 * mottle, 0.75, Math.max(0.7 * bloom, scar)),
             height: 0.006 * style.sampleNoise(position, {frequency: 2.2, octaves: 2}) + 0.012 * scar * mottle,
         };
     };

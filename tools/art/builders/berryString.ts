@@ -1,5 +1,5 @@
 import type {Vector3} from 'three';
-import {type Tuple3, clamp, vec3} from '../geometry/math';
+import {type Tuple3, clampValue, createVector} from '../geometry/math';
 import type {Mesh} from '../geometry/mesh';
 import {createInstance} from '../geometry/scatter';
 import {createPathCurve} from '../geometry/sweep';
@@ -65,11 +65,11 @@ export function attachBerry({berry, pedicel}: StalkedBerry, {center, radius}: Be
 export function createBerryString(options: BerryString): Mesh[] {
     const curve = createPathCurve(options.path);
     const pathPoints = curve.getPoints(PATH_SAMPLE_COUNT);
-    const spheres = options.sites.map(([x, y, z, radius]) => ({center: vec3(x, y, z), radius}));
+    const spheres = options.sites.map(([x, y, z, radius]) => ({center: createVector(x, y, z), radius}));
     return separateSpheres(spheres).flatMap((sphere, index) => {
         const distances = pathPoints.map(point => point.distanceTo(sphere.center));
         const nearestV = distances.indexOf(Math.min(...distances)) / PATH_SAMPLE_COUNT;
         const berry = transformGroup(options.berry, {rotation: [0, 0, index * SPIN_STEP_DEGREES]});
-        return attachBerry({...options, berry}, sphere, curve.getPoint(clamp(nearestV - options.pedicelOffset)));
+        return attachBerry({...options, berry}, sphere, curve.getPoint(clampValue(nearestV - options.pedicelOffset)));
     });
 }

@@ -3,7 +3,7 @@ import {blendColors} from '../geometry/color';
 import {createSmoothCurve} from '../geometry/curve';
 import {type FrillSample, addFrill} from '../geometry/frill';
 import {createGrid} from '../geometry/grid';
-import {TAU, type Tuple2, clamp, mix, smoothstep, vec3} from '../geometry/math';
+import {TAU, type Tuple2, clampValue, mixValues, evaluateSmoothstep, createVector} from '../geometry/math';
 import {type Mesh, type Shader, getVertexCount, mergeMeshes, shadeMesh} from '../geometry/mesh';
 import {type SpinePose, bendAlongSpine, getSpineLength} from '../geometry/spine';
 import {deformMesh, flipNormals} from '../geometry/transform';
@@ -97,19 +97,24 @@ const TOY_RESOLUTION: Tuple2 = [150, 330];
 function createSheetSampler(style: Style, leaf: BroadLeaf, width: number, length: number): SheetSampler {
     const {fanRatio = DEFAULT_FAN_RATIO, marginLift = 0, isFrilled} = style.resolveValues(leaf);
     const scallops = style.isToy && !isFrilled ? leaf.ruffles.toy : [];
-    const controlPoints = leaf.outline.map(([x, y]) => vec3((x * width) / 2, y * length));
+    const controlPoints = leaf.outline.map(([x, y]) => createVector((x * width) / 2, y * length));
     const margin = createSmoothCurve(controlPoints, 0.03);
     const marginLength = margin.getLength();
     return (u, v) => {
         const side = -Math.cos(u * Math.PI);
         const {x, y} = margin.getPoint(v);
         const arcLength = Math.sign(side) * (1 - v) * marginLength;
-        const point = vec3(side * x, y * mix(fanRatio, 1, side * side), marginLift * side ** 6 * smoothstep(0, 0.3, v));
+        const point = createVector(
+            side * x,
+            y * mixValues(fanRatio, 1, side * side),
+            marginLift * side ** 6 * evaluateSmoothstep(0, 0.3, v),
+        );
         for (const {wavelength} of scallops) {
             const notch = 1 - Math.hypot(Math.cos((arcLength / wavelength) * Math.PI), 0.15);
             const tangent = margin.getTangent(v);
-            const depth = TOY_SCALLOP_DEPTH * wavelength * Math.max(0, notch) * side ** 8 * smoothstep(0.1, 0.3, v);
-            point.addScaledVector(vec3(-Math.sign(side) * tangent.y, tangent.x), depth);
+            const depth =
+                TOY_SCALLOP_DEPTH * wavelength * Math.max(0, notch) * side ** 8 * evaluateSmoothstep(0.1, 0.3, v);
+            point.addScaledVector(createVector(-Math.sign(side) * tangent.y, tangent.x), depth);
         }
         return {point, marginRatio: Math.abs(side), arcLength};
     };
@@ -119,10 +124,10 @@ function createRuffleSampler(style: Style, sampleSheet: SheetSampler, ruffle: Ru
     return (u, v) => {
         const {marginRatio, arcLength} = sampleSheet(u, v);
         const turns = arcLength / ruffle.wavelength;
-        const noisePosition = vec3(turns, 0.8 * marginRatio, 7 * seed);
+        const noisePosition = createVector(turns, 0.8 * marginRatio, 7 * seed);
         const phase = turns + 0.5 * style.sampleNoise(noisePosition, {frequency: 0.4});
         const amplitude = ruffle.height * (1 + 0.5 * style.sampleNoise(noisePosition, {frequency: 0.6}));
-        const fade = clamp(1 - (1 - marginRatio) / ruffle.extent) ** 2 * smoothstep(0, 0.35, v);
+        const fade = clampValue(1 - (1 - marginRatio) / ruffle.extent) ** 2 * evaluateSmoothstep(0, 0.35, v);
         return {phase, amplitude: amplitude * fade};
     };
 }
@@ -164,30 +169,30 @@ function createBladeShader(style: Style, sampleSheet: SheetSampler, leaf: BroadL
         const {point, marginRatio} = sampleSheet(u, v);
         const lengthRatio = point.y / length;
         const {ridge, distance} = sampleVeins((2 * point.x) / length, 2 * lengthRatio - 1);
-        const visibility = style.isToy ? smoothstep(0.13, 0.22, Math.abs(lengthRatio - faceLevel)) : 1;
-        const ribTaper = clamp(1 - (lengthRatio / midrib.end) ** 1.5, 0.001);
+        const visibility = style.isToy ? evaluateSmoothstep(0.13, 0.22, Math.abs(lengthRatio - faceLevel)) : 1;
+        const ribTaper = clampValue(1 - (lengthRatio / midrib.end) ** 1.5, 0.001);
         const ribOffset = Math.abs(point.x) / (midrib.halfWidth * ribTaper);
-        const ribWeight = visibility * smoothstep(0, 0.1, ribTaper);
+        const ribWeight = visibility * evaluateSmoothstep(0, 0.1, ribTaper);
         const vein =
             visibility *
             Math.min(1, ridge / 0.014) *
-            smoothstep(1.02, 0.8, marginRatio) *
-            smoothstep(0.5, 1, ribOffset);
+            evaluateSmoothstep(1.02, 0.8, marginRatio) *
+            evaluateSmoothstep(0.5, 1, ribOffset);
         const patch = sampleNoise(point.setZ(seed), {frequency: 1.8, octaves: 3});
         const pucker = sampleNoise(point, {frequency: 7, octaves: 2});
-        const blister = realism * (Math.sin(22 * distance) + 0.6 * pucker) * smoothstep(0.8, 1.8, ribOffset);
-        const fiber = sampleNoise(vec3(ribOffset, 0.12 * point.y, seed), {frequency: 4, octaves: 2});
-        const ribHeight = midrib.height * ribTaper * smoothstep(1.5, 0, ribOffset) * (1 + 0.07 * fiber);
+        const blister = realism * (Math.sin(22 * distance) + 0.6 * pucker) * evaluateSmoothstep(0.8, 1.8, ribOffset);
+        const fiber = sampleNoise(createVector(ribOffset, 0.12 * point.y, seed), {frequency: 4, octaves: 2});
+        const ribHeight = midrib.height * ribTaper * evaluateSmoothstep(1.5, 0, ribOffset) * (1 + 0.07 * fiber);
         return {
             color: blendColors(
                 palette.young,
                 [palette.mature, maturity + 0.5 * (lengthRatio - 0.7) + 0.25 * marginRatio ** 3],
                 [palette.patch, realism * (0.25 + 0.35 * patch) * maturity],
-                [palette.vein, marginOpacity * smoothstep(0.95, 1, marginRatio)],
+                [palette.vein, marginOpacity * evaluateSmoothstep(0.95, 1, marginRatio)],
                 [
                     palette.vein,
                     leaf.veins.opacity * vein +
-                        ribWeight * smoothstep(1.3, 0.7, ribOffset) * (1 - 0.1 * (realism + 1.5 * fiber)),
+                        ribWeight * evaluateSmoothstep(1.3, 0.7, ribOffset) * (1 - 0.1 * (realism + 1.5 * fiber)),
                 ],
             ),
             roughness: (leaf.roughness ?? 0.38) + 0.06 * patch,
@@ -200,7 +205,7 @@ function createBladeShader(style: Style, sampleSheet: SheetSampler, leaf: BroadL
 function createToyBlade(sheet: Mesh, ruffleShaders: Shader[], shadeBlade: Shader): Mesh {
     const shadeSide: Shader = vertex => {
         const {color, height = 0} = shadeBlade(vertex);
-        const rimProfile = Math.tanh(3 * Math.sin(vertex.u * Math.PI)) * smoothstep(0, 0.03, vertex.v);
+        const rimProfile = Math.tanh(3 * Math.sin(vertex.u * Math.PI)) * evaluateSmoothstep(0, 0.03, vertex.v);
         const ruffleHeight = ruffleShaders.reduce((sum, shadeRuffle) => sum + (shadeRuffle(vertex).height ?? 0), 0);
         return {color, height: (TOY_HALF_THICKNESS + height) * rimProfile + ruffleHeight * vertex.normal.z};
     };
@@ -213,19 +218,22 @@ function closeTipSeam(sheet: Mesh): Mesh {
     const lastIndex = getVertexCount(sheet) - 1;
     const firstIndex = (sheet.uvs.findIndex((value, offset) => offset % 2 === 1 && value === 1) - 1) / 2;
     for (let index = firstIndex; index <= lastIndex; index++) {
-        const opposite = vec3().fromArray(sheet.positions, (firstIndex + lastIndex - index) * 3);
-        opposite.lerp(vec3().fromArray(sheet.positions, index * 3), 0.5).toArray(positions, index * 3);
+        const opposite = createVector().fromArray(sheet.positions, (firstIndex + lastIndex - index) * 3);
+        opposite.lerp(createVector().fromArray(sheet.positions, index * 3), 0.5).toArray(positions, index * 3);
     }
     return {...sheet, positions};
 }
 
 function undulateBlade(style: Style, blade: Mesh, {undulation = 0}: BroadLeaf, seed: number): Mesh {
     return deformMesh(blade, point => {
-        const noisePosition = vec3(point.x, point.y - 0.6 * Math.abs(point.x), 3 * seed);
+        const noisePosition = createVector(point.x, point.y - 0.6 * Math.abs(point.x), 3 * seed);
         const swell = style.sampleNoise(noisePosition, {frequency: 1.1});
-        const pucker = style.sampleNoise(noisePosition, {frequency: 3.6}) * smoothstep(0, 0.15, Math.abs(point.x));
+        const pucker =
+            style.sampleNoise(noisePosition, {frequency: 3.6}) * evaluateSmoothstep(0, 0.15, Math.abs(point.x));
         const distanceFromBase = Math.hypot(2 * point.x, 0.6 * point.y);
-        return point.setZ(point.z + undulation * (swell + 0.2 * pucker) * smoothstep(0.1, 0.9, distanceFromBase));
+        return point.setZ(
+            point.z + undulation * (swell + 0.2 * pucker) * evaluateSmoothstep(0.1, 0.9, distanceFromBase),
+        );
     });
 }
 

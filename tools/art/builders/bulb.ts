@@ -1,7 +1,7 @@
 import {blendColors} from '../geometry/color';
 import {createGrid} from '../geometry/grid';
 import {type LatheOptions, createLatheSurface} from '../geometry/lathe';
-import {type Tuple2, evaluateGaussian, mix, smoothstep, vec3} from '../geometry/math';
+import {type Tuple2, evaluateGaussian, mixValues, evaluateSmoothstep, createVector} from '../geometry/math';
 import {type Mesh, type Shader, shadeMesh} from '../geometry/mesh';
 import {getStreakPosition, sampleNoise} from '../geometry/noise';
 import {sampleSectors} from '../geometry/sectors';
@@ -42,7 +42,7 @@ const ROOTS = {
     plateRadius: 0.16,
     palette: {base: {realistic: 0x9c7c50, toy: 0xe8cc98}, tip: 0xe0cca0},
 };
-const Z_AXIS = vec3(0, 0, 1);
+const Z_AXIS = createVector(0, 0, 1);
 
 function createTunicShader(style: Style, {color, veinColor, palette, veinCount, roughness}: BulbOptions): Shader {
     const sectors = {count: veinCount, irregularity: 0.5 * style.realism};
@@ -54,7 +54,7 @@ function createTunicShader(style: Style, {color, veinColor, palette, veinCount, 
         const fiber = style.sampleNoise(streakPosition, {frequency: 24, octaves: 2});
         const crinkle = style.sampleNoise(getStreakPosition(u, v, {axialScale: 1.4}), {frequency: 5, octaves: 3});
         const vein = evaluateGaussian(0.5 - Math.abs(sampleSectors(waveredU, 1, sectors).offset), 0.09) * (1 + crinkle);
-        const dryness = style.realism * (smoothstep(0.74, 0.98, v) + smoothstep(0.14, 0.03, v));
+        const dryness = style.realism * (evaluateSmoothstep(0.74, 0.98, v) + evaluateSmoothstep(0.14, 0.03, v));
         return {
             color: blendColors(
                 color,
@@ -92,8 +92,11 @@ export function createBulbBody(style: Style, options: BulbOptions): Body {
 function createFlap(body: Body, {uRange, vRange, lift = 0.012}: TunicFlap, flapColor: number): Mesh {
     const getRing = createLatheSurface(body);
     const getBodyCoordinates = (u: number, v: number): Tuple2 => {
-        const tear = sampleNoise(vec3(u, v, uRange[0] * 9), {frequency: 2.2, octaves: 4});
-        return [mix(...uRange, u) + 0.012 * tear * (2 * u - 1) ** 2, mix(...vRange, v) + 0.06 * tear * (1 - v) ** 4];
+        const tear = sampleNoise(createVector(u, v, uRange[0] * 9), {frequency: 2.2, octaves: 4});
+        return [
+            mixValues(...uRange, u) + 0.012 * tear * (2 * u - 1) ** 2,
+            mixValues(...vRange, v) + 0.06 * tear * (1 - v) ** 4,
+        ];
     };
     const sheet = createGrid({resolution: [130, 160]}, (u, v) => {
         const [bodyU, bodyV] = getBodyCoordinates(u, v);
@@ -114,8 +117,10 @@ function createFlap(body: Body, {uRange, vRange, lift = 0.012}: TunicFlap, flapC
 function frayNeck(style: Style, mesh: Mesh, neckZ: number): Mesh {
     return deformMesh(mesh, point => {
         const rise = Math.max(0, point.z - neckZ);
-        const fray = style.sampleNoise(vec3(point.x, point.y), {frequency: 11, octaves: 2});
-        return point.applyAxisAngle(Z_AXIS, 1.4 * rise).add(vec3(0.35, 0, 0.3 * fray).multiplyScalar(rise ** 2));
+        const fray = style.sampleNoise(createVector(point.x, point.y), {frequency: 11, octaves: 2});
+        return point
+            .applyAxisAngle(Z_AXIS, 1.4 * rise)
+            .add(createVector(0.35, 0, 0.3 * fray).multiplyScalar(rise ** 2));
     });
 }
 

@@ -1,6 +1,6 @@
 import {type ColorInput, blendColors} from '../geometry/color';
 import {type LatheOptions, createEllipsoid} from '../geometry/lathe';
-import {TAU, computeSmoothMin, evaluateGaussian, mix, smoothstep, vec3} from '../geometry/math';
+import {TAU, computeSmoothMin, evaluateGaussian, mixValues, evaluateSmoothstep, createVector} from '../geometry/math';
 import {type Mesh, type Shader, shadeMesh} from '../geometry/mesh';
 import {getStreakPosition, sampleCells} from '../geometry/noise';
 import {type SectorSample, sampleSectors} from '../geometry/sectors';
@@ -59,7 +59,7 @@ function createPeelShader(style: Style, citrus: CitrusPeel): Shader {
     return ({position, u, v}) => {
         const finePore = sampleSpots(position, {frequency: 36, radius: 0.6});
         const deepPore = style.isToy
-            ? 1.8 * smoothstep(0.3, 0, sampleCells(position, {frequency: 7}).distance)
+            ? 1.8 * evaluateSmoothstep(0.3, 0, sampleCells(position, {frequency: 7}).distance)
             : sampleSpots(position, {frequency: 13, radius: 0.33});
         const lump = sampleNoise(position, {frequency: 3, octaves: 2});
         const crease = sampleNoise(getStreakPosition(u, v, {axialScale: 1}), {frequency: 1.7, octaves: 2});
@@ -88,7 +88,7 @@ export function createCitrusBody(style: Style, citrus: CitrusPeel): Body {
 function createButton(style: Style): Mesh {
     const {radii, sepalColor, scarColor} = style.resolveValues(BUTTON);
     return shadeMesh(createEllipsoid({radii, segmentCount: 80}), 'matte', ({u, v}) => ({
-        color: blendColors(sepalColor, [scarColor, smoothstep(0.8, 0.86, v)]),
+        color: blendColors(sepalColor, [scarColor, evaluateSmoothstep(0.8, 0.86, v)]),
         height: 0.16 * radii[0] * Math.cos(5 * u * TAU) * evaluateGaussian(v - 0.5, 0.2),
     }));
 }
@@ -114,14 +114,14 @@ function createVesicleSampler({realism, resolveValues, sampleNoise}: Style, citr
     const palette = resolveValues(citrus.palette);
     return ({position, v}, sector) => {
         const lateral = sector.offset * (0.45 * v + 0.08) + 0.008 * sampleNoise(position, {frequency: 9});
-        const vesicle = sampleCells(vec3(lateral, 0.22 * v, sector.index), {frequency: 30});
-        const wall = realism * smoothstep(0.22, 0, vesicle.edge);
+        const vesicle = sampleCells(createVector(lateral, 0.22 * v, sector.index), {frequency: 30});
+        const wall = realism * evaluateSmoothstep(0.22, 0, vesicle.edge);
         const patch = sampleNoise(position, {frequency: 3, octaves: 2});
         return {
             color: blendColors(
                 palette.pulp,
                 [palette.lightPulp, 0.6 * realism * vesicle.id + 0.3 * patch + 0.3 * (1 - v)],
-                [palette.darkPulp, 0.33 * realism * smoothstep(0.4, 0, vesicle.id) * (1 - patch)],
+                [palette.darkPulp, 0.33 * realism * evaluateSmoothstep(0.4, 0, vesicle.id) * (1 - patch)],
                 [palette.pith, 0.12 * wall],
             ),
             height: 0.002 * realism * vesicle.id * (1 - wall) - 0.0012 * wall,
@@ -143,23 +143,27 @@ export function createCitrusFlesh(style: Style, citrus: Citrus): Flesh {
             const sector = sampleSectors(turns, v, {count: segmentCount, irregularity: 0.11 * realism});
             const fray = sampleNoise(position, {frequency: 9, octaves: 3});
             const radialInset = Math.min(depth - rindThickness, v - section.coreRadius) + 0.008 * fray;
-            const membraneWidth = section.membraneWidth + 0.002 * fray + 0.012 * realism * smoothstep(0.4, 0.1, v);
+            const membraneWidth =
+                section.membraneWidth + 0.002 * fray + 0.012 * realism * evaluateSmoothstep(0.4, 0.1, v);
             const inset = computeSmoothMin(sector.edgeDistance - membraneWidth, radialInset, section.cornerRadius);
-            const pulp = smoothstep(-0.002, 0.012, inset);
-            const zest = smoothstep(section.zestThickness, section.zestThickness - section.zestBlur, depth);
+            const pulp = evaluateSmoothstep(-0.002, 0.012, inset);
+            const zest = evaluateSmoothstep(section.zestThickness, section.zestThickness - section.zestBlur, depth);
             const vesicle = sampleVesicle(vertex, sector);
             const coreHole = realism * evaluateGaussian(v + 0.02 * fray, 0.04);
             return {
                 color: blendColors(
                     palette.pith,
-                    [palette.peelPatch, zest + 0.45 * realism * smoothstep(0.13, 0.04, depth)],
-                    [palette.pore, smoothstep(0.08, 0.04, depth) * sampleSpots(position, {frequency: 42, radius: 0.5})],
-                    [vesicle.color, Math.max(pulp, 0.25 * realism * smoothstep(0, 0.1, radialInset))],
+                    [palette.peelPatch, zest + 0.45 * realism * evaluateSmoothstep(0.13, 0.04, depth)],
+                    [
+                        palette.pore,
+                        evaluateSmoothstep(0.08, 0.04, depth) * sampleSpots(position, {frequency: 42, radius: 0.5}),
+                    ],
+                    [vesicle.color, Math.max(pulp, 0.25 * realism * evaluateSmoothstep(0, 0.1, radialInset))],
                 ),
-                roughness: mix(0.6, 0.14, pulp),
+                roughness: mixValues(0.6, 0.14, pulp),
                 height:
                     pulp * vesicle.height +
-                    section.pulpHeight * smoothstep(-0.01, 0.07, inset) +
+                    section.pulpHeight * evaluateSmoothstep(-0.01, 0.07, inset) +
                     0.002 * fray -
                     0.02 * coreHole,
             };

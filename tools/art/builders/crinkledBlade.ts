@@ -1,6 +1,6 @@
 import {blendColors} from '../geometry/color';
 import {createGrid} from '../geometry/grid';
-import {smoothstep, vec3} from '../geometry/math';
+import {evaluateSmoothstep, createVector} from '../geometry/math';
 import {type Mesh, shadeMesh} from '../geometry/mesh';
 import {sampleNoise} from '../geometry/noise';
 import {type Vein, createVeinMap} from '../geometry/veins';
@@ -41,14 +41,14 @@ function createSideVeins({length, width}: CrinkledBladeOptions): Vein[] {
 function createSheet({length, width, widestAt, lobes}: CrinkledBladeOptions): Mesh {
     return createGrid({resolution: [190, 110]}, (u, v) => {
         const side = 2 * v - 1;
-        const marginPosition = vec3(u, Math.sign(side));
+        const marginPosition = createVector(u, Math.sign(side));
         const arch = getOutlineArch(u, widestAt) ** 0.6;
         const sinus =
-            (1 - Math.abs(Math.sin((u * lobes.count + 0.1 * side) * Math.PI))) ** 2 * smoothstep(0.85, 0.45, u);
+            (1 - Math.abs(Math.sin((u * lobes.count + 0.1 * side) * Math.PI))) ** 2 * evaluateSmoothstep(0.85, 0.45, u);
         const tooth = 0.07 * sampleNoise(marginPosition, {frequency: 11, octaves: 2}) * side ** 4;
         const y = (side * width * arch * (1 - lobes.depth * sinus + tooth)) / 2;
         const ruffle = 0.2 * sampleNoise(marginPosition, {frequency: 4.5}) * side ** 2;
-        return vec3(u * length, y, Math.abs(y) * (0.3 + ruffle));
+        return createVector(u * length, y, Math.abs(y) * (0.3 + ruffle));
     });
 }
 
@@ -67,7 +67,7 @@ export function createCrinkledBlade(style: Style, options: CrinkledBladeOptions)
             color: blendColors(
                 palette.dark,
                 [palette.light, 0.65 + 0.4 * patch - 0.3 * bulge],
-                [palette.vein, smoothstep(0.001, 0.008, ridge)],
+                [palette.vein, evaluateSmoothstep(0.001, 0.008, ridge)],
             ),
             roughness: 0.45,
             height: 0.009 * length * bulge,

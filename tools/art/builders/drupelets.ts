@@ -1,7 +1,7 @@
 import type {Vector3} from 'three';
 import {blendColors} from '../geometry/color';
 import {createEllipsoid, createLathe} from '../geometry/lathe';
-import {type Tuple2, computeSmoothMin, evaluateGaussian, smoothstep, vec3} from '../geometry/math';
+import {type Tuple2, computeSmoothMin, evaluateGaussian, evaluateSmoothstep, createVector} from '../geometry/math';
 import {type Mesh, type Vertex, mergeMeshes, shadeMesh} from '../geometry/mesh';
 import {createInstance, scatterPhyllotaxis} from '../geometry/scatter';
 import {deformMesh, transformMesh} from '../geometry/transform';
@@ -42,7 +42,7 @@ function scatterDrupelets(style: Style, fruit: DrupeletFruit, core: Mesh): Drupe
     const radius = style.selectValue(fruit.drupeletRadius);
     const count = style.selectValue(fruit.drupeletCount);
     const getJitter = style.createJitter(count);
-    const getOffset = (): Vector3 => vec3(getJitter(), getJitter(), getJitter());
+    const getOffset = (): Vector3 => createVector(getJitter(), getJitter(), getJitter());
     return scatterPhyllotaxis(core, {count}).map(({position, normal}: Vertex) => ({
         position: position.addScaledVector(getOffset(), 0.2 * radius),
         normal: normal.addScaledVector(getOffset(), 0.3).normalize(),
@@ -60,7 +60,7 @@ function createPackedSphere(drupelet: Drupelet, drupelets: Drupelet[]): Mesh {
     const sphere = transformMesh(createEllipsoid({radii: [1, 1, 1], segmentCount: DRUPELET_SEGMENT_COUNT}), {
         rotation: [90, 0, 0],
     });
-    return deformMesh(createInstance(sphere, {position: vec3(), normal: drupelet.normal}), direction => {
+    return deformMesh(createInstance(sphere, {position: createVector(), normal: drupelet.normal}), direction => {
         let distance = drupelet.radius;
         for (const offset of neighborOffsets) {
             const contactDistance = (0.55 * offset.lengthSq()) / Math.max(direction.dot(offset), 1e-6);
@@ -81,7 +81,7 @@ function shadeDrupelet(style: Style, fruit: DrupeletFruit, drupelet: Drupelet, s
             color: blendColors(
                 palette.ripe,
                 [palette.unripe, 0.25 + 0.4 * drupelet.variation ** 3 + 0.35 * patch + 0.12 * mottle],
-                [palette.base, smoothstep(0.6, 1.5, apexAngle) + 0.4 * dimple],
+                [palette.base, evaluateSmoothstep(0.6, 1.5, apexAngle) + 0.4 * dimple],
             ),
             roughness: fruit.roughness + 0.05 * mottle + 0.2 * dimple,
         };

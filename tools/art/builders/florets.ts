@@ -1,6 +1,6 @@
 import {Quaternion, type Vector3} from 'three';
 import type {Metaball} from '../geometry/implicit';
-import {vec3} from '../geometry/math';
+import {createVector} from '../geometry/math';
 import {packDirections} from '../geometry/scatter';
 import type {Style, Styled} from '../style';
 
@@ -28,10 +28,10 @@ export function createFlorets(style: Style, dome: FloretDome): Floret[] {
         const center = direction.clone().multiply(crown.radii);
         center.multiplyScalar(1 + 0.11 * getJitter()).add(crown.center);
         const radius = crown.floretRadius + 0.07 * getJitter();
-        const axis = vec3(0, 0, 0.55).add(direction).normalize();
-        const rotation = new Quaternion().setFromUnitVectors(vec3(0, 0, 1), axis);
+        const axis = createVector(0, 0, 0.55).add(direction).normalize();
+        const rotation = new Quaternion().setFromUnitVectors(createVector(0, 0, 1), axis);
         const clusters = packDirections({count: crown.clusterCount, minZ: -0.25}).map(offset => {
-            offset.applyQuaternion(rotation).addScaledVector(vec3(getJitter(), getJitter(), getJitter()), 0.13);
+            offset.applyQuaternion(rotation).addScaledVector(createVector(getJitter(), getJitter(), getJitter()), 0.13);
             return {
                 center: offset.multiplyScalar(radius * (1 - 0.8 * crown.clusterRatio)).add(center),
                 radius: radius * crown.clusterRatio * (1 + 0.28 * getJitter()),

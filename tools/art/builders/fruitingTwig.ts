@@ -1,5 +1,5 @@
 import {getTopPole} from '../geometry/lathe';
-import {type Tuple3, vec3} from '../geometry/math';
+import {type Tuple3, createVector} from '../geometry/math';
 import {type Mesh, mergeMeshes} from '../geometry/mesh';
 import {poseOnSupports} from '../geometry/pose';
 import {createPathCurve} from '../geometry/sweep';
@@ -33,7 +33,7 @@ const PEDICEL = {radiusRatio: 0.6, inset: 0.04, straightLength: 0.14};
 
 function createPedicel(style: Style, twig: StemOptions, fruit: Mesh, twigPoint: Tuple3): Mesh {
     const stemEnd = getTopPole(fruit);
-    const axis = stemEnd.clone().sub(vec3().fromArray(fruit.positions)).normalize();
+    const axis = stemEnd.clone().sub(createVector().fromArray(fruit.positions)).normalize();
     const getAxisPoint = (distance: number): Tuple3 => stemEnd.clone().addScaledVector(axis, distance).toArray();
     const path = [twigPoint, getAxisPoint(PEDICEL.straightLength), getAxisPoint(-PEDICEL.inset)];
     return createStem(style, {...twig, path, radius: PEDICEL.radiusRatio * twig.radius});

@@ -1,6 +1,14 @@
 import {blendColors} from '../geometry/color';
 import {type LatheOptions, createLathe} from '../geometry/lathe';
-import {TAU, type Tuple2, type Tuple3, createRamp, evaluateGaussian, smoothstep, vec3} from '../geometry/math';
+import {
+    TAU,
+    type Tuple2,
+    type Tuple3,
+    createRamp,
+    evaluateGaussian,
+    evaluateSmoothstep,
+    createVector,
+} from '../geometry/math';
 import {type Mesh, type Shader, shadeMesh} from '../geometry/mesh';
 import {type SpotOptions, getStreakPosition} from '../geometry/noise';
 import {scatterEvenly} from '../geometry/scatter';
@@ -40,7 +48,7 @@ interface WartOptions {
 }
 
 const SCAR_COLOR = 0x9a7c4c;
-const FLECK_SCALE = vec3(1, 1, 0.55);
+const FLECK_SCALE = createVector(1, 1, 0.55);
 const STEM_RIDGE_COUNT = 6;
 
 /** Returns the distance to the nearest groove in rib widths, from 0 to 0.5. */
@@ -60,8 +68,8 @@ function createSkinShader(style: Style, options: GourdOptions): Shader {
         const mottle = sampleNoise(stretchedPosition, {frequency: 20, octaves: 2});
         const fleck = sampleSpots(stretchedPosition.addScalar(0.012 * mottle), flecks);
         const groove = evaluateGaussian(getGrooveDistance(style, options, u, v), stripes.width);
-        const scuff = smoothstep(0.86, 1, sampleNoise(position, {frequency: 4.3, octaves: 4}));
-        const blossomScar = realism * smoothstep(0.012, 0.007, v);
+        const scuff = evaluateSmoothstep(0.86, 1, sampleNoise(position, {frequency: 4.3, octaves: 4}));
+        const blossomScar = realism * evaluateSmoothstep(0.012, 0.007, v);
         return {
             color: blendColors(
                 color,
@@ -132,7 +140,7 @@ export function createGourdStem(style: Style, {path, radius, palette, twist = 0}
             color: blendColors(
                 palette.furrow,
                 [palette.ridge, 0.15 + 0.6 * getRidge(u, v) + 0.45 * fiber + 0.25 * grain],
-                [palette.cut, smoothstep(0.965, 0.99, v) * (0.9 + 0.4 * grain)],
+                [palette.cut, evaluateSmoothstep(0.965, 0.99, v) * (0.9 + 0.4 * grain)],
             ),
             roughness: 0.55,
             height: 0.007 * fiber + 0.003 * grain,

@@ -2,7 +2,7 @@ import type {Vector3} from 'three';
 import {blendColors} from '../geometry/color';
 import {createGrid} from '../geometry/grid';
 import {createEllipsoid} from '../geometry/lathe';
-import {TAU, type Tuple2, smoothstep, vec3} from '../geometry/math';
+import {TAU, type Tuple2, evaluateSmoothstep, createVector} from '../geometry/math';
 import {type Mesh, type Shader, shadeMesh} from '../geometry/mesh';
 import {sampleCells, warpPosition} from '../geometry/noise';
 import {transformMesh} from '../geometry/transform';
@@ -41,13 +41,13 @@ export interface LeafyHead {
 const LEAF_RESOLUTION: Tuple2 = [480, 150];
 const CORE_RADIUS = 0.97;
 const HALF_WIDTH_RADIANS = 1.25;
-const X_AXIS = vec3(1, 0, 0);
+const X_AXIS = createVector(1, 0, 0);
 const MIDRIB: Vein = {x: 0, y: -1, angle: 0, length: 2.15, width: 0.13, branchDepth: 0};
 const SIDE_VEINS = {count: 12, width: 0.036, branchDepth: 2};
 
 /** A leaf is a unit disk with its base at y = -1. z selects the noise of one leaf. */
 function getDiskPoint(u: number, v: number, seed: number): Vector3 {
-    return vec3(Math.sin(u * TAU) * v, Math.cos(u * TAU) * v, seed);
+    return createVector(Math.sin(u * TAU) * v, Math.cos(u * TAU) * v, seed);
 }
 
 function createSideVeins(): Vein[] {
@@ -77,14 +77,14 @@ function createLeafSurface(
     const {radius, arcLength, flare} = leaf;
     return (u, v) => {
         const point = getDiskPoint(u, v, seed);
-        const tipWeight = smoothstep(-0.7, 0.5, point.y);
+        const tipWeight = evaluateSmoothstep(-0.7, 0.5, point.y);
         const outlineNoise = style.sampleNoise(getDiskPoint(u, 1, seed), {frequency: 1.1, octaves: 4});
         const outline = (1 + 0.07 * frill * v ** 3 * outlineNoise) * (1 - 0.42 * flare * v ** 9 * tipWeight);
         const x = point.x * outline * HALF_WIDTH_RADIANS;
         const y = (point.y * outline * arcLength) / 2;
         const angle = Math.hypot(x, y) + Number.EPSILON;
         const ruffle = style.sampleNoise(getDiskPoint(u, 0.6 + 0.4 * v, seed), {frequency: 1.8, octaves: 2});
-        return vec3((Math.sin(angle) * x) / angle, -Math.cos(angle), (Math.sin(angle) * y) / angle)
+        return createVector((Math.sin(angle) * x) / angle, -Math.cos(angle), (Math.sin(angle) * y) / angle)
             .applyAxisAngle(X_AXIS, (Math.PI - arcLength) / 2)
             .multiplyScalar(radius + v ** 4 * tipWeight * flare * (1 + 0.6 * frill * ruffle * v ** 3));
     };
@@ -99,16 +99,16 @@ function createLeafShader(style: Style, head: LeafyHead, {maturity}: WrapperLeaf
         const point = getDiskPoint(u, v, seed);
         const {ridge, distance} = sampleVeins(point.x, point.y);
         const cell = sampleCells(warpPosition(point, {frequency: 5, amplitude: 0.03}), {frequency: 13});
-        const venule = smoothstep(0.16, 0, cell.edge);
+        const venule = evaluateSmoothstep(0.16, 0, cell.edge);
         const patch = sampleNoise(point, {frequency: 1.8, octaves: 3});
         const blister = Math.sin(22 * distance) + 0.3 * Math.tanh(3 * cell.edge) + 0.9 * patch;
-        const vein = Math.min(1, ridge / 0.016) ** 0.8 * smoothstep(1.6 * ridge + 0.008, 0.8 * ridge, distance);
+        const vein = Math.min(1, ridge / 0.016) ** 0.8 * evaluateSmoothstep(1.6 * ridge + 0.008, 0.8 * ridge, distance);
         return {
             color: blendColors(
                 palette.inner,
                 [palette.outer, maturity + 0.3 * point.y],
                 [palette.patch, 0.2 + 0.25 * point.y + 0.35 * patch],
-                [palette.vein, 0.14 * venule + head.veinOpacity * vein + 0.55 * smoothstep(0.975, 1, v)],
+                [palette.vein, 0.14 * venule + head.veinOpacity * vein + 0.55 * evaluateSmoothstep(0.975, 1, v)],
             ),
             roughness: 0.32 + 0.07 * patch,
             height: 0.06 * Math.tanh(ridge / 0.05) + head.blisterHeight * (1 + maturity) * blister,

@@ -1,6 +1,6 @@
 import {blendColors} from '../geometry/color';
 import {METABALLS_PER_RADIUS, type Metaball, createSmoothUnion} from '../geometry/implicit';
-import {type Tuple3, smoothstep, vec3} from '../geometry/math';
+import {type Tuple3, evaluateSmoothstep, createVector} from '../geometry/math';
 import {type Mesh, type Shader, shadeMesh} from '../geometry/mesh';
 import {sampleCells, warpPosition} from '../geometry/noise';
 import {createPathCurve} from '../geometry/sweep';
@@ -33,27 +33,28 @@ function createFoldMetaballs({path, radius}: Fold): Metaball[] {
     const curve = createPathCurve(path, 0.01);
     return curve
         .getSpacedPoints(Math.ceil((curve.getLength() / radius) * METABALLS_PER_RADIUS))
-        .flatMap(({x, y, z}) => [-x, x].map(mirroredX => ({center: vec3(mirroredX, y, z), radius})));
+        .flatMap(({x, y, z}) => [-x, x].map(mirroredX => ({center: createVector(mirroredX, y, z), radius})));
 }
 
 function createPellicleShader(style: Style, kernel: LobedKernel): Shader {
     const palette = style.resolveValues(kernel.palette);
-    const wrinkleScale = vec3(...kernel.wrinkleScale);
+    const wrinkleScale = createVector(...kernel.wrinkleScale);
     return ({position, normal}) => {
         const wrinklePosition = warpPosition(position, {frequency: 6, amplitude: 0.018}).multiply(wrinkleScale);
         const patch = style.sampleNoise(position, {frequency: 2.4, octaves: 4});
         const grain = style.sampleNoise(position, {frequency: 42, octaves: 2});
         const facet = style.realism * sampleCells(wrinklePosition, {frequency: 7}).distance;
         const crinkle = Math.abs(style.sampleNoise(wrinklePosition, {frequency: 13, octaves: 2}));
-        const veinLine = smoothstep(0.07, 0.01, sampleCells(wrinklePosition, {frequency: 5.3}).edge);
-        const vein = style.realism * veinLine * smoothstep(-0.4, 0.4, style.sampleNoise(position, {frequency: 3.3}));
-        const chip = smoothstep(0.8, 0.86, style.sampleNoise(position, {frequency: 3.7, octaves: 3}));
-        const exposure = smoothstep(0.02, 0.24, position.z) * smoothstep(0.2, 0.9, normal.z);
+        const veinLine = evaluateSmoothstep(0.07, 0.01, sampleCells(wrinklePosition, {frequency: 5.3}).edge);
+        const vein =
+            style.realism * veinLine * evaluateSmoothstep(-0.4, 0.4, style.sampleNoise(position, {frequency: 3.3}));
+        const chip = evaluateSmoothstep(0.8, 0.86, style.sampleNoise(position, {frequency: 3.7, octaves: 3}));
+        const exposure = evaluateSmoothstep(0.02, 0.24, position.z) * evaluateSmoothstep(0.2, 0.9, normal.z);
         return {
             color: blendColors(
                 palette.skin,
                 [palette.crest, 0.7 * exposure + 0.4 * patch + 0.15 * grain],
-                [palette.crease, 0.5 * smoothstep(0.16, -0.04, position.z) - 0.35 * patch + 0.25 * crinkle],
+                [palette.crease, 0.5 * evaluateSmoothstep(0.16, -0.04, position.z) - 0.35 * patch + 0.25 * crinkle],
                 [palette.vein, 0.55 * vein],
                 [FLESH_COLOR, 0.7 * chip * exposure],
             ),

@@ -1,6 +1,6 @@
 import {MathUtils, type Vector3} from 'three';
 import {blendColors} from '../geometry/color';
-import {evaluateGaussian, mix, smoothstep, vec3} from '../geometry/math';
+import {evaluateGaussian, mixValues, evaluateSmoothstep, createVector} from '../geometry/math';
 import {type Mesh, mergeMeshes} from '../geometry/mesh';
 import {getStreakPosition, sampleCells} from '../geometry/noise';
 import {createSiteSampler} from '../geometry/sites';
@@ -64,8 +64,8 @@ function getSeedSites(style: Style, seeds: MelonSeeds): SeedSite[] {
         Array.from({length: count}, (_, index) => {
             const degrees = ((index + 0.5) / count - 0.5) * seeds.arc;
             const angle = MathUtils.degToRad(degrees);
-            const site = vec3(Math.cos(angle), Math.sin(angle)).multiplyScalar(radius);
-            site.addScaledVector(vec3(getJitter(), getJitter()), seeds.jitter);
+            const site = createVector(Math.cos(angle), Math.sin(angle)).multiplyScalar(radius);
+            site.addScaledVector(createVector(getJitter(), getJitter()), seeds.jitter);
             return {
                 scale: 1 + 0.2 * getJitter(),
                 rotation: [12 * getJitter(), 28 * getJitter(), degrees + 90 + 18 * getJitter()],
@@ -99,26 +99,30 @@ export function createMelonFlesh(style: Style, section: MelonSection): Flesh {
             const patch = sampleNoise(position, {frequency: 3.5, octaves: 5});
             const fiber = sampleNoise(getStreakPosition(u, v, {axialScale: 0.9}), {frequency: 5, octaves: 4});
             const granule = coarseness * (sampleCells(position, {frequency: 60}).id - 0.5);
-            const flesh = smoothstep(-rindBlur, rindBlur, depth - rindThickness + 0.012 * (patch + fiber));
+            const flesh = evaluateSmoothstep(-rindBlur, rindBlur, depth - rindThickness + 0.012 * (patch + fiber));
             const pocket =
                 juiciness * evaluateGaussian(sampleSeeds(position).distance + 0.016 * fiber, SEED_POCKET.radius);
             const wetness =
-                juiciness * smoothstep(-0.5, 0.7, sampleNoise(position, {frequency: 2.1, octaves: 4}) - 0.5 * fiber);
+                juiciness *
+                evaluateSmoothstep(-0.5, 0.7, sampleNoise(position, {frequency: 2.1, octaves: 4}) - 0.5 * fiber);
             const cavityInset = cavity.radius - v + 0.015 * fiber;
-            const hollow = cavity.radius > 0 ? smoothstep(-0.02, 0.16, cavityInset) : 0;
+            const hollow = cavity.radius > 0 ? evaluateSmoothstep(-0.02, 0.16, cavityInset) : 0;
             return {
                 color: blendColors(
                     palette.flesh,
-                    [palette.lightFlesh, 0.45 * smoothstep(0.5, 0.9, v) + 0.22 * patch + 0.14 * fiber + 0.4 * granule],
+                    [
+                        palette.lightFlesh,
+                        0.45 * evaluateSmoothstep(0.5, 0.9, v) + 0.22 * patch + 0.14 * fiber + 0.4 * granule,
+                    ],
                     [
                         palette.core,
-                        0.4 * smoothstep(0.65, 0.25, v) - 0.2 * patch + hollow + 0.35 * wetness + 0.7 * pocket,
+                        0.4 * evaluateSmoothstep(0.65, 0.25, v) - 0.2 * patch + hollow + 0.35 * wetness + 0.7 * pocket,
                     ],
                     [palette.innerRind, 1 - flesh],
-                    [palette.outerRind, smoothstep(0.75 * rindThickness, skinThickness, depth)],
-                    [palette.skin, smoothstep(skinThickness + 0.012, skinThickness, depth)],
+                    [palette.outerRind, evaluateSmoothstep(0.75 * rindThickness, skinThickness, depth)],
+                    [palette.skin, evaluateSmoothstep(skinThickness + 0.012, skinThickness, depth)],
                 ),
-                roughness: mix(0.4, 0.27 - 0.17 * wetness, flesh),
+                roughness: mixValues(0.4, 0.27 - 0.17 * wetness, flesh),
                 height:
                     flesh * (0.0028 * granule + 0.005 * coarseness * patch - 0.004 * wetness) -
                     cavity.depth * hollow -

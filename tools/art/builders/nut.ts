@@ -1,6 +1,6 @@
 import {blendColors} from '../geometry/color';
 import {type LatheOptions, createLathe} from '../geometry/lathe';
-import {evaluateGaussian, mix, smoothstep, vec3} from '../geometry/math';
+import {evaluateGaussian, mixValues, evaluateSmoothstep, createVector} from '../geometry/math';
 import {type Mesh, type Shader, shadeMesh} from '../geometry/mesh';
 import {getStreakPosition, sampleNoise} from '../geometry/noise';
 import {transformMesh} from '../geometry/transform';
@@ -50,11 +50,11 @@ export function createNutShader(style: Style, skin: NutSkin): Shader {
         const fiber = style.sampleNoise(streakPosition, {frequency: 3.3 * frequency, octaves: 2});
         const speck = style.sampleSpots(position, {frequency: 11, radius: 0.22, density: 0.25});
         const hilumDistance = v - hilum.level + 0.006 * waver + (skin.hilum?.waviness ?? 0) * patch;
-        const scar = smoothstep(0.006, -0.006, hilumDistance);
-        const fuzz = style.realism * smoothstep(0, DOWN_FADE_LENGTH, v - down.level + 0.03 * (fiber + grain));
-        const blotchNoise = sampleNoise(vec3(position.x, position.y, 0.45 * position.z), blotchOptions);
-        const blotch = smoothstep(0, blotches.edgeWidth, blotchNoise + 2 * blotches.coverage - 1);
-        const relief = (1 - scar) * smoothstep(0, 0.14, Math.min(v, 1 - v));
+        const scar = evaluateSmoothstep(0.006, -0.006, hilumDistance);
+        const fuzz = style.realism * evaluateSmoothstep(0, DOWN_FADE_LENGTH, v - down.level + 0.03 * (fiber + grain));
+        const blotchNoise = sampleNoise(createVector(position.x, position.y, 0.45 * position.z), blotchOptions);
+        const blotch = evaluateSmoothstep(0, blotches.edgeWidth, blotchNoise + 2 * blotches.coverage - 1);
+        const relief = (1 - scar) * evaluateSmoothstep(0, 0.14, Math.min(v, 1 - v));
         const groove = relief * evaluateGaussian(sampleNoise(streakPosition, {frequency}), 0.27);
         return {
             color: blendColors(
@@ -66,7 +66,7 @@ export function createNutShader(style: Style, skin: NutSkin): Shader {
                 [hilum.color, scar * (0.85 + 0.2 * grain + 0.15 * waver - 0.5 * speck)],
                 [palette.dark, 0.6 * style.realism * evaluateGaussian(hilumDistance - 0.008, 0.01)],
             ),
-            roughness: mix(skin.roughness + 0.06 * (patch + fiber), 0.8, Math.max(scar, fuzz)),
+            roughness: mixValues(skin.roughness + 0.06 * (patch + fiber), 0.8, Math.max(scar, fuzz)),
             height: depth * (0.15 * relief * fiber - groove) + (grainHeight + 0.005 * scar) * grain + 0.008 * patch,
         };
     };

@@ -1,7 +1,7 @@
 import {Quaternion} from 'three';
 import {blendColors} from '../geometry/color';
 import {sampleColorStops} from '../geometry/colorStops';
-import {type Tuple3, mix, smoothstep, vec3} from '../geometry/math';
+import {type Tuple3, mixValues, evaluateSmoothstep, createVector} from '../geometry/math';
 import {type Mesh, shadeMesh} from '../geometry/mesh';
 import {createPathCurve} from '../geometry/sweep';
 import {deformMesh} from '../geometry/transform';
@@ -25,15 +25,15 @@ export function createOpenPod(style: Style, pod: Pod, {path, bean, liningColor}:
     const {colors, seeds = {count: 0, range: [0, 1]}} = style.resolveValues(pod);
     const [hull, ...cap] = createPod(style, pod, path);
     const linedHull = shadeMesh(hull, pod.material, ({position, v}) => ({
-        color: blendColors(sampleColorStops(colors, v), [liningColor, smoothstep(-0.05, -0.13, position.y)]),
+        color: blendColors(sampleColorStops(colors, v), [liningColor, evaluateSmoothstep(-0.05, -0.13, position.y)]),
     }));
     const valve = deformMesh(linedHull, point =>
         point.y < 0 ? point.setY(RIM_HEIGHT * Math.tanh((2 * point.y) / RIM_HEIGHT) - CAVITY_DEPTH * point.y) : point,
     );
     const curve = createPathCurve(path);
     const beans = Array.from({length: seeds.count}, (_, index) => {
-        const v = mix(seeds.range[0], seeds.range[1], (index + 0.5) / seeds.count);
-        const rotation = new Quaternion().setFromUnitVectors(vec3(1), curve.getTangent(v));
+        const v = mixValues(seeds.range[0], seeds.range[1], (index + 0.5) / seeds.count);
+        const rotation = new Quaternion().setFromUnitVectors(createVector(1), curve.getTangent(v));
         const center = curve.getPoint(v);
         return deformMesh(bean, point => point.applyQuaternion(rotation).add(center));
     });

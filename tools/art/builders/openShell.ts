@@ -1,7 +1,7 @@
 import type {Vector3} from 'three';
 import {blendColors} from '../geometry/color';
 import {createGrid} from '../geometry/grid';
-import {TAU, type Tuple3, vec3} from '../geometry/math';
+import {TAU, type Tuple3, createVector} from '../geometry/math';
 import {type Mesh, type Shader, shadeMesh} from '../geometry/mesh';
 import type {Style, Styled} from '../style';
 import {type NutSkin, createNutShader} from './nut';
@@ -33,8 +33,8 @@ export function createOpenShell(style: Style, shell: OpenShell): Mesh[] {
     const rimBulge = thickness * style.selectValue({realistic: 0.06, toy: 0.25});
     const getPoint = (u: number, v: number, inset: number): Vector3 => {
         const latitude = v * shell.getRimLevel(u) * Math.PI;
-        const direction = vec3(Math.cos(u * TAU), Math.sin(u * TAU)).multiplyScalar(Math.sin(latitude));
-        return direction.setZ(-Math.cos(latitude)).multiply(vec3(...shell.radii).subScalar(inset));
+        const direction = createVector(Math.cos(u * TAU), Math.sin(u * TAU)).multiplyScalar(Math.sin(latitude));
+        return direction.setZ(-Math.cos(latitude)).multiply(createVector(...shell.radii).subScalar(inset));
     };
     const outside = createGrid({resolution: [280, 100], isPeriodic: true}, (u, v) => getPoint(u, v, 0));
     const rim = createGrid({resolution: [280, 16], isPeriodic: true}, (u, v) =>
@@ -56,7 +56,10 @@ export function createOpenShell(style: Style, shell: OpenShell): Mesh[] {
 /** Returns a `getRimLevel` for a broken edge: jagged in the realistic style, a regular wave on a toy. */
 export function createCrackedRim(style: Style, crack: {level: number; amplitude: number}): OpenShell['getRimLevel'] {
     return u => {
-        const fracture = style.sampleNoise(vec3(Math.cos(u * TAU), Math.sin(u * TAU)), {frequency: 0.8, octaves: 4});
+        const fracture = style.sampleNoise(createVector(Math.cos(u * TAU), Math.sin(u * TAU)), {
+            frequency: 0.8,
+            octaves: 4,
+        });
         return (
             crack.level + crack.amplitude * (style.isToy ? 0.5 * Math.sin(TOY_CRACK_WAVE_COUNT * u * TAU) : fracture)
         );

@@ -1,7 +1,15 @@
 import {blendColors} from '../geometry/color';
 import {type ColorStops, sampleColorStops} from '../geometry/colorStops';
 import {createLathe} from '../geometry/lathe';
-import {TAU, type Tuple2, type Tuple3, clamp, createRamp, evaluateGaussian, smoothstep} from '../geometry/math';
+import {
+    TAU,
+    type Tuple2,
+    type Tuple3,
+    clampValue,
+    createRamp,
+    evaluateGaussian,
+    evaluateSmoothstep,
+} from '../geometry/math';
 import {type Mesh, type Shader, shadeMesh} from '../geometry/mesh';
 import {getStreakPosition} from '../geometry/noise';
 import {createInstance} from '../geometry/scatter';
@@ -43,7 +51,7 @@ function getConstriction({seeds}: Pod, v: number): number {
         return 0;
     }
     const [start, end] = seeds.range;
-    const phase = clamp((v - start) / (end - start)) * seeds.count;
+    const phase = clampValue((v - start) / (end - start)) * seeds.count;
     return seeds.constriction * Math.abs(Math.cos(phase * Math.PI)) ** 3;
 }
 
@@ -58,7 +66,7 @@ function createPodShader(style: Style, pod: Pod, seed: number): Shader {
         const blemish = style.sampleSpots(point, {frequency: 9, radius: 0.14, density: 0.2});
         const suture =
             sutureColor === undefined ? 0 : evaluateGaussian(Math.cos(u * sutureCount * Math.PI), SUTURE_WIDTH);
-        const endFade = smoothstep(0, 0.1, Math.min(v, 1 - v));
+        const endFade = evaluateSmoothstep(0, 0.1, Math.min(v, 1 - v));
         return {
             color: blendColors(
                 sampleColorStops(colors, v),

@@ -1,6 +1,6 @@
 import {blendColors} from '../geometry/color';
 import type {LatheOptions} from '../geometry/lathe';
-import {type Tuple2, type Tuple3, evaluateGaussian, smoothstep, vec3} from '../geometry/math';
+import {type Tuple2, type Tuple3, evaluateGaussian, evaluateSmoothstep, createVector} from '../geometry/math';
 import type {Shader} from '../geometry/mesh';
 import {type SpotOptions, getStreakPosition, sampleSpots} from '../geometry/noise';
 import type {MaterialName} from '../materials';
@@ -37,7 +37,7 @@ function createSkinShader(style: Style, pome: Pome): Shader {
     const {realism, sampleNoise} = style;
     const palette = style.resolveValues(pome.palette);
     const lenticels = style.selectValue(pome.lenticels);
-    const blushCenter = vec3(...pome.blushCenter);
+    const blushCenter = createVector(...pome.blushCenter);
     return ({position, u, v}) => {
         const patch = sampleNoise(position, {frequency: 0.9, octaves: 4});
         const streak = sampleNoise(getStreakPosition(u, v, {axialScale: 0.9}), {frequency: 4, octaves: 3});
@@ -45,13 +45,13 @@ function createSkinShader(style: Style, pome: Pome): Shader {
         const lenticel = sampleSpots(position, lenticels);
         const fineLenticel = style.sampleSpots(position, {frequency: 2.1 * lenticels.frequency, radius: 0.3});
         const blush = evaluateGaussian(position.distanceTo(blushCenter), BLUSH_RADIUS);
-        const endWeight = smoothstep(0.86, 0.98, v) + smoothstep(0.16, 0.03, v);
+        const endWeight = evaluateSmoothstep(0.86, 0.98, v) + evaluateSmoothstep(0.16, 0.03, v);
         const russetNoise = 0.5 * sampleNoise(position, {frequency: 1.9, octaves: 5}) + 0.3 * grain + 0.12 * streak;
-        const russet = realism * smoothstep(0.45, 1.05, russetNoise + pome.russetCoverage + endWeight);
+        const russet = realism * evaluateSmoothstep(0.45, 1.05, russetNoise + pome.russetCoverage + endWeight);
         return {
             color: blendColors(
                 palette.ground,
-                [palette.patch, smoothstep(0.2, 1, v) + 0.4 * patch + 0.12 * streak + 0.15 * grain],
+                [palette.patch, evaluateSmoothstep(0.2, 1, v) + 0.4 * patch + 0.12 * streak + 0.15 * grain],
                 [palette.blush, blush * (0.7 + 0.25 * grain + 0.2 * streak)],
                 [palette.russet, 0.85 * russet],
                 [palette.lenticel, 0.85 * lenticel + 0.4 * fineLenticel],
@@ -80,13 +80,14 @@ export function createPomeFlesh(style: Style, section: PomeSection): Flesh {
             const patch = style.sampleNoise(position, {frequency: 3, octaves: 3});
             const granule = style.sampleNoise(position, {frequency: 28, octaves: 2});
             const coreDistance = Math.hypot(position.x / coreHalfWidth, position.y / coreHalfLength) + 0.06 * patch;
-            const core = 0.45 * smoothstep(1.05, 0.95, coreDistance) + 0.45 * evaluateGaussian(coreDistance - 1, 0.07);
+            const core =
+                0.45 * evaluateSmoothstep(1.05, 0.95, coreDistance) + 0.45 * evaluateGaussian(coreDistance - 1, 0.07);
             return {
                 color: blendColors(
                     palette.flesh,
-                    [palette.lightFlesh, 0.6 * smoothstep(0, 0.25, depth) + 0.25 * patch + 0.35 * granule],
+                    [palette.lightFlesh, 0.6 * evaluateSmoothstep(0, 0.25, depth) + 0.25 * patch + 0.35 * granule],
                     [palette.core, core + 0.6 * evaluateGaussian(position.x, 0.035)],
-                    [palette.skin, smoothstep(skinThickness + 0.012, skinThickness, depth)],
+                    [palette.skin, evaluateSmoothstep(skinThickness + 0.012, skinThickness, depth)],
                 ),
                 roughness: 0.28,
                 height: 0.003 * patch + 0.0012 * granule,

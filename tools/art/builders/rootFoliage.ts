@@ -1,7 +1,7 @@
 import {MathUtils} from 'three';
 import {bendAxis} from '../geometry/axisBend';
 import {blendColors} from '../geometry/color';
-import {smoothstep, vec3} from '../geometry/math';
+import {evaluateSmoothstep, createVector} from '../geometry/math';
 import {type Mesh, shadeMesh} from '../geometry/mesh';
 import {getStreakPosition, warpPosition} from '../geometry/noise';
 import {createSweep} from '../geometry/sweep';
@@ -44,7 +44,7 @@ function createPetiole(style: Style, {length, radius, tipRadius, baseColor, colo
     return shadeMesh(sweep, 'satin', ({u, v}) => {
         const fiber = style.sampleNoise(getStreakPosition(u, v, {axialScale: 1.5}), {frequency: 2, octaves: 2});
         return {
-            color: blendColors(baseColor, [color, smoothstep(0.05, 0.3, v + 0.05 * fiber)]).multiplyScalar(
+            color: blendColors(baseColor, [color, evaluateSmoothstep(0.05, 0.3, v + 0.05 * fiber)]).multiplyScalar(
                 1 + 0.25 * fiber,
             ),
             roughness: 0.38,
@@ -61,10 +61,10 @@ function curlLeaf(style: Style, leaf: Mesh[], {petiole, curl = 0}: FoliageOption
         deformMesh(mesh, point => {
             const {x, z} = point;
             const bladeZ = Math.max(0, z - (petiole.bladeStart ?? 0));
-            const noisePosition = vec3(0.4 * x, z - 0.5 * Math.abs(x), seed);
+            const noisePosition = createVector(0.4 * x, z - 0.5 * Math.abs(x), seed);
             const ruffle = style.sampleNoise(noisePosition, {frequency: 1.9, octaves: 2});
             const widening = 0.16 * style.sampleNoise(noisePosition, {frequency: 1.1, octaves: 3});
-            const offset = vec3(
+            const offset = createVector(
                 widening * x + sway * bladeZ ** 2,
                 cup * x ** 2 + 0.42 * ruffle * Math.abs(x) ** 1.4 + droop * bladeZ ** 2,
             );
@@ -93,7 +93,7 @@ export function createFoliage(style: Style, options: FoliageOptions, blade?: Mes
             deformMesh(mesh, point =>
                 warpPosition(point, {
                     frequency: 0.7,
-                    amplitude: 0.08 * style.realism * smoothstep(crown.z, crown.z + 1.5, point.z),
+                    amplitude: 0.08 * style.realism * evaluateSmoothstep(crown.z, crown.z + 1.5, point.z),
                 }),
             ),
         );

@@ -1,7 +1,7 @@
 import {blendColors} from '../geometry/color';
 import {type ColorStops, sampleColorStops} from '../geometry/colorStops';
 import {createGrid} from '../geometry/grid';
-import {type Tuple2, createRamp, easeInOutSine, smoothstep, vec3} from '../geometry/math';
+import {type Tuple2, createRamp, easeInOutSine, evaluateSmoothstep, createVector} from '../geometry/math';
 import {type Mesh, type Shader, mergeMeshes, shadeMesh} from '../geometry/mesh';
 import {type SpinePose, bendAlongSpine, getSpineLength} from '../geometry/spine';
 import {flipNormals} from '../geometry/transform';
@@ -38,19 +38,19 @@ function createSheathShader(style: Style, sheath: Sheath, {width, seed}: SheathP
     const tone = style.createJitter(seed)();
     return ({position, u, v}) => {
         const side = -Math.cos(u * Math.PI);
-        const streakPosition = vec3((side * width) / 2, 0.025 * position.y, seed);
+        const streakPosition = createVector((side * width) / 2, 0.025 * position.y, seed);
         const streak = style.sampleNoise(streakPosition, {frequency: 6, octaves: 2});
         const fiber = style.sampleNoise(streakPosition, {frequency: 34});
-        const point = vec3(position.x, 0.6 * position.y, seed);
+        const point = createVector(position.x, 0.6 * position.y, seed);
         const patch = style.sampleNoise(point, {frequency: 3, octaves: 4});
-        const speckle = smoothstep(0.2, 0.7, style.sampleNoise(point, {frequency: 32}) + 0.4 * patch);
+        const speckle = evaluateSmoothstep(0.2, 0.7, style.sampleNoise(point, {frequency: 32}) + 0.4 * patch);
         const thicknessProfile = Math.sin(u * Math.PI) * Math.tanh(3 * Math.sin(v * Math.PI));
         return {
             color: blendColors(
                 sampleColorStops(colors, position.y / length + 0.06 * (patch + streak + tone)),
                 [sheath.streakColor, 0.3 * streak - 0.25 * fiber + 0.15 * (tone + style.realism)],
                 [sheath.streakColor, mottling * (speckle + 0.6 * patch)],
-                [marginColor, 0.8 * smoothstep(0.82, 1, Math.abs(side) + 0.05 * patch)],
+                [marginColor, 0.8 * evaluateSmoothstep(0.82, 1, Math.abs(side) + 0.05 * patch)],
             ),
             roughness: 0.46 + 0.08 * patch,
             height: (halfThickness + sheath.fiberHeight * (fiber + 2.5 * streak)) * thicknessProfile,
@@ -65,8 +65,11 @@ export function createSheath(style: Style, sheath: Sheath, pose: SheathPose): Me
     const sheet = createGrid({resolution: sheath.resolution}, (u, v) => {
         const lengthRatio = easeInOutSine(v);
         const side = -Math.cos(u * Math.PI) * getWidthRatio(lengthRatio) * Math.tanh(14 * (1 - v));
-        const wave = style.sampleNoise(vec3(0.4 * side, lengthRatio * length, pose.seed), {frequency: 1.3, octaves: 2});
-        return vec3((side * pose.width) / 2, lengthRatio * length, sheath.waviness * wave * side * side);
+        const wave = style.sampleNoise(createVector(0.4 * side, lengthRatio * length, pose.seed), {
+            frequency: 1.3,
+            octaves: 2,
+        });
+        return createVector((side * pose.width) / 2, lengthRatio * length, sheath.waviness * wave * side * side);
     });
     const sides = style.selectValue(sheath.halfThickness) > 0 ? [sheet, flipNormals(sheet)] : [sheet];
     const shadeSide = createSheathShader(style, sheath, pose, length);

@@ -1,6 +1,6 @@
 import {blendColors} from '../geometry/color';
 import {createEllipsoid} from '../geometry/lathe';
-import {type Tuple3, smoothstep} from '../geometry/math';
+import {type Tuple3, evaluateSmoothstep} from '../geometry/math';
 import {type Mesh, shadeMesh} from '../geometry/mesh';
 import {getStreakPosition} from '../geometry/noise';
 import {type Body, createCrosswiseHalf} from '../parts/body';
@@ -22,11 +22,11 @@ function createAril({realism, resolveValues, sampleNoise}: Style, radii: Tuple3)
         const fiber = sampleNoise(getStreakPosition(u, v, {axialScale: 0.5}), {frequency: 4, octaves: 4});
         const patch = sampleNoise(position, {frequency: 1.8, octaves: 3});
         // The dark seed dims the sides, where the flesh is thinnest.
-        const translucency = realism * smoothstep(1, 0.68, v) * (0.55 + 0.25 * fiber + 0.25 * patch);
+        const translucency = realism * evaluateSmoothstep(1, 0.68, v) * (0.55 + 0.25 * fiber + 0.25 * patch);
         return {
             color: blendColors(palette.white, [palette.translucent, translucency]),
             roughness: 0.16,
-            height: (0.0025 * fiber + 0.006 * patch) * smoothstep(1, 0.85, v),
+            height: (0.0025 * fiber + 0.006 * patch) * evaluateSmoothstep(1, 0.85, v),
         };
     });
 }

@@ -1,6 +1,13 @@
 import {blendColors} from '../geometry/color';
 import {type ColorStops, sampleColorStops} from '../geometry/colorStops';
-import {type Tuple2, type Tuple3, createRamp, evaluateGaussian, fract, smoothstep} from '../geometry/math';
+import {
+    type Tuple2,
+    type Tuple3,
+    createRamp,
+    evaluateGaussian,
+    getFractionalPart,
+    evaluateSmoothstep,
+} from '../geometry/math';
 import {type Mesh, type Shader, shadeMesh} from '../geometry/mesh';
 import {getStreakPosition} from '../geometry/noise';
 import {createPathCurve, createSweep} from '../geometry/sweep';
@@ -38,11 +45,11 @@ function createStalkShader(style: Style, stalk: Stalk, capLength: number, seed: 
         const streak = style.sampleNoise(streakPosition, {frequency: 2, octaves: 4});
         const fleck = style.sampleNoise(getStreakPosition(u, v + seed, {axialScale: 7}), {frequency: 7});
         const patch = style.sampleNoise(position, {frequency: 2.2, octaves: 2});
-        const side = smoothstep(0.4 * capLength, capLength, Math.min(v, 1 - v));
+        const side = evaluateSmoothstep(0.4 * capLength, capLength, Math.min(v, 1 - v));
         const furrow = side * Math.sin((u + 0.006 * streak) * ribs.count * Math.PI) ** 4;
         const skinColor = blendColors(sampleColorStops(colors, v + 0.06 * streak + 0.03 * patch), [
             stalk.streakColor,
-            0.22 * streak + 0.12 * patch + 0.25 * furrow + flecking * smoothstep(0.3, 0.8, fleck),
+            0.22 * streak + 0.12 * patch + 0.25 * furrow + flecking * evaluateSmoothstep(0.3, 0.8, fleck),
         ]);
         return {
             color: blendColors(cutColor ?? skinColor, [skinColor, side]),
@@ -58,7 +65,8 @@ export function createStalk(style: Style, stalk: Stalk, path: readonly Tuple3[],
     const capLength = style.isToy ? (0.6 * radius) / createPathCurve(path).getLength() : CUT_CAP_LENGTH;
     const getTaper = createRamp(stalk.taper);
     const getSectionScale = (u: number, v: number): number =>
-        getTaper(v) * (1 - groove.depth * evaluateGaussian(fract(u - groove.u + 0.5) - 0.5, GROOVE_WIDTH_TURNS));
+        getTaper(v) *
+        (1 - groove.depth * evaluateGaussian(getFractionalPart(u - groove.u + 0.5) - 0.5, GROOVE_WIDTH_TURNS));
     const sweep = createSweep({path, radius, resolution, capLength, getSectionScale});
     return shadeMesh(sweep, 'satin', createStalkShader(style, stalk, capLength, seed));
 }

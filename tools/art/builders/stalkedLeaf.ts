@@ -1,5 +1,5 @@
 import {Quaternion} from 'three';
-import {type Tuple3, vec3} from '../geometry/math';
+import {type Tuple3, createVector} from '../geometry/math';
 import type {Mesh} from '../geometry/mesh';
 import {createPathCurve} from '../geometry/sweep';
 import {deformMesh} from '../geometry/transform';
@@ -57,7 +57,7 @@ export function createStalkedBlade(style: Style, leaf: StalkedBlade, pose: Stalk
     });
     const curve = createPathCurve(path);
     const direction = curve.getTangent(1);
-    const rotation = new Quaternion().setFromUnitVectors(vec3(0, 0, 1), direction);
+    const rotation = new Quaternion().setFromUnitVectors(createVector(0, 0, 1), direction);
     const joint = curve.getPoint(1).addScaledVector(direction, -JOINT_OVERLAP);
     return deformMesh(blade, point => point.applyQuaternion(rotation).add(joint));
 }

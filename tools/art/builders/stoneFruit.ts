@@ -1,6 +1,6 @@
 import {blendColors} from '../geometry/color';
 import {type LatheOptions, createEllipsoid} from '../geometry/lathe';
-import {TAU, type Tuple3, evaluateGaussian, mix, smoothstep, vec3} from '../geometry/math';
+import {TAU, type Tuple3, evaluateGaussian, mixValues, evaluateSmoothstep, createVector} from '../geometry/math';
 import {type Mesh, type Shader, shadeMesh} from '../geometry/mesh';
 import {getStreakPosition, sampleNoise as sampleUnstyledNoise} from '../geometry/noise';
 import {deformMesh} from '../geometry/transform';
@@ -44,7 +44,7 @@ function createSkinShader(style: Style, fruit: StoneFruit): Shader {
     const {realism, sampleNoise, sampleSpots} = style;
     const palette = style.resolveValues(fruit.palette);
     const {mean, patchAmplitude, grainAmplitude} = fruit.pigment;
-    const gradient = vec3(...fruit.pigment.gradient);
+    const gradient = createVector(...fruit.pigment.gradient);
     const bloomOpacity = realism * (fruit.bloomOpacity ?? 0);
     return ({position, u, v}) => {
         const streak = sampleNoise(getStreakPosition(u, v, {axialScale: 0.8}), {frequency: 4, octaves: 3});
@@ -53,15 +53,15 @@ function createSkinShader(style: Style, fruit: StoneFruit): Shader {
         const pigment = mean + gradient.dot(position) + patchAmplitude * patch + grainAmplitude * grain;
         const lenticel = sampleSpots(position, {frequency: 19, radius: 0.22});
         const bloomNoise = sampleNoise(position, {frequency: 1.4, octaves: 5}) + 0.2 * grain + 0.15 * streak;
-        const bloom = bloomOpacity * smoothstep(-0.75, 0.55, bloomNoise);
+        const bloom = bloomOpacity * evaluateSmoothstep(-0.75, 0.55, bloomNoise);
         const creaseDistance = (u - CREASE.turns) * TAU * Math.hypot(position.x, position.y);
         const crease = Math.exp(-Math.hypot(creaseDistance, CREASE.rounding) / CREASE.width);
-        const poleFade = smoothstep(0, 0.09, Math.min(v, 1 - v));
+        const poleFade = evaluateSmoothstep(0, 0.09, Math.min(v, 1 - v));
         return {
             color: blendColors(
                 palette.ground,
-                [palette.flush, smoothstep(0, 0.65, pigment)],
-                [palette.darkFlush, smoothstep(0.5, 1.2, pigment) + 3 * fruit.creaseDepth * crease ** 2],
+                [palette.flush, evaluateSmoothstep(0, 0.65, pigment)],
+                [palette.darkFlush, evaluateSmoothstep(0.5, 1.2, pigment) + 3 * fruit.creaseDepth * crease ** 2],
                 [palette.lenticel, 0.6 * lenticel],
                 [BLOOM_COLOR, bloom],
             ),
@@ -84,10 +84,10 @@ function createStone(style: Style, section: StoneFruitHalf): Mesh {
         return point.setX(point.x * (1 - STONE_TAPER * lengthRatio ** 2));
     });
     return shadeMesh(stone, 'satin', ({position}) => {
-        const ridgeNoise = sampleUnstyledNoise(vec3(position.x, 0.4 * position.y, position.z), {frequency});
+        const ridgeNoise = sampleUnstyledNoise(createVector(position.x, 0.4 * position.y, position.z), {frequency});
         const furrow = evaluateGaussian(ridgeNoise, 0.3);
         const grain = style.sampleNoise(position, {frequency: 16, octaves: 3});
-        const fleshResidue = smoothstep(0.1, 0.9, style.sampleNoise(position, {frequency: 4, octaves: 4}));
+        const fleshResidue = evaluateSmoothstep(0.1, 0.9, style.sampleNoise(position, {frequency: 4, octaves: 4}));
         return {
             color: blendColors(
                 section.stoneColor,
@@ -111,14 +111,17 @@ export function createStoneFruitFlesh(style: Style, section: StoneFruitSection, 
             const fiber = sampleNoise(getStreakPosition(u, v, {axialScale: 0.45}), {frequency: 7, octaves: 4});
             const patch = sampleNoise(position, {frequency: 3, octaves: 4});
             const stoneDistance = Math.hypot(position.x / stoneHalfWidth, position.y / stoneHalfLength);
-            const cavity = smoothstep(1.14, 0.95, stoneDistance + 0.06 * fiber);
+            const cavity = evaluateSmoothstep(1.14, 0.95, stoneDistance + 0.06 * fiber);
             return {
                 color: blendColors(
                     palette.flesh,
                     [palette.lightFlesh, 0.5 * evaluateGaussian(depth - 0.3, 0.18) + 0.3 * fiber + 0.25 * patch],
-                    [palette.cavity, mix(0.5, 1, cavity) * smoothstep(1.6, 0.95, stoneDistance - 0.35 * fiber)],
-                    [palette.cavity, 0.5 * realism * smoothstep(0.13, 0, depth + 0.03 * patch)],
-                    [palette.skin, smoothstep(skinThickness + 0.014, skinThickness, depth)],
+                    [
+                        palette.cavity,
+                        mixValues(0.5, 1, cavity) * evaluateSmoothstep(1.6, 0.95, stoneDistance - 0.35 * fiber),
+                    ],
+                    [palette.cavity, 0.5 * realism * evaluateSmoothstep(0.13, 0, depth + 0.03 * patch)],
+                    [palette.skin, evaluateSmoothstep(skinThickness + 0.014, skinThickness, depth)],
                 ),
                 roughness: 0.22,
                 height: 0.0014 * fiber + 0.004 * patch - cavityDepth * cavity,

@@ -1,7 +1,7 @@
 import {type AxisBend, bendAxis} from '../geometry/axisBend';
 import {blendColors} from '../geometry/color';
 import type {LatheOptions} from '../geometry/lathe';
-import {type Tuple2, evaluateGaussian, smoothstep, vec3} from '../geometry/math';
+import {type Tuple2, evaluateGaussian, evaluateSmoothstep, createVector} from '../geometry/math';
 import type {Mesh, Shader, Vertex} from '../geometry/mesh';
 import {getStreakPosition, warpPosition} from '../geometry/noise';
 import {deformMesh} from '../geometry/transform';
@@ -31,13 +31,14 @@ interface TaprootOptions extends Pick<LatheOptions, 'profile' | 'resolution'> {
 }
 
 const SOIL_COLOR = 0x987448;
-const RING_SCALE = vec3(0.09, 0.09, 1);
-const LENTICEL_SCALE = vec3(0.15, 0.15, 1);
+const RING_SCALE = createVector(0.09, 0.09, 1);
+const LENTICEL_SCALE = createVector(0.15, 0.15, 1);
 const ROOTLETS = {count: 400, length: 0.22, radius: 0.005, curl: -0.7};
 
 function sampleToyGrooves({toyGrooves = []}: TaprootOptions, {position, u}: Vertex): number {
     const coverages = toyGrooves.map(
-        ([centerU, z]) => evaluateGaussian(position.z - z, 0.045) * smoothstep(0.16, 0.1, Math.abs(u - centerU)),
+        ([centerU, z]) =>
+            evaluateGaussian(position.z - z, 0.045) * evaluateSmoothstep(0.16, 0.1, Math.abs(u - centerU)),
     );
     return Math.max(0, ...coverages);
 }
@@ -54,7 +55,9 @@ function createSkinShader(style: Style, options: TaprootOptions): Shader {
         const ringPosition = waveredPosition.clone().multiply(RING_SCALE);
         const ring = sampleNoise(ringPosition, {frequency: rings.frequency, octaves: 3});
         const swelling = sampleNoise(ringPosition, {frequency: rings.frequency / 4});
-        const groove = style.isToy ? sampleToyGrooves(options, vertex) : rings.strength * smoothstep(0.3, 0.85, ring);
+        const groove = style.isToy
+            ? sampleToyGrooves(options, vertex)
+            : rings.strength * evaluateSmoothstep(0.3, 0.85, ring);
         const lenticel = sampleSpots(waveredPosition.multiply(LENTICEL_SCALE), {
             frequency: 15,
             radius: 0.36,
@@ -63,14 +66,14 @@ function createSkinShader(style: Style, options: TaprootOptions): Shader {
         const zoneZ = position.z + 0.09 * patch + 0.05 * streak + 0.03 * ring + 0.02 * grain;
         const pigment = blendColors(
             color,
-            ...zones.map(zone => [zone.color, smoothstep(...zone.range, zoneZ)] as const),
+            ...zones.map(zone => [zone.color, evaluateSmoothstep(...zone.range, zoneZ)] as const),
         );
         return {
             color: blendColors(
                 pigment.multiplyScalar(1 + 0.1 * patch + 0.05 * streak),
                 [palette.groove, 0.65 * groove + 0.55 * sampleSpots(position, {frequency: 12, radius: 0.17})],
                 [palette.lenticel, rings.strength * (0.75 * lenticel - 0.2 * ring + 0.16 * grain + 0.1 * patch)],
-                [SOIL_COLOR, soilOpacity * smoothstep(0, 1, 0.6 * ring + 0.5 * patch + 0.35 * grain)],
+                [SOIL_COLOR, soilOpacity * evaluateSmoothstep(0, 1, 0.6 * ring + 0.5 * patch + 0.35 * grain)],
             ),
             roughness: roughness + 0.08 * patch + 0.25 * lenticel,
             height:
@@ -101,7 +104,7 @@ export function createTaproot(style: Style, options: TaprootOptions): Mesh[] {
     if (style.isToy) {
         return [root];
     }
-    const getTailWeight = (z: number): number => smoothstep(tailBend.maxZ + 0.2, tailBend.maxZ - 0.4, z);
+    const getTailWeight = (z: number): number => evaluateSmoothstep(tailBend.maxZ + 0.2, tailBend.maxZ - 0.4, z);
     const crookedRoot = deformMesh(root, point =>
         warpPosition(point, {frequency: 1.6, amplitude: 0.035 * getTailWeight(point.z)}),
     );

@@ -1,4 +1,4 @@
-import {type Tuple2, mix} from '../geometry/math';
+import {type Tuple2, mixValues} from '../geometry/math';
 import type {Mesh} from '../geometry/mesh';
 import {transformMesh} from '../geometry/transform';
 import type {Style, Styled} from '../style';
@@ -22,7 +22,7 @@ const SPINE_SEGMENT_COUNT = 12;
 function createSpine({radius, arcLength, flare}: (typeof LEAVES)[number]): Tuple2[] {
     return Array.from({length: SPINE_SEGMENT_COUNT + 1}, (_, index) => {
         const lengthRatio = index / SPINE_SEGMENT_COUNT;
-        const angle = mix(0.05, arcLength, lengthRatio);
+        const angle = mixValues(0.05, arcLength, lengthRatio);
         const distance = radius + flare * lengthRatio ** 4;
         return [distance * Math.sin(angle), -distance * Math.cos(angle)];
     });

@@ -1,7 +1,7 @@
 import type {Vector3} from 'three';
 import {blendColors} from '../geometry/color';
 import {type LatheOptions, createLathe} from '../geometry/lathe';
-import {evaluateGaussian, smoothstep, vec3} from '../geometry/math';
+import {evaluateGaussian, evaluateSmoothstep, createVector} from '../geometry/math';
 import type {Shader} from '../geometry/mesh';
 import {type SpotOptions, getStreakPosition, sampleNoise, sampleSpots} from '../geometry/noise';
 import {scatterEvenly} from '../geometry/scatter';
@@ -41,7 +41,7 @@ interface EyeSample {
 }
 
 const FACE_AREA = {radii: [0.62, 0.46], centerZ: 0.35} as const;
-const WRINKLE_SCALE = vec3(0.16, 0.16, 1);
+const WRINKLE_SCALE = createVector(0.16, 0.16, 1);
 
 function createShape({profile, resolution = [440, 420], lumpiness, seed = 0}: TuberOptions): LatheOptions {
     const getSectionScale = (u: number, v: number): number =>
@@ -63,8 +63,8 @@ function createEyeSampler(style: Style, shape: LatheOptions, {eyes}: TuberOption
         const axialRatio = (position.z - sites[index].position.z) / eyes.radius;
         return {
             pit: evaluateGaussian(ratio, 1.1),
-            bud: smoothstep(budRatio, budRatio - 0.2, ratio),
-            scar: evaluateGaussian(axialRatio + 0.5 - 0.4 * ratio ** 2, 0.13) * smoothstep(1.5, 0.6, ratio),
+            bud: evaluateSmoothstep(budRatio, budRatio - 0.2, ratio),
+            scar: evaluateGaussian(axialRatio + 0.5 - 0.4 * ratio ** 2, 0.13) * evaluateSmoothstep(1.5, 0.6, ratio),
         };
     };
 }
@@ -75,7 +75,7 @@ function createSkinShader(style: Style, shape: LatheOptions, options: TuberOptio
     return ({position}) => {
         const patch = style.sampleNoise(position, {frequency: 1.3, octaves: 4});
         const grain = style.sampleNoise(position, {frequency: 27, octaves: 2});
-        const cork = smoothstep(
+        const cork = evaluateSmoothstep(
             0.15,
             0.8,
             0.6 * style.sampleNoise(position, {frequency: 3.7, octaves: 3}) + 0.6 * grain,
@@ -120,13 +120,13 @@ export function createTuberFlesh(style: Style, options: TuberFleshOptions): Fles
             const grain = style.sampleNoise(position, {frequency: 24, octaves: 2});
             const ring = style.realism * evaluateGaussian(depth - 0.1 + 0.015 * patch, 0.016);
             const speck =
-                sampleSpots(position.clone().addScalar(0.018 * grain), specks) * smoothstep(0.08, 0.16, depth);
+                sampleSpots(position.clone().addScalar(0.018 * grain), specks) * evaluateSmoothstep(0.08, 0.16, depth);
             return {
                 color: blendColors(
                     color,
                     [ringColor, 0.5 * patch + 0.2 * grain + 0.6 * ring],
                     [speckColor, 0.9 * speck],
-                    [skinColor, smoothstep(skinThickness + 0.012, skinThickness, depth + 0.006 * grain)],
+                    [skinColor, evaluateSmoothstep(skinThickness + 0.012, skinThickness, depth + 0.006 * grain)],
                 ),
                 roughness: 0.45,
                 height: 0.002 * patch + 0.0006 * grain,

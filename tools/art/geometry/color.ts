@@ -1,5 +1,5 @@
 import {Color} from 'three';
-import {mix} from './math';
+import {mixValues} from './math';
 
 /** A linear color, or an sRGB hex literal such as 0xee820c. */
 export type ColorInput = Color | number;
@@ -32,9 +32,9 @@ export function blendColors(base: ColorInput, ...layers: ColorLayer[]): Color {
         const opacity = Math.min(1, layer[1]);
         if (opacity > 0) {
             const color = parseColor(layer[0]);
-            red = mix(red, Math.sqrt(color.r), opacity);
-            green = mix(green, Math.sqrt(color.g), opacity);
-            blue = mix(blue, Math.sqrt(color.b), opacity);
+            red = mixValues(red, Math.sqrt(color.r), opacity);
+            green = mixValues(green, Math.sqrt(color.g), opacity);
+            blue = mixValues(blue, Math.sqrt(color.b), opacity);
         }
     }
     return new Color(red * red, green * green, blue * blue);

@@ -1,5 +1,5 @@
 import {CatmullRomCurve3, type Vector3} from 'three';
-import {vec3} from './math';
+import {createVector} from './math';
 
 const SAMPLE_COUNT = 160;
 const ARC_LENGTH_DIVISION_COUNT = 800;
@@ -13,7 +13,7 @@ export function createSmoothCurve(controlPoints: Vector3[], smoothing: number): 
     const curve = new CatmullRomCurve3(controlPoints);
     curve.arcLengthDivisions = ARC_LENGTH_DIVISION_COUNT;
     const points = curve.getSpacedPoints(SAMPLE_COUNT);
-    const midpoint = vec3();
+    const midpoint = createVector();
     for (let iteration = 0; iteration < (SAMPLE_COUNT * smoothing) ** 2; iteration++) {
         for (let index = 1; index < SAMPLE_COUNT; index++) {
             points[index].lerp(midpoint.lerpVectors(points[index - 1], points[index + 1], 0.5), 0.5);

@@ -1,4 +1,4 @@
-import {TAU, vec3} from './math';
+import {TAU, createVector} from './math';
 import {type Mesh, computeNormals, getVertex, getVertexCount} from './mesh';
 
 export interface FrillSample {
@@ -21,7 +21,7 @@ export function addFrill(sheet: Mesh, sampleFrill: (u: number, v: number) => Fri
         const {position, normal, u, v} = getVertex(sheet, normals, index);
         const {phase, amplitude} = sampleFrill(u, v);
         const previousIndex = index < columnCount ? index : index - columnCount;
-        const step = position.clone().sub(vec3().fromArray(sheet.positions, previousIndex * 3));
+        const step = position.clone().sub(createVector().fromArray(sheet.positions, previousIndex * 3));
         phases[index] = phase;
         // Earlier frills stretch the sheet, so the wavelength is measured on it.
         const waveVector = step.divideScalar(phase - phases[previousIndex] || 1);

@@ -1,6 +1,6 @@
 import type {Vector3} from 'three';
 import {scaleVertexCount} from './density';
-import {type Tuple2, mix} from './math';
+import {type Tuple2, mixValues} from './math';
 import {type Mesh, allocateMesh} from './mesh';
 
 /** The part of the unit square to tessellate. Each range defaults to [0, 1]. */
@@ -28,10 +28,10 @@ export function createGridByRow(options: GridOptions, createRow: (v: number) => 
     const spanCount = isPeriodic ? columnCount : columnCount - 1;
     const mesh = allocateMesh(columnCount * rowCount, spanCount * (rowCount - 1) * 6);
     for (let row = 0; row < rowCount; row++) {
-        const v = mix(vRange[0], vRange[1], row / (rowCount - 1));
+        const v = mixValues(vRange[0], vRange[1], row / (rowCount - 1));
         const getPosition = createRow(v);
         for (let column = 0; column < columnCount; column++) {
-            const u = mix(uRange[0], uRange[1], column / spanCount);
+            const u = mixValues(uRange[0], uRange[1], column / spanCount);
             const index = row * columnCount + column;
             getPosition(u).toArray(mesh.positions, index * 3);
             mesh.uvs[index * 2] = u;

@@ -1,6 +1,6 @@
 import {Box3, QuadraticBezierCurve3, type Vector3} from 'three';
 import {scaleCellSize} from './density';
-import {mix, vec3} from './math';
+import {mixValues, createVector} from './math';
 import type {Mesh} from './mesh';
 import {type ScalarField, extractSurface} from './surfaceNets';
 
@@ -36,7 +36,7 @@ export function createBranch({start, control, end, startRadius, endRadius}: Bran
     const count = Math.ceil((curve.getLength() / Math.min(startRadius, endRadius)) * METABALLS_PER_RADIUS);
     return curve
         .getSpacedPoints(count)
-        .map((center, index) => ({center, radius: mix(startRadius, endRadius, index / count)}));
+        .map((center, index) => ({center, radius: mixValues(startRadius, endRadius, index / count)}));
 }
 
 function accumulateDensity(field: ScalarField, {center, radius}: Metaball, blendRadius: number, margin: number): void {
@@ -64,7 +64,7 @@ export function createSmoothUnion(metaballs: readonly Metaball[], options: Union
     for (const {center, radius} of metaballs) {
         bounds.union(new Box3().expandByPoint(center).expandByScalar(radius + margin + cellSize));
     }
-    const counts = bounds.getSize(vec3()).divideScalar(cellSize).ceil().toArray();
+    const counts = bounds.getSize(createVector()).divideScalar(cellSize).ceil().toArray();
     const values = new Float32Array(counts[0] * counts[1] * counts[2]);
     const field = {values, counts, origin: bounds.min, cellSize};
     for (const metaball of metaballs) {

@@ -1,7 +1,7 @@
 import type {Vector3} from 'three';
 import {createSmoothCurve} from './curve';
 import {type GridDomain, createGrid, createGridByRow} from './grid';
-import {TAU, type Tuple2, type Tuple3, vec3} from './math';
+import {TAU, type Tuple2, type Tuple3, createVector} from './math';
 import type {Mesh} from './mesh';
 import {warpPosition} from './noise';
 
@@ -24,14 +24,14 @@ const OVAL_SEGMENT_COUNT = 40;
 /** Returns the surface of a lathe as a function of v, then u. */
 export function createLatheSurface(options: LatheOptions): (v: number) => (u: number) => Vector3 {
     const {profile, asymmetry = 0, getSectionScale} = options;
-    const controlPoints = profile.map(([radius, z]) => vec3(radius, 0, z));
+    const controlPoints = profile.map(([radius, z]) => createVector(radius, 0, z));
     const curve = createSmoothCurve(controlPoints, PROFILE_SMOOTHING);
     const warp = {frequency: ASYMMETRY_FREQUENCY, amplitude: asymmetry};
     return v => {
         const profilePoint = curve.getPoint(v);
         return u => {
             const radius = profilePoint.x * (getSectionScale?.(u, v) ?? 1);
-            const position = vec3(radius * Math.cos(u * TAU), radius * Math.sin(u * TAU), profilePoint.z);
+            const position = createVector(radius * Math.cos(u * TAU), radius * Math.sin(u * TAU), profilePoint.z);
             return asymmetry ? warpPosition(position, warp) : position;
         };
     };
@@ -48,7 +48,7 @@ export function createLathe(options: LatheOptions, {uRange = [0, 1], vRange = [0
 
 /** Returns the position of the pole at v = 1, which is the last vertex of a lathe. */
 export function getTopPole({positions}: Mesh): Vector3 {
-    return vec3().fromArray(positions, positions.length - 3);
+    return createVector().fromArray(positions, positions.length - 3);
 }
 
 /** Returns a superellipse profile centered on the origin. An `exponent` above 2 is boxier, below 2 more pointed. */
@@ -63,9 +63,11 @@ export function createOvalProfile(options: {radius: number; halfHeight: number; 
 }
 
 export function createEllipsoid({radii, segmentCount = 16}: {radii: Tuple3; segmentCount?: number}): Mesh {
-    const scale = vec3(...radii);
+    const scale = createVector(...radii);
     return createGrid({resolution: [segmentCount, Math.ceil(segmentCount * 0.6)], isPeriodic: true}, (u, v) => {
         const radius = Math.sin(v * Math.PI);
-        return vec3(radius * Math.cos(u * TAU), radius * Math.sin(u * TAU), -Math.cos(v * Math.PI)).multiply(scale);
+        return createVector(radius * Math.cos(u * TAU), radius * Math.sin(u * TAU), -Math.cos(v * Math.PI)).multiply(
+            scale,
+        );
     });
 }

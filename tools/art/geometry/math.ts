@@ -7,25 +7,25 @@ export const TAU = Math.PI * 2;
 export const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
 
 // vec3, clamp, mix, fract and smoothstep keep their GLSL names.
-export function vec3(x = 0, y = 0, z = 0): Vector3 {
+export function createVector(x = 0, y = 0, z = 0): Vector3 {
     return new Vector3(x, y, z);
 }
 
-export function clamp(value: number, min = 0, max = 1): number {
+export function clampValue(value: number, min = 0, max = 1): number {
     return Math.min(max, Math.max(min, value));
 }
 
-export function mix(start: number, end: number, weight: number): number {
+export function mixValues(start: number, end: number, weight: number): number {
     return start + (end - start) * weight;
 }
 
-export function fract(value: number): number {
+export function getFractionalPart(value: number): number {
     return value - Math.floor(value);
 }
 
 /** Eases from 0 at `zeroEdge` to 1 at `oneEdge`. The edges may be in either order. */
-export function smoothstep(zeroEdge: number, oneEdge: number, value: number): number {
-    const t = clamp((value - zeroEdge) / (oneEdge - zeroEdge));
+export function evaluateSmoothstep(zeroEdge: number, oneEdge: number, value: number): number {
+    const t = clampValue((value - zeroEdge) / (oneEdge - zeroEdge));
     return t * t * (3 - 2 * t);
 }
 
@@ -59,8 +59,8 @@ export function createRamp(keyframes: readonly Tuple2[]): (input: number) => num
         }
         const [x0, y0] = keyframes[index];
         const [x1, y1] = keyframes[index + 1];
-        const t = clamp((input - x0) / (x1 - x0));
+        const t = clampValue((input - x0) / (x1 - x0));
         const tangentTerm = (x1 - x0) * t * (1 - t) * (tangents[index] * (1 - t) - tangents[index + 1] * t);
-        return mix(y0, y1, smoothstep(0, 1, t)) + tangentTerm;
+        return mixValues(y0, y1, evaluateSmoothstep(0, 1, t)) + tangentTerm;
     };
 }

@@ -1,7 +1,7 @@
 import type {Vector3} from 'three';
 import type {MaterialName} from '../materials';
 import {type ColorInput, parseColor} from './color';
-import {vec3} from './math';
+import {createVector} from './math';
 
 /** An indexed triangle mesh. +Z is up, and the camera is on the -Y side. */
 export interface Mesh {
@@ -52,9 +52,9 @@ export function getVertexCount(mesh: Mesh): number {
 /** Returns unnormalized vertex normals; the length of each is proportional to the adjacent area. */
 export function computeNormals({positions, indices}: Mesh): Float32Array {
     const normals = new Float32Array(positions.length);
-    const origin = vec3();
-    const edge = vec3();
-    const normal = vec3();
+    const origin = createVector();
+    const edge = createVector();
+    const normal = createVector();
     for (let offset = 0; offset < indices.length; offset += 3) {
         origin.fromArray(positions, indices[offset] * 3);
         edge.fromArray(positions, indices[offset + 2] * 3).sub(origin);
@@ -73,8 +73,8 @@ export function computeNormals({positions, indices}: Mesh): Float32Array {
 export function getVertex({positions, uvs}: Mesh, normals: Float32Array, index: number): Vertex {
     const offset = index * 3;
     return {
-        position: vec3(positions[offset], positions[offset + 1], positions[offset + 2]),
-        normal: vec3(normals[offset], normals[offset + 1], normals[offset + 2]).normalize(),
+        position: createVector(positions[offset], positions[offset + 1], positions[offset + 2]),
+        normal: createVector(normals[offset], normals[offset + 1], normals[offset + 2]).normalize(),
         u: uvs[index * 2],
         v: uvs[index * 2 + 1],
     };
@@ -116,8 +116,8 @@ export function mergeMeshes(meshes: readonly Mesh[]): Mesh {
 }
 
 export function findNearestPosition({positions}: Mesh, target: Vector3): Vector3 {
-    const nearest = vec3().fromArray(positions);
-    const candidate = vec3();
+    const nearest = createVector().fromArray(positions);
+    const candidate = createVector();
     for (let offset = 3; offset < positions.length; offset += 3) {
         if (candidate.fromArray(positions, offset).distanceToSquared(target) < nearest.distanceToSquared(target)) {
             nearest.copy(candidate);

@@ -1,7 +1,7 @@
 /* eslint-disable no-bitwise -- Integer hashing is defined by bitwise operations. */
 import {createNoise3D} from 'simplex-noise';
 import type {Vector3} from 'three';
-import {TAU, smoothstep, vec3} from './math';
+import {TAU, evaluateSmoothstep, createVector} from './math';
 
 export interface NoiseOptions {
     /** Features per unit length. */
@@ -63,10 +63,10 @@ export function sampleNoise({x, y, z}: Vector3, {frequency, octaves = 1}: NoiseO
 
 export function warpPosition(position: Vector3, options: NoiseOptions & {amplitude: number}): Vector3 {
     const {x, y, z} = position;
-    const offset = vec3(
+    const offset = createVector(
         sampleNoise(position, options),
-        sampleNoise(vec3(y + 9, z, x), options),
-        sampleNoise(vec3(z, x + 17, y), options),
+        sampleNoise(createVector(y + 9, z, x), options),
+        sampleNoise(createVector(z, x + 17, y), options),
     );
     return offset.multiplyScalar(options.amplitude).add(position);
 }
@@ -105,10 +105,10 @@ export function sampleCells(position: Vector3, {frequency}: {frequency: number})
 export function sampleSpots(position: Vector3, {frequency, radius, density = 1}: SpotOptions): number {
     const {distance, id} = sampleCells(position, {frequency});
     const spotRadius = radius * (0.5 + (0.5 * id) / density);
-    return id < density ? smoothstep(spotRadius, spotRadius * 0.35, distance) : 0;
+    return id < density ? evaluateSmoothstep(spotRadius, spotRadius * 0.35, distance) : 0;
 }
 
 /** Returns seamless noise coordinates on a lathe or sweep. A small `axialScale` stretches noise into streaks along v. */
 export function getStreakPosition(u: number, v: number, {axialScale}: {axialScale: number}): Vector3 {
-    return vec3(Math.cos(u * TAU), Math.sin(u * TAU), v * axialScale);
+    return createVector(Math.cos(u * TAU), Math.sin(u * TAU), v * axialScale);
 }

@@ -1,6 +1,6 @@
 import {Matrix4, type Vector3} from 'three';
 import {type ColorInput, parseColor} from './color';
-import {GOLDEN_ANGLE, TAU, fract, vec3} from './math';
+import {GOLDEN_ANGLE, TAU, getFractionalPart, createVector} from './math';
 import {type Mesh, type Vertex, computeNormals, getVertex} from './mesh';
 import {createRandom} from './noise';
 import {deformMesh} from './transform';
@@ -27,14 +27,14 @@ export function packDirections({count, minZ = -1}: {count: number; minZ?: number
     return Array.from({length: count}, (_, index) => {
         const z = 1 - ((index + 0.5) / count) * (1 - minZ);
         const radius = Math.sqrt(1 - z * z);
-        return vec3(radius * Math.cos(index * GOLDEN_ANGLE), radius * Math.sin(index * GOLDEN_ANGLE), z);
+        return createVector(radius * Math.cos(index * GOLDEN_ANGLE), radius * Math.sin(index * GOLDEN_ANGLE), z);
     });
 }
 
 /** Returns one vertex index from each of `count` equal intervals of cumulative surface area. */
 function sampleByArea(normals: Float32Array, count: number, getIntervalOffset: () => number): number[] {
     const cumulativeAreas = new Float64Array(normals.length / 3);
-    const normal = vec3();
+    const normal = createVector();
     let totalArea = 0;
     for (let index = 0; index < cumulativeAreas.length; index++) {
         totalArea += normal.fromArray(normals, index * 3).length();
@@ -79,7 +79,7 @@ export function scatterPhyllotaxis(mesh: Mesh, {count}: {count: number}): Vertex
         columnCount++;
     }
     return sampleByArea(normals, count, () => 0.5).map((vertexIndex, index) => {
-        const column = Math.floor(fract((index * GOLDEN_ANGLE) / TAU) * columnCount);
+        const column = Math.floor(getFractionalPart((index * GOLDEN_ANGLE) / TAU) * columnCount);
         return getVertex(mesh, normals, vertexIndex - (vertexIndex % columnCount) + column);
     });
 }
@@ -87,8 +87,8 @@ export function scatterPhyllotaxis(mesh: Mesh, {count}: {count: number}): Vertex
 /** Returns a positioned copy of `template`. A scattered Vertex is a valid `options`. */
 export function createInstance(template: Mesh, options: InstanceOptions): Mesh {
     const {position, normal, scale = 1, tint = 0xffffff} = options;
-    const matrix = new Matrix4().lookAt(normal, vec3(), vec3(0, 0, 1));
-    matrix.scale(vec3(scale, scale, scale)).setPosition(position);
+    const matrix = new Matrix4().lookAt(normal, createVector(), createVector(0, 0, 1));
+    matrix.scale(createVector(scale, scale, scale)).setPosition(position);
     const {r, g, b} = parseColor(tint);
     const factors = [r, g, b, 1];
     const instance = deformMesh(template, point => point.applyMatrix4(matrix));

@@ -1,4 +1,4 @@
-import {TAU, fract} from './math';
+import {TAU, getFractionalPart} from './math';
 
 interface SectorOptions {
     count: number;
@@ -17,6 +17,6 @@ export interface SectorSample {
 /** Divides a disk into sectors and samples it at the polar coordinates (`turns`, `radius`). */
 export function sampleSectors(turns: number, radius: number, {count, irregularity = 0}: SectorOptions): SectorSample {
     const phase = turns * count + irregularity * (Math.sin(turns * TAU * 3) + 0.8 * Math.sin(turns * TAU * 4));
-    const offset = fract(phase) - 0.5;
+    const offset = getFractionalPart(phase) - 0.5;
     return {index: Math.floor(phase), offset, edgeDistance: ((0.5 - Math.abs(offset)) * TAU * radius) / count};
 }

@@ -1,5 +1,5 @@
 import type {Vector3} from 'three';
-import {vec3} from './math';
+import {createVector} from './math';
 
 export interface SiteSample {
     /** Index of the nearest site, or -1 when none is within range. */
@@ -11,7 +11,7 @@ export interface SiteSample {
 
 const NEIGHBOR_STEPS = [-1, 0, 1];
 const NEIGHBOR_OFFSETS = NEIGHBOR_STEPS.flatMap(x =>
-    NEIGHBOR_STEPS.flatMap(y => NEIGHBOR_STEPS.map(z => vec3(x, y, z))),
+    NEIGHBOR_STEPS.flatMap(y => NEIGHBOR_STEPS.map(z => createVector(x, y, z))),
 );
 const KEY_STRIDE = 512;
 

@@ -1,6 +1,6 @@
 import type {CatmullRomCurve3} from 'three';
 import {createSmoothCurve} from './curve';
-import {type Tuple2, clamp, mix, vec3} from './math';
+import {type Tuple2, clampValue, mixValues, createVector} from './math';
 import type {Mesh} from './mesh';
 import {deformMesh, transformMesh} from './transform';
 
@@ -22,7 +22,7 @@ const SEGMENT_COUNT = 400;
 const MIN_CURVATURE = 1e-4;
 
 function createSpineCurve({spine}: SpinePose): CatmullRomCurve3 {
-    const controlPoints = spine.map(([radius, z]) => vec3(0, -radius, z));
+    const controlPoints = spine.map(([radius, z]) => createVector(0, -radius, z));
     return createSmoothCurve(controlPoints, SMOOTHING);
 }
 
@@ -36,17 +36,17 @@ export function bendAlongSpine(sheet: Mesh, pose: SpinePose): Mesh {
     const curve = createSpineCurve(pose);
     const segmentLength = curve.getLength() / SEGMENT_COUNT;
     const centers = curve.getPoints(SEGMENT_COUNT);
-    const normals = centers.map((_, index) => vec3(1, 0, 0).cross(curve.getTangent(index / SEGMENT_COUNT)));
+    const normals = centers.map((_, index) => createVector(1, 0, 0).cross(curve.getTangent(index / SEGMENT_COUNT)));
     const maxRadius = Math.max(...spine.map(([radius]) => radius));
     const bentSheet = deformMesh(sheet, ({x, y, z}) => {
-        const index = clamp(Math.floor(y / segmentLength), 0, SEGMENT_COUNT - 1);
+        const index = clampValue(Math.floor(y / segmentLength), 0, SEGMENT_COUNT - 1);
         const weight = y / segmentLength - index;
-        const center = vec3().lerpVectors(centers[index], centers[index + 1], weight);
-        const normal = vec3().lerpVectors(normals[index], normals[index + 1], clamp(weight));
+        const center = createVector().lerpVectors(centers[index], centers[index + 1], weight);
+        const normal = createVector().lerpVectors(normals[index], normals[index + 1], clampValue(weight));
         if (!cup) {
-            return center.addScaledVector(normal, z).applyAxisAngle(vec3(0, 0, 1), x / maxRadius);
+            return center.addScaledVector(normal, z).applyAxisAngle(createVector(0, 0, 1), x / maxRadius);
         }
-        const radius = 1 / (mix(cup[0], cup[1], (index + weight) / SEGMENT_COUNT) || MIN_CURVATURE);
+        const radius = 1 / (mixValues(cup[0], cup[1], (index + weight) / SEGMENT_COUNT) || MIN_CURVATURE);
         center.addScaledVector(normal, (radius + z) * Math.cos(x / radius) - radius);
         return center.setX((radius + z) * Math.sin(x / radius));
     });
@@ -55,5 +55,8 @@ export function bendAlongSpine(sheet: Mesh, pose: SpinePose): Mesh {
 
 /** Interpolates two spines that have the same number of control points. */
 export function mixSpines(start: readonly Tuple2[], end: readonly Tuple2[], weight: number): Tuple2[] {
-    return start.map(([radius, z], index) => [mix(radius, end[index][0], weight), mix(z, end[index][1], weight)]);
+    return start.map(([radius, z], index) => [
+        mixValues(radius, end[index][0], weight),
+        mixValues(z, end[index][1], weight),
+    ]);
 }

@@ -1,5 +1,5 @@
 import type {Vector3} from 'three';
-import {type Tuple3, vec3} from './math';
+import {type Tuple3, createVector} from './math';
 import {type Mesh, allocateMesh} from './mesh';
 
 /** Samples on a regular grid, X varying fastest. Values are positive inside the solid and negative on the border. */
@@ -10,7 +10,7 @@ export interface ScalarField {
     cellSize: number;
 }
 
-const CORNERS = [0, 1].flatMap(z => [0, 1].flatMap(y => [0, 1].map(x => vec3(x, y, z))));
+const CORNERS = [0, 1].flatMap(z => [0, 1].flatMap(y => [0, 1].map(x => createVector(x, y, z))));
 /** Pairs of indices into CORNERS. */
 const EDGES = CORNERS.flatMap((corner, start) =>
     CORNERS.flatMap((other, end) => (start < end && corner.distanceTo(other) === 1 ? [[start, end]] : [])),
@@ -29,7 +29,7 @@ function isSurfaceCell(values: Float32Array, cell: number, cornerOffsets: number
 
 /** Returns the mean of the zero crossings on the edges of a unit cell. */
 function locateCellVertex(cornerValues: number[]): Vector3 {
-    const sum = vec3();
+    const sum = createVector();
     let crossingCount = 0;
     for (const [start, end] of EDGES) {
         if (cornerValues[start] > 0 !== cornerValues[end] > 0) {
@@ -57,7 +57,7 @@ function averageNeighbors({positions, indices}: Mesh): Float32Array {
 /** Meshes the zero level set of a field with the surface nets algorithm. */
 export function extractSurface({values, counts: [countX, countY], origin, cellSize}: ScalarField): Mesh {
     const strides = [1, countX, countX * countY];
-    const cornerOffsets = CORNERS.map(corner => corner.dot(vec3(...strides)));
+    const cornerOffsets = CORNERS.map(corner => corner.dot(createVector(...strides)));
     const vertexIndices = new Uint32Array(values.length);
     const positions: number[] = [];
     const indices: number[] = [];
@@ -66,7 +66,7 @@ export function extractSurface({values, counts: [countX, countY], origin, cellSi
             continue;
         }
         const vertex = locateCellVertex(cornerOffsets.map(offset => values[cell + offset]));
-        vertex.add(vec3(cell % countX, Math.floor(cell / countX) % countY, Math.floor(cell / strides[2])));
+        vertex.add(createVector(cell % countX, Math.floor(cell / countX) % countY, Math.floor(cell / strides[2])));
         vertex.multiplyScalar(cellSize).add(origin);
         vertexIndices[cell] = positions.length / 3;
         positions.push(vertex.x, vertex.y, vertex.z);

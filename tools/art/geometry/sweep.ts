@@ -1,7 +1,7 @@
 import type {CatmullRomCurve3} from 'three';
 import {createSmoothCurve} from './curve';
 import {createGridByRow} from './grid';
-import {TAU, type Tuple2, type Tuple3, createRamp, vec3} from './math';
+import {TAU, type Tuple2, type Tuple3, createRamp, createVector} from './math';
 import type {Mesh} from './mesh';
 
 export interface SweepOptions {
@@ -23,7 +23,7 @@ const DEFAULT_SMOOTHING = 0.05;
 
 /** Returns the center line of a sweep along `path`; its getPoint(v) and getTangent(v) locate attached parts. */
 export function createPathCurve(path: readonly Tuple3[], smoothing = DEFAULT_SMOOTHING): CatmullRomCurve3 {
-    const controlPoints = path.map(point => vec3(...point));
+    const controlPoints = path.map(point => createVector(...point));
     return createSmoothCurve(controlPoints, smoothing);
 }
 
@@ -33,7 +33,7 @@ export function createSweep(options: SweepOptions): Mesh {
     const curve = createPathCurve(path, smoothing);
     const getRadius = typeof radius === 'number' ? (): number => radius : createRamp(radius);
     // Each row projects the previous normal (parallel transport). The offset keeps it from being parallel to a path.
-    const normal = vec3(0.001, -1, 0.002);
+    const normal = createVector(0.001, -1, 0.002);
     return createGridByRow({resolution, isPeriodic: true}, v => {
         const center = curve.getPoint(v);
         const tangent = curve.getTangent(v);

@@ -1,5 +1,5 @@
 import {Box3, Euler, MathUtils, Matrix4, Quaternion, type Vector3} from 'three';
-import {type Tuple3, vec3} from './math';
+import {type Tuple3, createVector} from './math';
 import type {Mesh} from './mesh';
 
 /** Applied in the order scale, rotation, position. */
@@ -13,7 +13,7 @@ export interface Transform {
 /** Returns a copy of `mesh` with mapped positions. `mapPosition` may modify and return its argument. */
 export function deformMesh(mesh: Mesh, mapPosition: (position: Vector3) => Vector3): Mesh {
     const positions = new Float32Array(mesh.positions.length);
-    const position = vec3();
+    const position = createVector();
     for (let offset = 0; offset < positions.length; offset += 3) {
         mapPosition(position.fromArray(mesh.positions, offset)).toArray(positions, offset);
     }
@@ -23,9 +23,9 @@ export function deformMesh(mesh: Mesh, mapPosition: (position: Vector3) => Vecto
 export function transformMesh(mesh: Mesh, {position = [0, 0, 0], rotation = [0, 0, 0], scale = 1}: Transform): Mesh {
     const [x, y, z] = rotation.map(MathUtils.degToRad);
     const matrix = new Matrix4().compose(
-        vec3(...position),
+        createVector(...position),
         new Quaternion().setFromEuler(new Euler(x, y, z, 'ZYX')),
-        typeof scale === 'number' ? vec3(scale, scale, scale) : vec3(...scale),
+        typeof scale === 'number' ? createVector(scale, scale, scale) : createVector(...scale),
     );
     return deformMesh(mesh, point => point.applyMatrix4(matrix));
 }

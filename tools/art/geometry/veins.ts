@@ -1,4 +1,4 @@
-import {clamp, fract, mix} from './math';
+import {clampValue, getFractionalPart, mixValues} from './math';
 import {createRandom} from './noise';
 
 export interface Vein {
@@ -71,7 +71,7 @@ function traceVeins({roots, tortuosity, branchSpacing, seed = 1}: VeinMapOptions
 }
 
 function getPixelCoordinate(coordinate: number): number {
-    return clamp(((coordinate + 1) / 2) * MAP_SIZE, 0, MAP_SIZE - 1.001);
+    return clampValue(((coordinate + 1) / 2) * MAP_SIZE, 0, MAP_SIZE - 1.001);
 }
 
 function stampPoint({x, y, width}: VeinPoint, ridges: Float32Array, distances: Float32Array): void {
@@ -94,9 +94,9 @@ function stampPoint({x, y, width}: VeinPoint, ridges: Float32Array, distances: F
 
 function sampleBilinear(map: Float32Array, column: number, row: number): number {
     const index = Math.floor(row) * MAP_SIZE + Math.floor(column);
-    const lower = mix(map[index], map[index + 1], fract(column));
-    const upper = mix(map[index + MAP_SIZE], map[index + MAP_SIZE + 1], fract(column));
-    return mix(lower, upper, fract(row));
+    const lower = mixValues(map[index], map[index + 1], getFractionalPart(column));
+    const upper = mixValues(map[index + MAP_SIZE], map[index + MAP_SIZE + 1], getFractionalPart(column));
+    return mixValues(lower, upper, getFractionalPart(row));
 }
 
 /** Grows branching veins over the square [-1, 1] x [-1, 1] and returns their sampler. */

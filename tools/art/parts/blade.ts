@@ -1,5 +1,5 @@
 import {blendColors} from '../geometry/color';
-import {smoothstep, vec3} from '../geometry/math';
+import {evaluateSmoothstep, createVector} from '../geometry/math';
 import {type Mesh, type Vertex, mergeMeshes, shadeMesh} from '../geometry/mesh';
 import {sampleCells} from '../geometry/noise';
 import {deformMesh, flipNormals} from '../geometry/transform';
@@ -36,13 +36,13 @@ type BladeSampler = (vertex: Vertex) => BladeSample;
 
 const PALETTE: LeafPalette = {dark: 0x39661e, light: 0x6a962e, vein: 0xb0c468};
 const TOY_PALETTE: LeafPalette = {dark: 0x2c9c38, light: 0x72cf3c, vein: 0x258a30};
-const MIDRIB_AXIS = vec3(1, 0, 0);
+const MIDRIB_AXIS = createVector(1, 0, 0);
 const MIN_BEND = 1e-3;
 
 function shadeSheet(style: Style, sheet: Mesh, {palette = PALETTE}: BladeOptions, sampleBlade: BladeSampler): Mesh {
     return shadeMesh(sheet, 'leaf', vertex => {
         const {vein, furrow} = sampleBlade(vertex);
-        const venule = smoothstep(0.14, 0, sampleCells(vertex.position, {frequency: 26}).edge);
+        const venule = evaluateSmoothstep(0.14, 0, sampleCells(vertex.position, {frequency: 26}).edge);
         const patch = style.sampleNoise(vertex.position, {frequency: 2.5, octaves: 4});
         return {
             color: blendColors(palette.dark, [palette.light, 0.5 + 0.45 * patch], [palette.vein, vein + 0.14 * venule]),

@@ -1,7 +1,7 @@
 import type {Vector3} from 'three';
 import type {GridDomain} from '../geometry/grid';
 import {DEFAULT_LATHE_RESOLUTION, type LatheOptions, createLathe, createLatheSurface} from '../geometry/lathe';
-import {type Tuple2, smoothstep, vec3} from '../geometry/math';
+import {type Tuple2, evaluateSmoothstep, createVector} from '../geometry/math';
 import {type Mesh, type Shader, shadeMesh} from '../geometry/mesh';
 import {getStreakPosition, sampleNoise} from '../geometry/noise';
 import {deformMesh, flipNormals, transformGroup} from '../geometry/transform';
@@ -37,7 +37,9 @@ function getPlanarShape({profile, resolution, asymmetry = 0, getSectionScale}: B
 }
 
 function getSeamFade(parameter: number, range?: Tuple2): number {
-    return range ? smoothstep(0, SEAM_PARAMETER_WIDTH, Math.min(parameter - range[0], range[1] - parameter)) : 1;
+    return range
+        ? evaluateSmoothstep(0, SEAM_PARAMETER_WIDTH, Math.min(parameter - range[0], range[1] - parameter))
+        : 1;
 }
 
 /** Displacement fades to 0 at each cut, so that the skin stays joined to the face. */
@@ -64,7 +66,7 @@ function getAxisCenter(body: Body): number {
 function getCrossSection(body: Body, level: number, hollow: number): FaceShape {
     const getRingPoint = createLatheSurface(getPlanarShape(body))(level);
     const getOutlinePoint = (u: number): Vector3 => getRingPoint(u).setZ(0);
-    return {getOutlinePoint, center: vec3(), isClosed: true, hollow, resolution: getFaceResolution(body)};
+    return {getOutlinePoint, center: createVector(), isClosed: true, hollow, resolution: getFaceResolution(body)};
 }
 
 /** Returns the half section at the angle `turns`: x is the distance from the axis and y is the body's z. */
@@ -72,10 +74,10 @@ function getMeridianSection(body: Body, turns: number, hollow: number): FaceShap
     const getRing = createLatheSurface(getPlanarShape(body));
     const getOutlinePoint = (u: number): Vector3 => {
         const {x, y, z} = getRing(u)(turns);
-        return vec3(Math.hypot(x, y), z);
+        return createVector(Math.hypot(x, y), z);
     };
     const [columnCount, ringCount] = getFaceResolution(body);
-    const center = vec3(0, getAxisCenter(body));
+    const center = createVector(0, getAxisCenter(body));
     return {getOutlinePoint, center, isClosed: false, hollow, resolution: [columnCount / 2, ringCount]};
 }
 
@@ -119,7 +121,7 @@ export function createSlice(
     const sides = [createSkin(body, domain)];
     if (hollow > 0) {
         const band = createLathe({...getPlanarShape(body), resolution: WALL_RESOLUTION}, domain);
-        const wall = deformMesh(band, point => point.multiply(vec3(hollow, hollow, 1)));
+        const wall = deformMesh(band, point => point.multiply(createVector(hollow, hollow, 1)));
         sides.push(shadeWall(wall, 'u', section, options));
     }
     return [...transformGroup(sides, {position: [0, 0, -topHeight]}), ...createCutFace(style, section, options)];
@@ -130,7 +132,7 @@ export function createLengthwiseHalf(style: Style, body: Body, flesh: Flesh): Me
     const right = getMeridianSection(body, 0, 0);
     const left = getMeridianSection(body, 0.5, 0);
     const getOutlinePoint = (u: number): Vector3 =>
-        u < 0.5 ? right.getOutlinePoint(2 * u) : left.getOutlinePoint(2 - 2 * u).multiply(vec3(-1, 1, 1));
+        u < 0.5 ? right.getOutlinePoint(2 * u) : left.getOutlinePoint(2 - 2 * u).multiply(createVector(-1, 1, 1));
     const section = {...right, getOutlinePoint, isClosed: true, resolution: getFaceResolution(body)};
     const skin = createSkin(body, {uRange: [0, 0.5]});
     return [...transformGroup([skin], {rotation: [-90, 0, 0]}), ...createCutFace(style, section, flesh)];
@@ -151,7 +153,7 @@ export function createWedge(style: Style, body: Body, options: Flesh & HollowOpt
         ...transformGroup(backFace.map(flipNormals), {scale: [1, 1, -1], rotation: [90, 0, angle]}),
     ];
     if (hollow > 0) {
-        const center = vec3(0, 0, getAxisCenter(body));
+        const center = createVector(0, 0, getAxisCenter(body));
         const lune = createLathe({...getPlanarShape(body), resolution: WALL_RESOLUTION}, domain);
         const wall = deformMesh(lune, point => point.lerp(center, 1 - hollow));
         meshes.push(shadeWall(wall, 'v', frontSection, options));

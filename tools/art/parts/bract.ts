@@ -1,6 +1,6 @@
 import {CatmullRomCurve3} from 'three';
 import {createGridByRow} from '../geometry/grid';
-import {TAU, type Tuple2, vec3} from '../geometry/math';
+import {TAU, type Tuple2, createVector} from '../geometry/math';
 import type {Mesh} from '../geometry/mesh';
 
 interface BractOptions {
@@ -21,10 +21,10 @@ interface BractOptions {
 const MIDRIB_SEGMENT_COUNT = 12;
 
 function createMidrib({length, lift, curl}: BractOptions): CatmullRomCurve3 {
-    const points = [vec3()];
+    const points = [createVector()];
     for (let index = 0; index < MIDRIB_SEGMENT_COUNT; index++) {
         const angle = lift + curl * ((index + 0.5) / MIDRIB_SEGMENT_COUNT) ** 2;
-        const step = vec3(0, Math.cos(angle), Math.sin(angle)).multiplyScalar(length / MIDRIB_SEGMENT_COUNT);
+        const step = createVector(0, Math.cos(angle), Math.sin(angle)).multiplyScalar(length / MIDRIB_SEGMENT_COUNT);
         points.push(step.add(points[index]));
     }
     return new CatmullRomCurve3(points);
@@ -38,13 +38,13 @@ export function createBract(options: BractOptions): Mesh {
         // The sine concentrates rows at the tip, where the outline curves most.
         const lengthRatio = Math.sin((v * Math.PI) / 2);
         const center = midrib.getPoint(lengthRatio);
-        const outerNormal = vec3(1, 0, 0).cross(midrib.getTangent(lengthRatio));
+        const outerNormal = createVector(1, 0, 0).cross(midrib.getTangent(lengthRatio));
         const taper = 1 - lengthRatio ** 2;
         const rowWidth = width * taper ** tipExponent;
         return u => {
             const side = Math.sin(u * TAU);
             const offset = (thickness * Math.sqrt(taper) * Math.cos(u * TAU)) / 2 - cup * rowWidth * side ** 2;
-            return vec3((side * rowWidth) / 2)
+            return createVector((side * rowWidth) / 2)
                 .add(center)
                 .addScaledVector(outerNormal, offset);
         };

@@ -1,6 +1,6 @@
 import type {Vector3} from 'three';
 import {createGrid} from '../geometry/grid';
-import {type Tuple2, clamp, smoothstep} from '../geometry/math';
+import {type Tuple2, clampValue, evaluateSmoothstep} from '../geometry/math';
 import {type Mesh, type Surface, type Vertex, shadeMesh} from '../geometry/mesh';
 import {flipNormals} from '../geometry/transform';
 import type {MaterialName} from '../materials';
@@ -43,7 +43,7 @@ function computeOutlineDistance(outline: Vector3[], {x, y}: Vector3): number {
         const start = outline[index - 1];
         const edgeX = outline[index].x - start.x;
         const edgeY = outline[index].y - start.y;
-        const weight = clamp(((x - start.x) * edgeX + (y - start.y) * edgeY) / (edgeX * edgeX + edgeY * edgeY));
+        const weight = clampValue(((x - start.x) * edgeX + (y - start.y) * edgeY) / (edgeX * edgeX + edgeY * edgeY));
         const deltaX = start.x + weight * edgeX - x;
         const deltaY = start.y + weight * edgeY - y;
         minSquaredDistance = Math.min(minSquaredDistance, deltaX * deltaX + deltaY * deltaY);
@@ -69,8 +69,8 @@ export function createCutFace(style: Style, shape: FaceShape, flesh: Flesh): Mes
         const {color, roughness = 0.2, height = 0} = flesh.shadeFace({position, normal, u, v, depth});
         // Displacement fades to 0 on every edge, so that the face stays joined to its neighbors.
         const edgeDistance = Math.min(depth, isClosed ? Infinity : position.x, hollow > 0 ? v - hollow : Infinity);
-        const bevel = bevelHeight * Math.sqrt(smoothstep(0, BEVEL.width, edgeDistance));
-        return {color, roughness, height: bevel + height * smoothstep(0, SEAM_WIDTH, edgeDistance)};
+        const bevel = bevelHeight * Math.sqrt(evaluateSmoothstep(0, BEVEL.width, edgeDistance));
+        return {color, roughness, height: bevel + height * evaluateSmoothstep(0, SEAM_WIDTH, edgeDistance)};
     });
     return [face, ...(flesh.createDetails?.(face) ?? [])];
 }

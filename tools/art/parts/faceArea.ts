@@ -1,5 +1,5 @@
 import type {Vector3} from 'three';
-import {type Tuple2, smoothstep} from '../geometry/math';
+import {type Tuple2, evaluateSmoothstep} from '../geometry/math';
 import type {Style} from '../style';
 
 /** An ellipse on the camera side of an upright body. */
@@ -19,5 +19,5 @@ export function getFaceDistance(style: Style, {x, y, z}: Vector3, area?: FaceAre
 
 /** Returns the weight of surface relief at `position`: 0 where a toy has its face, and 1 elsewhere. */
 export function getReliefWeight(style: Style, position: Vector3, area: FaceArea): number {
-    return smoothstep(0.8, 1.2, getFaceDistance(style, position, area));
+    return evaluateSmoothstep(0.8, 1.2, getFaceDistance(style, position, area));
 }

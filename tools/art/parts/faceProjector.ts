@@ -1,5 +1,5 @@
 import {MathUtils, Matrix4, Ray, type Vector3} from 'three';
-import {type Tuple2, vec3} from '../geometry/math';
+import {type Tuple2, createVector} from '../geometry/math';
 import type {Mesh} from '../geometry/mesh';
 import {computeBounds, deformMesh} from '../geometry/transform';
 
@@ -53,20 +53,25 @@ function binTriangles({positions, indices}: Mesh): Map<number, number[]> {
 export function createFaceProjector(body: Mesh, {offset, size, roll}: FacePlacement): FaceProjector {
     const viewBody = deformMesh(body, point => point.applyMatrix4(WORLD_TO_VIEW));
     const bins = binTriangles(viewBody);
-    const faceCenter = computeBounds([viewBody]).getCenter(vec3());
-    faceCenter.add(vec3(...offset)).setZ(RAY_ORIGIN_DISTANCE);
+    const faceCenter = computeBounds([viewBody]).getCenter(createVector());
+    faceCenter.add(createVector(...offset)).setZ(RAY_ORIGIN_DISTANCE);
     const getCorner = (indexOffset: number): Vector3 =>
-        vec3().fromArray(viewBody.positions, viewBody.indices[indexOffset] * 3);
+        createVector().fromArray(viewBody.positions, viewBody.indices[indexOffset] * 3);
 
     return (point, height = 0) => {
-        const origin = vec3(...point).multiplyScalar(size);
-        origin.applyAxisAngle(vec3(0, 0, 1), MathUtils.degToRad(roll)).add(faceCenter);
-        const ray = new Ray(origin, vec3(0, 0, -1));
+        const origin = createVector(...point).multiplyScalar(size);
+        origin.applyAxisAngle(createVector(0, 0, 1), MathUtils.degToRad(roll)).add(faceCenter);
+        const ray = new Ray(origin, createVector(0, 0, -1));
         const bin = bins.get(getBinIndex(origin.y) * BIN_ROW_STRIDE + getBinIndex(origin.x)) ?? [];
         const hitDepths = bin.flatMap(
             start =>
-                ray.intersectTriangle(getCorner(start), getCorner(start + 1), getCorner(start + 2), false, vec3())?.z ??
-                [],
+                ray.intersectTriangle(
+                    getCorner(start),
+                    getCorner(start + 1),
+                    getCorner(start + 2),
+                    false,
+                    createVector(),
+                )?.z ?? [],
         );
         if (hitDepths.length === 0) {
             throw new Error(`Face point [${point}] misses the body; reduce size=${size} or change offset=[${offset}].`);

@@ -1,5 +1,5 @@
 import {type ColorInput, blendColors} from '../geometry/color';
-import {mix, vec3} from '../geometry/math';
+import {mixValues, createVector} from '../geometry/math';
 import {type Mesh, type Vertex, mergeMeshes} from '../geometry/mesh';
 import {createRandom} from '../geometry/noise';
 import {createInstance, scatterRandomly} from '../geometry/scatter';
@@ -44,8 +44,8 @@ export function createHairs(surface: Mesh, options: HairOptions): Mesh {
     const hairs = sites.map(({position, normal}) =>
         createInstance(template, {
             position,
-            normal: normal.addScaledVector(vec3(random(), random(), random()).subScalar(0.5), spread),
-            scale: mix(MIN_LENGTH_RATIO, 1, random() ** 2),
+            normal: normal.addScaledVector(createVector(random(), random(), random()).subScalar(0.5), spread),
+            scale: mixValues(MIN_LENGTH_RATIO, 1, random() ** 2),
             tint: blendColors(0xffffff, [DARKEST_TINT, random()]),
         }),
     );

@@ -1,5 +1,14 @@
 import {createGrid} from '../geometry/grid';
-import {TAU, clamp, easeInOutSine, evaluateGaussian, fract, mix, smoothstep, vec3} from '../geometry/math';
+import {
+    TAU,
+    clampValue,
+    easeInOutSine,
+    evaluateGaussian,
+    getFractionalPart,
+    mixValues,
+    evaluateSmoothstep,
+    createVector,
+} from '../geometry/math';
 import type {Mesh, Vertex} from '../geometry/mesh';
 import type {Style} from '../style';
 import {type BladeOptions, type BladeSample, finishBlade} from './blade';
@@ -37,25 +46,25 @@ export function getOutlineArch(lengthRatio: number, widestAt: number): number {
 function getWidthRatio(style: Style, {widestAt = 0.44, roundness, lobes}: LeafOptions, lengthRatio: number): number {
     const tipRoundness = roundness ?? style.selectValue({realistic: 0, toy: 0.45});
     const arch = getOutlineArch(lengthRatio, widestAt);
-    const taper = 1 - 0.45 * (1 - tipRoundness) * smoothstep(0.65, 1, lengthRatio);
+    const taper = 1 - 0.45 * (1 - tipRoundness) * evaluateSmoothstep(0.65, 1, lengthRatio);
     const sinus = lobes ? lobes.depth * (1 - Math.abs(Math.sin(lengthRatio * lobes.count * Math.PI))) : 0;
-    return arch ** mix(0.85, 0.5, tipRoundness) * taper * (1 - sinus) + 0.04 * (1 - lengthRatio);
+    return arch ** mixValues(0.85, 0.5, tipRoundness) * taper * (1 - sinus) + 0.04 * (1 - lengthRatio);
 }
 
 function createSheet(style: Style, options: LeafOptions): Mesh {
     const {length, width, fold = 0.3 * style.realism, toothCount = 0, ruffles = {count: 0, height: 0}} = options;
-    const getVertexCount = (size: number): number => clamp(size * VERTICES_PER_UNIT, ...VERTEX_COUNT_LIMITS);
+    const getVertexCount = (size: number): number => clampValue(size * VERTICES_PER_UNIT, ...VERTEX_COUNT_LIMITS);
     const creaseRadius = style.selectValue({realistic: 0.01, toy: width / 4});
     return createGrid({resolution: [getVertexCount(length * 1.3), getVertexCount(width)]}, (u, v) => {
         const lengthRatio = easeInOutSine(u);
         const side = 2 * (style.isToy ? easeInOutSine(v) : v) - 1;
-        const serration = 1 + style.realism * TOOTH_DEPTH * fract(lengthRatio * toothCount) * side ** 6;
+        const serration = 1 + style.realism * TOOTH_DEPTH * getFractionalPart(lengthRatio * toothCount) * side ** 6;
         const x = lengthRatio * length;
         const y = (side * width * getWidthRatio(style, options, lengthRatio) * serration) / 2;
-        const ripple = style.sampleNoise(vec3(x, y * 0.4, length * 9), {frequency: 2.6});
+        const ripple = style.sampleNoise(createVector(x, y * 0.4, length * 9), {frequency: 2.6});
         const ruffle = ruffles.height * Math.sin(lengthRatio * ruffles.count * TAU + 2 * ripple + side);
         const marginHeight = (0.09 * ripple + ruffle) * width * ((2 * y) / width) ** 2;
-        return vec3(x, y, Math.hypot(y, creaseRadius) * fold + marginHeight);
+        return createVector(x, y, Math.hypot(y, creaseRadius) * fold + marginHeight);
     });
 }
 
@@ -67,13 +76,13 @@ function sampleBlade(style: Style, options: LeafOptions, {position, u, v}: Verte
     if (style.isToy) {
         const profile = Math.sin(v * Math.PI) * Math.sqrt(getWidthRatio(style, options, lengthRatio));
         const toyThickness = Math.min(0.17 * width, 0.11) * profile;
-        return {vein: midrib * smoothstep(0.9, 0.6, lengthRatio), furrow: 0, toyThickness};
+        return {vein: midrib * evaluateSmoothstep(0.9, 0.6, lengthRatio), furrow: 0, toyThickness};
     }
     const stagger = (v > 0.5 ? 0.4 : 0) + 0.07 * style.sampleNoise(position, {frequency: 6});
-    const veinOffset = fract((lengthRatio - 0.4 * lateral * (1 + lateral)) * veinCount + stagger) - 0.5;
+    const veinOffset = getFractionalPart((lengthRatio - 0.4 * lateral * (1 + lateral)) * veinCount + stagger) - 0.5;
     return {
         vein: 0.9 * midrib + 0.45 * evaluateGaussian(veinOffset, 0.05 * (1 - lateral)),
-        furrow: evaluateGaussian(veinOffset, 0.22) * smoothstep(0, 0.1, lateral) + 0.6 * midrib,
+        furrow: evaluateGaussian(veinOffset, 0.22) * evaluateSmoothstep(0, 0.1, lateral) + 0.6 * midrib,
         toyThickness: 0,
     };
 }

@@ -1,5 +1,5 @@
 import {blendColors} from '../geometry/color';
-import {smoothstep} from '../geometry/math';
+import {evaluateSmoothstep} from '../geometry/math';
 import type {Shader, Vertex} from '../geometry/mesh';
 import {type SpotOptions, getStreakPosition} from '../geometry/noise';
 import type {Style, Styled} from '../style';
@@ -26,13 +26,17 @@ export function createMottledSkinShader(style: Style, skin: MottledSkin): Shader
         const grain = sampleNoise(position, {frequency: 21, octaves: 3});
         const streak = sampleNoise(getStreakPosition(u, v, {axialScale: 0.45}), {frequency: 4.5, octaves: 3});
         const speck = sampleSpots(position, specks);
-        const scuff = smoothstep(0.72, 1.05, sampleNoise(position, {frequency: 2.7, octaves: 3}) + 0.25 * grain);
+        const scuff = evaluateSmoothstep(
+            0.72,
+            1.05,
+            sampleNoise(position, {frequency: 2.7, octaves: 3}) + 0.25 * grain,
+        );
         const blemish = scuff + sampleSpots(position, {frequency: 7, radius: 0.15, density: 0.5});
         const coverage = getPatchCoverage(vertex) + 0.3 * patch + 0.13 * grain + streakWeight * streak;
         return {
             color: blendColors(
                 palette.base,
-                [palette.patch, smoothstep(0, 1, coverage)],
+                [palette.patch, evaluateSmoothstep(0, 1, coverage)],
                 [palette.speck, 0.6 * speck],
                 [palette.blemish, 0.65 * blemish],
             ),

@@ -1,4 +1,4 @@
-import {vec3} from '../geometry/math';
+import {createVector} from '../geometry/math';
 import {type Mesh, mergeMeshes} from '../geometry/mesh';
 import {packDirections} from '../geometry/scatter';
 import type {Style, Styled} from '../style';
@@ -29,10 +29,10 @@ export function createRootTuft(style: Style, tuft: RootTuft, seed = 0): Mesh {
     const roots = packDirections({count, minZ: 0.55}).map(({x, y, z}) => {
         const rootLength = length * (1 + 0.45 * getJitter());
         const path = [-0.15, 0.35, 0.7, 1].map(ratio =>
-            vec3(x, y, -z)
-                .addScaledVector(vec3(getJitter(), getJitter(), getJitter()), 0.25)
+            createVector(x, y, -z)
+                .addScaledVector(createVector(getJitter(), getJitter(), getJitter()), 0.25)
                 .multiplyScalar(ratio * rootLength)
-                .addScaledVector(vec3(x, y), plateRadius)
+                .addScaledVector(createVector(x, y), plateRadius)
                 .toArray(),
         );
         return createTube({...style.resolveValues(ROOT), path, color: base, tipColor: tip});

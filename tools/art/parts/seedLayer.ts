@@ -1,6 +1,6 @@
 import {MathUtils, type Vector3} from 'three';
 import {type ColorInput, blendColors} from '../geometry/color';
-import {vec3} from '../geometry/math';
+import {createVector} from '../geometry/math';
 import {type Mesh, mergeMeshes} from '../geometry/mesh';
 import {createInstance} from '../geometry/scatter';
 import {transformMesh} from '../geometry/transform';
@@ -20,7 +20,7 @@ interface SeedLayerOptions {
 const MAX_TILT_DEGREES = 22;
 const SCALE_VARIATION = 0.15;
 /** With this normal, createInstance turns a template by 90 degrees about X. */
-const FRONT_NORMAL = vec3(0, -1, 0);
+const FRONT_NORMAL = createVector(0, -1, 0);
 
 /** Returns a copy of `seed` at each site. Equal options give equal transforms, so that one layer can enclose another. */
 export function createSeedLayer(style: Style, seed: Mesh, options: SeedLayerOptions): Mesh {
@@ -28,7 +28,7 @@ export function createSeedLayer(style: Style, seed: Mesh, options: SeedLayerOpti
     const getJitter = style.createJitter(sites.length);
     const seeds = sites.map(({position: {x, y, z}}) => {
         const seedTint = blendColors(0xffffff, [tint, getJitter()]);
-        return transformMesh(createInstance(seed, {position: vec3(), normal: FRONT_NORMAL, tint: seedTint}), {
+        return transformMesh(createInstance(seed, {position: createVector(), normal: FRONT_NORMAL, tint: seedTint}), {
             scale: 1 + SCALE_VARIATION * getJitter(),
             rotation: [
                 MAX_TILT_DEGREES * getJitter() - 90,

@@ -1,5 +1,5 @@
 import {type ColorInput, blendColors} from '../geometry/color';
-import {type Tuple3, mix, smoothstep} from '../geometry/math';
+import {type Tuple3, mixValues, evaluateSmoothstep} from '../geometry/math';
 import {type Mesh, shadeMesh} from '../geometry/mesh';
 import {getStreakPosition} from '../geometry/noise';
 import {type SweepOptions, createSweep} from '../geometry/sweep';
@@ -47,9 +47,9 @@ function createFibrousSweep(style: Style, options: StemOptions, shape: Omit<Swee
         return {
             color: blendColors(
                 colors.base,
-                [colors.tip, smoothstep(0.1, 0.7, v)],
+                [colors.tip, evaluateSmoothstep(0.1, 0.7, v)],
                 [CREVICE_COLOR, -0.45 * fiber],
-                [colors.cut, smoothstep(0.97, 0.99, v) + 0.3 * fiber],
+                [colors.cut, evaluateSmoothstep(0.97, 0.99, v) + 0.3 * fiber],
             ),
             roughness: 0.6,
             height: 0.1 * radius * fiber,
@@ -73,7 +73,7 @@ export function createStem(style: Style, options: StemOptions): Mesh {
 export function createTwig(style: Style, options: StemOptions & {tipRadius?: number; nodeCount?: number}): Mesh {
     const {radius, tipRadius = radius * 0.7, nodeCount = 5, palette = BARK_PALETTE} = options;
     const getSectionScale = (_u: number, v: number): number =>
-        mix(1, tipRadius / radius, v) * (1 + 0.25 * style.realism * Math.sin(v * nodeCount * Math.PI) ** 24);
+        mixValues(1, tipRadius / radius, v) * (1 + 0.25 * style.realism * Math.sin(v * nodeCount * Math.PI) ** 24);
     const capLength = style.selectValue({realistic: 0.008, toy: 0.04});
     const shape = {radius, getSectionScale, capLength, resolution: [32, 300]} as const;
     return createFibrousSweep(style, {...options, palette}, shape);
@@ -82,6 +82,6 @@ export function createTwig(style: Style, options: StemOptions & {tipRadius?: num
 /** Returns a smooth tube that is cheap enough to use by the hundred: pedicels, rootlets, tendrils, twine. */
 export function createTube(options: TubeOptions): Mesh {
     const {radius, tipRadius = radius, color, tipColor = color, resolution = [12, 48]} = options;
-    const tube = createSweep({...options, resolution, getSectionScale: (_u, v) => mix(1, tipRadius / radius, v)});
+    const tube = createSweep({...options, resolution, getSectionScale: (_u, v) => mixValues(1, tipRadius / radius, v)});
     return shadeMesh(tube, 'satin', ({v}) => ({color: blendColors(color, [tipColor, v])}));
 }

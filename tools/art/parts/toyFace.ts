@@ -1,6 +1,6 @@
 import {Color} from 'three';
 import {blendColors} from '../geometry/color';
-import {smoothstep, vec3} from '../geometry/math';
+import {evaluateSmoothstep, createVector} from '../geometry/math';
 import {type Mesh, getVertexCount} from '../geometry/mesh';
 import type {Style} from '../style';
 import {
@@ -34,17 +34,17 @@ export interface ToyFaceOptions extends Partial<FacePlacement> {
 }
 
 const EYE_X = 0.35;
-const CHEEK = {x: 0.54, y: -0.15, innerRadius: 0.08, outerRadius: 0.19, distanceScale: vec3(1, 0.7, 1.3)};
+const CHEEK = {x: 0.54, y: -0.15, innerRadius: 0.08, outerRadius: 0.19, distanceScale: createVector(1, 0.7, 1.3)};
 
 function paintBlush(body: Mesh, {projectPoint, size}: FaceContext, blushColor: number): Mesh {
     const colors = body.colors.slice();
-    const offset = vec3();
+    const offset = createVector();
     for (const cheek of [projectPoint([-CHEEK.x, CHEEK.y]), projectPoint([CHEEK.x, CHEEK.y])]) {
         for (let index = 0; index < getVertexCount(body); index++) {
             offset.fromArray(body.positions, index * 3).sub(cheek);
             const distance = offset.multiply(CHEEK.distanceScale).length() / size;
             if (distance < CHEEK.outerRadius) {
-                const opacity = 0.9 * smoothstep(CHEEK.outerRadius, CHEEK.innerRadius, distance);
+                const opacity = 0.9 * evaluateSmoothstep(CHEEK.outerRadius, CHEEK.innerRadius, distance);
                 blendColors(new Color().fromArray(colors, index * 4), [blushColor, opacity]).toArray(colors, index * 4);
             }
         }

@@ -1,5 +1,5 @@
 import type {Vector3} from 'three';
-import {vec3} from '../geometry/math';
+import {createVector} from '../geometry/math';
 import type {Vertex} from '../geometry/mesh';
 import {createRandom} from '../geometry/noise';
 import {createSiteSampler} from '../geometry/sites';
@@ -24,7 +24,7 @@ export function createTubercleSampler(
     const sampleSites = createSiteSampler(sites, {range});
     const random = createRandom(sites.length);
     const frames = sites.map(({position, normal}) => {
-        const tangent = vec3(0, 0, 1).cross(normal).normalize();
+        const tangent = createVector(0, 0, 1).cross(normal).normalize();
         return {center: position, tangent, bitangent: normal.clone().cross(tangent), id: random()};
     });
     return position => {
@@ -34,7 +34,7 @@ export function createTubercleSampler(
         return {
             elevation: (secondDistance - distance) / (secondDistance + distance),
             edgeDistance: (secondDistance - distance) / 2,
-            offset: vec3(delta.dot(tangent), delta.dot(bitangent)),
+            offset: createVector(delta.dot(tangent), delta.dot(bitangent)),
             center,
             id,
         };

@@ -1,7 +1,7 @@
 import {type Berry, createBerryBody} from '../../builders/berry';
 import {blendColors} from '../../geometry/color';
 import {createGrid} from '../../geometry/grid';
-import {TAU, smoothstep, vec3} from '../../geometry/math';
+import {TAU, evaluateSmoothstep, createVector} from '../../geometry/math';
 import {type Mesh, shadeMesh} from '../../geometry/mesh';
 import {poseGroup} from '../../geometry/pose';
 import {transformGroup, transformMesh} from '../../geometry/transform';
@@ -75,7 +75,7 @@ function createCrown(style: Style): Mesh {
     const palette = style.resolveValues(PALETTE);
     const {lobeCount, radius, baseZ, height, thickness, flare} = style.resolveValues(CROWN);
     const ring = createGrid({resolution: [240, 60], isPeriodic: true}, (u, v) => {
-        const direction = vec3(Math.cos(u * TAU), Math.sin(u * TAU));
+        const direction = createVector(Math.cos(u * TAU), Math.sin(u * TAU));
         const lobe = 0.5 + Math.asin(0.93 * Math.cos(u * lobeCount * TAU)) / 2.4;
         const crest = height * (0.5 + 0.5 * lobe + 0.16 * style.sampleNoise(direction, {frequency: 1.6, octaves: 3}));
         const rise = crest * Math.sin(v * Math.PI);
@@ -85,7 +85,7 @@ function createCrown(style: Style): Mesh {
     return shadeMesh(ring, 'bloom', ({position, v}) => {
         const grain = style.sampleNoise(position, {frequency: 11, octaves: 3});
         return {
-            color: blendColors(palette.crown, [palette.scar, 0.7 * smoothstep(0.35, 0.85, v) + 0.35 * grain]),
+            color: blendColors(palette.crown, [palette.scar, 0.7 * evaluateSmoothstep(0.35, 0.85, v) + 0.35 * grain]),
             roughness: 0.7,
             height: 0.008 * grain,
         };

@@ -1,7 +1,7 @@
 import {type Berry, createBerry, createBerryBody} from '../../builders/berry';
 import {blendColors} from '../../geometry/color';
 import {createOvalProfile} from '../../geometry/lathe';
-import {smoothstep} from '../../geometry/math';
+import {evaluateSmoothstep} from '../../geometry/math';
 import type {Mesh} from '../../geometry/mesh';
 import {poseGroup, poseOnSupports} from '../../geometry/pose';
 import {sampleSectors} from '../../geometry/sectors';
@@ -94,13 +94,13 @@ function createFlesh(style: Style): Flesh {
             const grain = style.sampleNoise(position, {frequency: 14, octaves: 2});
             const {offset} = sampleSectors(u, v, chambers);
             const distance = Math.hypot(2.75 * offset, (v - chambers.level) / chambers.halfLength);
-            const chamber = smoothstep(1, 0.65, distance + 0.16 * waver + 0.04 * grain);
+            const chamber = evaluateSmoothstep(1, 0.65, distance + 0.16 * waver + 0.04 * grain);
             return {
                 color: blendColors(
                     palette.flesh,
-                    [palette.blush, smoothstep(0.36, 0, depth) + 0.18 * grain + 0.2 * waver],
+                    [palette.blush, evaluateSmoothstep(0.36, 0, depth) + 0.18 * grain + 0.2 * waver],
                     [palette.chamber, 1.5 * chamber],
-                    [palette.skin, smoothstep(0.07, 0.03, depth)],
+                    [palette.skin, evaluateSmoothstep(0.07, 0.03, depth)],
                 ),
                 roughness: 0.25,
                 height: 0.007 * grain - chambers.depth * chamber,

@@ -2,7 +2,7 @@ import {Box3, type Vector3} from 'three';
 import {type Berry, createBerry} from '../../builders/berry';
 import {type BerrySphere, type StalkedBerry, attachBerry, separateSpheres} from '../../builders/berryString';
 import {createOvalProfile} from '../../geometry/lathe';
-import {vec3} from '../../geometry/math';
+import {createVector} from '../../geometry/math';
 import type {Mesh} from '../../geometry/mesh';
 import {warpPosition} from '../../geometry/noise';
 import {poseGroup} from '../../geometry/pose';
@@ -32,16 +32,21 @@ const SPRAY = {
     berryRadius: {realistic: 0.115, toy: 0.23},
     resolution: {realistic: [32, 28], toy: [130, 90]},
     /** Half extents of the dome that the berries lie on. */
-    domeRadii: vec3(2.05, 1.5, 1.9),
+    domeRadii: createVector(2.05, 1.5, 1.9),
     minZ: 0.62,
 } as const;
-const TOY_FACE_BERRY: BerrySphere = {center: vec3(0, -1.15, 1.6), radius: 0.58};
+const TOY_FACE_BERRY: BerrySphere = {center: createVector(0, -1.15, 1.6), radius: 0.58};
 const PEDICEL = {radius: {realistic: 0.011, toy: 0.036}, color: {realistic: 0xb03050, toy: 0xdc3460}};
 const STALK_PATH = [
     [0.1, 0, -0.9],
     [0.05, 0, 0],
 ] as const;
-const BRANCH = {lengthRatio: 0.24, radiusExponent: 0.27, maxPedicelCount: 3, midpointOffset: vec3(0.015, 0, -0.03)};
+const BRANCH = {
+    lengthRatio: 0.24,
+    radiusExponent: 0.27,
+    maxPedicelCount: 3,
+    midpointOffset: createVector(0.015, 0, -0.03),
+};
 const LEAF = {length: 1.6, width: 0.72, toothCount: 22};
 const LEAF_SITES = [
     [0.25, -8],
@@ -62,7 +67,7 @@ function createSpheres(style: Style): BerrySphere[] {
 
 /** Halves `spheres` across their longer horizontal extent. The half with the first sphere comes first. */
 function splitSpheres(spheres: BerrySphere[]): BerrySphere[][] {
-    const size = new Box3().setFromPoints(spheres.map(({center}) => center)).getSize(vec3());
+    const size = new Box3().setFromPoints(spheres.map(({center}) => center)).getSize(createVector());
     const axis = size.x > size.y ? 'x' : 'y';
     const coordinates = spheres.map(({center}) => center[axis]).sort((left, right) => left - right);
     const isBelowMedian = ({center}: BerrySphere): boolean =>
@@ -76,7 +81,7 @@ function createCyme(stalkedBerry: StalkedBerry, spheres: BerrySphere[], start: V
     if (spheres.length <= BRANCH.maxPedicelCount) {
         return spheres.flatMap(sphere => attachBerry(stalkedBerry, sphere, start));
     }
-    const centroid = spheres.reduce((sum, {center}) => sum.add(center), vec3()).divideScalar(spheres.length);
+    const centroid = spheres.reduce((sum, {center}) => sum.add(center), createVector()).divideScalar(spheres.length);
     const fork = start.clone().lerp(centroid, BRANCH.lengthRatio);
     const radius = stalkedBerry.pedicel.radius * spheres.length ** BRANCH.radiusExponent;
     const midpoint = start.clone().lerp(fork, 0.5).add(BRANCH.midpointOffset);
@@ -93,7 +98,7 @@ export default function buildElderberry(style: Style): Mesh[] {
     const cyme = createCyme(
         {berry, pedicel: style.resolveValues(PEDICEL)},
         createSpheres(style),
-        vec3(...STALK_PATH[0]),
+        createVector(...STALK_PATH[0]),
     );
     return addToyFace(
         style,

@@ -2,7 +2,7 @@ import {type Berry, createBerry} from '../../builders/berry';
 import {createBerryString} from '../../builders/berryString';
 import {blendColors} from '../../geometry/color';
 import {createLathe} from '../../geometry/lathe';
-import {vec3} from '../../geometry/math';
+import {createVector} from '../../geometry/math';
 import {type Mesh, shadeMesh} from '../../geometry/mesh';
 import {sampleNoise, warpPosition} from '../../geometry/noise';
 import {poseOnSupports} from '../../geometry/pose';
@@ -105,7 +105,7 @@ function createDriedBerry(style: Style, seed: number): Mesh {
         const wrinkle = sampleNoise(
             position
                 .clone()
-                .multiply(vec3(1, 1, 0.25))
+                .multiply(createVector(1, 1, 0.25))
                 .addScalar(seed),
             wrinkleOptions,
         );

@@ -2,7 +2,7 @@ import {type Berry, createBerry} from '../../builders/berry';
 import {blendColors} from '../../geometry/color';
 import {createGrid} from '../../geometry/grid';
 import {createLathe, createOvalProfile} from '../../geometry/lathe';
-import {createRamp, evaluateGaussian, smoothstep} from '../../geometry/math';
+import {createRamp, evaluateGaussian, evaluateSmoothstep} from '../../geometry/math';
 import {type Mesh, type Shader, shadeMesh} from '../../geometry/mesh';
 import {sampleCells, warpPosition} from '../../geometry/noise';
 import {createPathCurve} from '../../geometry/sweep';
@@ -106,8 +106,8 @@ function createHuskShader(style: Style, ribCount: number): Shader {
         const patch = style.sampleNoise(position, {frequency: 1.3, octaves: 4});
         const ribDistance = Math.abs(Math.sin((u * ribCount + 0.04 * patch) * Math.PI));
         const rib = evaluateGaussian(ribDistance, style.isToy ? 0.25 : 0.1);
-        const vein = style.realism * smoothstep(0.09, 0, sampleCells(position, {frequency: 4.5}).edge);
-        const venule = style.realism * smoothstep(0.16, 0, sampleCells(position, {frequency: 12}).edge);
+        const vein = style.realism * evaluateSmoothstep(0.09, 0, sampleCells(position, {frequency: 4.5}).edge);
+        const venule = style.realism * evaluateSmoothstep(0.16, 0, sampleCells(position, {frequency: 12}).edge);
         return {
             color: blendColors(
                 palette.paper,
@@ -132,7 +132,11 @@ function createSepal(style: Style, {azimuth, opening}: {azimuth: number; opening
     const crumpled = deformMesh(
         transformMesh(sheet, {rotation: [0, opening, azimuth], position: [0, 0, SEPAL.baseZ]}),
         point =>
-            warpPosition(point, {frequency: 0.6, octaves: 4, amplitude: 0.15 * smoothstep(1, 2.2, point.length())}),
+            warpPosition(point, {
+                frequency: 0.6,
+                octaves: 4,
+                amplitude: 0.15 * evaluateSmoothstep(1, 2.2, point.length()),
+            }),
     );
     return shadeMesh(crumpled, 'papery', createHuskShader(style, SEPAL.ribCount));
 }

@@ -1,7 +1,7 @@
 import {type Berry, createBerry} from '../../builders/berry';
 import {type BerrySite, createBerryString} from '../../builders/berryString';
 import {createOvalProfile} from '../../geometry/lathe';
-import {GOLDEN_ANGLE, mix, vec3} from '../../geometry/math';
+import {GOLDEN_ANGLE, mixValues, createVector} from '../../geometry/math';
 import type {Mesh} from '../../geometry/mesh';
 import {poseGroup} from '../../geometry/pose';
 import {createPathCurve} from '../../geometry/sweep';
@@ -78,8 +78,11 @@ function createSites(style: Style): BerrySite[] {
     const curve = createPathCurve(BRANCH.path);
     const getJitter = style.createJitter(3);
     return Array.from({length: count}, (_, index): BerrySite => {
-        const v = mix(startV, endV, index / (count - 1));
-        const direction = vec3(0, 1, 0).applyAxisAngle(curve.getTangent(v), index * GOLDEN_ANGLE + 0.3 * getJitter());
+        const v = mixValues(startV, endV, index / (count - 1));
+        const direction = createVector(0, 1, 0).applyAxisAngle(
+            curve.getTangent(v),
+            index * GOLDEN_ANGLE + 0.3 * getJitter(),
+        );
         const {x, y, z} = curve.getPoint(v).addScaledVector(direction, distance * (1 + 0.2 * getJitter()));
         return [x, y, z, radius * (1 + 0.12 * getJitter())];
     });

@@ -1,7 +1,7 @@
 import type {Vector3} from 'three';
 import {blendColors} from '../../geometry/color';
 import {createLathe} from '../../geometry/lathe';
-import {evaluateGaussian, smoothstep} from '../../geometry/math';
+import {evaluateGaussian, evaluateSmoothstep} from '../../geometry/math';
 import {type Mesh, type Vertex, shadeMesh} from '../../geometry/mesh';
 import {poseGroup} from '../../geometry/pose';
 import {createInstance, scatterEvenly, scatterPhyllotaxis} from '../../geometry/scatter';
@@ -93,13 +93,13 @@ function shadeSkin(style: Style, shape: Mesh, seedSites: Vertex[]): Mesh {
         const dimple = style.isToy ? evaluateGaussian(distance, 0.065) : (1 - (distance / secondDistance) ** 2) ** 4;
         const socket = realism * evaluateGaussian(distance, 0.03);
         const patch = sampleNoise(position, {frequency: 1.8, octaves: 3});
-        const shoulder = realism * smoothstep(0.7, 0.96, v - 0.05 * patch);
+        const shoulder = realism * evaluateSmoothstep(0.7, 0.96, v - 0.05 * patch);
         return {
             color: blendColors(
                 palette.red,
                 [palette.darkRed, realism * (0.2 - 0.2 * position.z + 0.3 * dimple) + 0.4 * patch],
                 [palette.orange, 1.3 * shoulder + 0.25 * sampleNoise(position, {frequency: 55})],
-                [palette.unripe, smoothstep(0.6, 1, shoulder)],
+                [palette.unripe, evaluateSmoothstep(0.6, 1, shoulder)],
                 [palette.socket, 0.7 * socket],
             ),
             roughness: 0.2 + 0.06 * patch + 0.2 * socket,

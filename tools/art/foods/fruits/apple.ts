@@ -1,5 +1,5 @@
 import {blendColors} from '../../geometry/color';
-import {TAU, evaluateGaussian, smoothstep, vec3} from '../../geometry/math';
+import {TAU, evaluateGaussian, evaluateSmoothstep, createVector} from '../../geometry/math';
 import type {Mesh, Shader} from '../../geometry/mesh';
 import {getStreakPosition} from '../../geometry/noise';
 import {poseGroup} from '../../geometry/pose';
@@ -31,7 +31,7 @@ const PROFILE = [
     [0.09, 0.62],
     [0, 0.5],
 ] as const;
-const PALE_PATCH_CENTER = vec3(0.85, -0.5, 0.3);
+const PALE_PATCH_CENTER = createVector(0.85, -0.5, 0.3);
 const STEM = {
     path: [
         [0, 0, 0.5],
@@ -56,18 +56,19 @@ function createSkinShader({realism, resolveValues, sampleNoise, sampleSpots}: St
         const patch = sampleNoise(position, {frequency: 1.3, octaves: 3});
         const mottle = sampleNoise(position, {frequency: 38, octaves: 2});
         const lenticel = sampleSpots(position, {frequency: 15, radius: 0.17});
-        const cavity = realism * smoothstep(0.79, 0.93, v + 0.04 * streak);
-        const pallor = evaluateGaussian(position.distanceTo(PALE_PATCH_CENTER), 0.75) + 0.7 * smoothstep(0.35, 0.1, v);
+        const cavity = realism * evaluateSmoothstep(0.79, 0.93, v + 0.04 * streak);
+        const pallor =
+            evaluateGaussian(position.distanceTo(PALE_PATCH_CENTER), 0.75) + 0.7 * evaluateSmoothstep(0.35, 0.1, v);
         const pigment = 0.8 - 0.4 * realism * pallor + 0.14 * patch + 0.22 * streak + 0.15 * mottle - 0.75 * cavity;
         const shoulderLobe = realism * Math.cos(5 * u * TAU) * evaluateGaussian(v - 0.76, 0.1);
         return {
             color: blendColors(
                 palette.ground,
-                [palette.flush, smoothstep(0.08, 0.48, pigment)],
-                [palette.red, smoothstep(0.35, 0.78, pigment)],
-                [palette.darkRed, smoothstep(0.72, 1.2, pigment)],
+                [palette.flush, evaluateSmoothstep(0.08, 0.48, pigment)],
+                [palette.red, evaluateSmoothstep(0.35, 0.78, pigment)],
+                [palette.darkRed, evaluateSmoothstep(0.72, 1.2, pigment)],
                 [palette.lenticel, 0.7 * lenticel],
-                [palette.russet, realism * smoothstep(0.88, 0.96, v + 0.05 * streak)],
+                [palette.russet, realism * evaluateSmoothstep(0.88, 0.96, v + 0.05 * streak)],
             ),
             roughness: 0.29 + 0.05 * patch + 0.2 * lenticel + 0.2 * cavity,
             height: 0.011 * shoulderLobe + 0.004 * sampleNoise(position, {frequency: 2.4}) - 0.0005 * lenticel,

@@ -1,5 +1,5 @@
 import {type Pome, type PomeSection, createPomeBody, createPomeFlesh} from '../../builders/pome';
-import {vec3} from '../../geometry/math';
+import {createVector} from '../../geometry/math';
 import {type Mesh, findNearestPosition} from '../../geometry/mesh';
 import {transformMesh} from '../../geometry/transform';
 import {type Arrangement, arrangePieces} from '../../parts/arrangement';
@@ -42,7 +42,7 @@ const SECTION: PomeSection = {
     coreRadii: [0.3, 0.34],
 };
 const SEED = {radii: [0.05, 0.1, 0.025], color: 0x3c1e0e, taper: 0.45} as const;
-const SEED_SITE = vec3(0.13, -0.02);
+const SEED_SITE = createVector(0.13, -0.02);
 const STEM = {
     path: [
         [0, 0, 0.64],

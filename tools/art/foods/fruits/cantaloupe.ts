@@ -1,7 +1,7 @@
 import {type MelonSection, type MelonSeeds, createMelonFlesh} from '../../builders/melon';
 import {blendColors} from '../../geometry/color';
 import {createOvalProfile} from '../../geometry/lathe';
-import {smoothstep} from '../../geometry/math';
+import {evaluateSmoothstep} from '../../geometry/math';
 import type {Mesh} from '../../geometry/mesh';
 import {sampleCells, warpPosition} from '../../geometry/noise';
 import {poseAccessory, poseGroup} from '../../geometry/pose';
@@ -91,8 +91,12 @@ function createBody({realism, resolveValues, sampleNoise}: Style): Body {
         shadeSkin: ({position}) => {
             const warped = warpPosition(position, {frequency: 7, amplitude: 0.016 * realism});
             const grain = sampleNoise(position, {frequency: 22, octaves: 2});
-            const coarseNet = smoothstep(width, 0.35 * width, sampleCells(warped, {frequency}).edge + 0.04 * grain);
-            const fineNet = smoothstep(width, 0, sampleCells(warped, {frequency: 2.2 * frequency}).edge);
+            const coarseNet = evaluateSmoothstep(
+                width,
+                0.35 * width,
+                sampleCells(warped, {frequency}).edge + 0.04 * grain,
+            );
+            const fineNet = evaluateSmoothstep(width, 0, sampleCells(warped, {frequency: 2.2 * frequency}).edge);
             const net = Math.max(coarseNet, 0.7 * realism * fineNet);
             return {
                 color: blendColors(

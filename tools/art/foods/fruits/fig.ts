@@ -1,6 +1,6 @@
 import type {Vector3} from 'three';
 import {blendColors} from '../../geometry/color';
-import {TAU, evaluateGaussian, smoothstep, vec3} from '../../geometry/math';
+import {TAU, evaluateGaussian, evaluateSmoothstep, createVector} from '../../geometry/math';
 import type {Mesh} from '../../geometry/mesh';
 import {scatterEvenly} from '../../geometry/scatter';
 import {type Arrangement, arrangePieces} from '../../parts/arrangement';
@@ -75,7 +75,7 @@ function createBody(style: Style): Body {
             const {color, roughness, height = 0} = shadeMottling(vertex);
             const waver = style.sampleNoise(position, {frequency: 1.2, octaves: 2});
             const rib = style.realism * Math.sin(v * Math.PI) * Math.cos((u * TAU * RIB_COUNT) / 2 + 0.4 * waver) ** 8;
-            const neck = smoothstep(0.74, 0.93, v + 0.04 * (waver + rib));
+            const neck = evaluateSmoothstep(0.74, 0.93, v + 0.04 * (waver + rib));
             return {color: blendColors(color, [neckColor, neck]), roughness, height: height + 0.011 * rib};
         },
     };
@@ -83,7 +83,7 @@ function createBody(style: Style): Body {
 
 /** Returns 0 at the center of the drop-shaped pulp and 1 on its edge. */
 function getPulpRadius({x, y}: Vector3): number {
-    return Math.hypot(x / (0.8 - 0.24 * smoothstep(0, 1, y)), y / (y > 0 ? 0.84 : 0.64));
+    return Math.hypot(x / (0.8 - 0.24 * evaluateSmoothstep(0, 1, y)), y / (y > 0 ? 0.84 : 0.64));
 }
 
 function createPulp(style: Style, face: Mesh): Mesh[] {
@@ -109,7 +109,10 @@ function createFlesh(style: Style): Flesh {
         createDetails: face => createPulp(style, face),
         shadeFace: ({position, depth}) => {
             const grain = style.sampleNoise(position, {frequency: 9, octaves: 3});
-            const fiber = style.sampleNoise(vec3(position.x, position.y).normalize(), {frequency: 11, octaves: 2});
+            const fiber = style.sampleNoise(createVector(position.x, position.y).normalize(), {
+                frequency: 11,
+                octaves: 2,
+            });
             const patch = style.sampleNoise(position, {frequency: 1.7, octaves: 3});
             const radius = getPulpRadius(position) + 0.04 * fiber + 0.03 * grain + 0.09 * patch;
             const cavity =
@@ -117,11 +120,11 @@ function createFlesh(style: Style): Flesh {
             return {
                 color: blendColors(
                     palette.pith,
-                    [palette.neck, 0.35 * smoothstep(0.1, 0, depth) + 0.08 * grain],
-                    [palette.stain, style.realism * smoothstep(0.07, -0.03, depth + 0.04 * patch)],
+                    [palette.neck, 0.35 * evaluateSmoothstep(0.1, 0, depth) + 0.08 * grain],
+                    [palette.stain, style.realism * evaluateSmoothstep(0.07, -0.03, depth + 0.04 * patch)],
                     [palette.amber, 0.25 * patch + 0.12 * grain],
-                    [palette.amber, smoothstep(1.05, 0.93, radius)],
-                    [palette.pulp, smoothstep(0.96, 0.8, radius)],
+                    [palette.amber, evaluateSmoothstep(1.05, 0.93, radius)],
+                    [palette.pulp, evaluateSmoothstep(0.96, 0.8, radius)],
                     [palette.cavity, cavity],
                     [palette.skin, getRindCoverage(depth, skinThickness)],
                 ),

@@ -1,7 +1,7 @@
 import type {Vector3} from 'three';
 import {blendColors} from '../../geometry/color';
 import {createEllipsoid} from '../../geometry/lathe';
-import {GOLDEN_ANGLE, createRamp, smoothstep, vec3} from '../../geometry/math';
+import {GOLDEN_ANGLE, createRamp, evaluateSmoothstep, createVector} from '../../geometry/math';
 import {type Mesh, shadeMesh} from '../../geometry/mesh';
 import {createRandom} from '../../geometry/noise';
 import {poseGroup} from '../../geometry/pose';
@@ -109,7 +109,11 @@ function packBerries(style: Style): Berry[] {
         const distance = getBunchRadius(lengthRatio) * (1 + 0.25 * getJitter());
         const angle = index * GOLDEN_ANGLE + 0.3 * getJitter();
         return {
-            position: vec3(distance * Math.cos(angle), 0.8 * distance * Math.sin(angle), -BUNCH.length * lengthRatio),
+            position: createVector(
+                distance * Math.cos(angle),
+                0.8 * distance * Math.sin(angle),
+                -BUNCH.length * lengthRatio,
+            ),
             radius: BUNCH.berryRadius * (1 + 0.17 * getJitter()),
         };
     });
@@ -120,7 +124,7 @@ function packBerries(style: Style): Berry[] {
 }
 
 function getBranchPoint({position}: Berry): Vector3 {
-    return vec3(0, 0, Math.min(0.5, position.z + 0.9));
+    return createVector(0, 0, Math.min(0.5, position.z + 0.9));
 }
 
 function createBerry(style: Style, berry: Berry, ripeness: number): Mesh {
@@ -133,14 +137,14 @@ function createBerry(style: Style, berry: Berry, ripeness: number): Mesh {
     const normal = getBranchPoint(berry).sub(berry.position);
     const shape = createInstance(template, {position: berry.position, normal, scale: berry.radius});
     return shadeMesh(shape, 'bloom', ({position, v}) => {
-        const smudge = smoothstep(0.12, 0.45, sampleNoise(position, {frequency: 2.4, octaves: 5}));
+        const smudge = evaluateSmoothstep(0.12, 0.45, sampleNoise(position, {frequency: 2.4, octaves: 5}));
         const bloom = (realism - smudge) * (0.8 + 0.25 * sampleNoise(position, {frequency: 9, octaves: 4}));
         return {
             color: blendColors(
                 palette.red,
                 [palette.purple, ripeness + realism * (0.75 - v) + 0.25 * sampleNoise(position, {frequency: 2})],
                 [palette.bloom, 0.4 * bloom],
-                [palette.scar, realism * smoothstep(0.03, 0.01, v)],
+                [palette.scar, realism * evaluateSmoothstep(0.03, 0.01, v)],
             ),
             roughness: 0.18 + 0.34 * bloom,
             height: 0.014 * sampleNoise(position, {frequency: 1.8}),
@@ -156,7 +160,9 @@ function createPedicel(berry: Berry): Mesh {
 function createBunch(style: Style): Mesh[] {
     const random = createRandom(5);
     if (style.isToy) {
-        return TOY_BERRIES.map(([x, y, z, radius]) => createBerry(style, {position: vec3(x, y, z), radius}, random()));
+        return TOY_BERRIES.map(([x, y, z, radius]) =>
+            createBerry(style, {position: createVector(x, y, z), radius}, random()),
+        );
     }
     return packBerries(style).flatMap(berry => [createBerry(style, berry, random()), createPedicel(berry)]);
 }

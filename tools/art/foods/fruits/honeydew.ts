@@ -1,7 +1,7 @@
 import {type MelonSection, createMelonFlesh} from '../../builders/melon';
 import {blendColors} from '../../geometry/color';
 import {createOvalProfile} from '../../geometry/lathe';
-import {smoothstep} from '../../geometry/math';
+import {evaluateSmoothstep} from '../../geometry/math';
 import type {Mesh} from '../../geometry/mesh';
 import {getStreakPosition} from '../../geometry/noise';
 import {type Arrangement, arrangePieces} from '../../parts/arrangement';
@@ -76,11 +76,11 @@ function createBody({realism, resolveValues, sampleNoise, sampleSpots}: Style): 
             const streak = sampleNoise(getStreakPosition(u, v, {axialScale: 0.5}), {frequency: 2.5, octaves: 4});
             const patch = sampleNoise(position, {frequency: 1.3, octaves: 5});
             const crack = sampleNoise(getStreakPosition(u, v, {axialScale: 14}), {frequency: 6, octaves: 2});
-            const scar = smoothstep(0.6, 0.85, crack) * smoothstep(0.1, 0.6, patch);
+            const scar = evaluateSmoothstep(0.6, 0.85, crack) * evaluateSmoothstep(0.1, 0.6, patch);
             return {
                 color: blendColors(
                     palette.cream,
-                    [palette.green, 0.25 + 0.3 * patch + 0.22 * streak + 0.7 * smoothstep(0.82, 1, v)],
+                    [palette.green, 0.25 + 0.3 * patch + 0.22 * streak + 0.7 * evaluateSmoothstep(0.82, 1, v)],
                     [palette.fleck, 0.6 * sampleSpots(position, {frequency: 26, radius: 0.35})],
                     [palette.scar, 0.6 * (scar + sampleSpots(position, {frequency: 8, radius: 0.1, density: 0.5}))],
                 ),

@@ -5,7 +5,7 @@ import {
     createStoneFruitHalf,
 } from '../../builders/stoneFruit';
 import {blendColors} from '../../geometry/color';
-import {evaluateGaussian, vec3} from '../../geometry/math';
+import {evaluateGaussian, createVector} from '../../geometry/math';
 import type {Mesh} from '../../geometry/mesh';
 import {sampleNoise} from '../../geometry/noise';
 import {poseAccessory, poseGroup} from '../../geometry/pose';
@@ -87,7 +87,7 @@ const HALF: StoneFruitHalf = {
 const HALF_POSE = {scale: 0.8, rotation: [52, 0, 0], position: [1.75, -0.5, 0]} as const;
 const DRIED_PALETTE = {ridge: 0x9c2418, furrow: 0x5c120c};
 const WRINKLES = {frequency: 1.9, octaves: {realistic: 2, toy: 1}};
-const WRINKLE_SCALE = {realistic: vec3(1, 1, 0.55), toy: vec3(1, 1, 0.3)};
+const WRINKLE_SCALE = {realistic: createVector(1, 1, 0.55), toy: createVector(1, 1, 0.3)};
 const DRIED_POSE = {scale: [0.6, 0.6, 0.72], rotation: [0, 88, -14], position: [0.3, -1.9, 0]} as const;
 
 function createDriedFruit(style: Style): Mesh {

@@ -1,7 +1,7 @@
 import {MathUtils, type Vector3} from 'three';
 import {blendColors} from '../../geometry/color';
 import {createOvalProfile} from '../../geometry/lathe';
-import {TAU, evaluateGaussian, smoothstep, vec3} from '../../geometry/math';
+import {TAU, evaluateGaussian, evaluateSmoothstep, createVector} from '../../geometry/math';
 import {type Mesh, findNearestPosition} from '../../geometry/mesh';
 import {getStreakPosition} from '../../geometry/noise';
 import {sampleSectors} from '../../geometry/sectors';
@@ -63,7 +63,7 @@ function createBody({realism, resolveValues, sampleNoise, sampleSpots}: Style): 
         shadeSkin: ({position, v}) => {
             const grain = sampleNoise(position, {frequency: 36, octaves: 2});
             const speck = sampleSpots(position, {frequency: 17, radius: 0.4});
-            const scar = smoothstep(0.05, 0.035, Math.min(v, 1 - v) + 0.005 * grain);
+            const scar = evaluateSmoothstep(0.05, 0.035, Math.min(v, 1 - v) + 0.005 * grain);
             return {
                 color: blendColors(
                     palette.brown,
@@ -88,7 +88,7 @@ function createSeedSites(style: Style): SeedSite[] {
     return Array.from({length: seedCount}, (_, index) => {
         const angle = ((index + 0.5 + 0.3 * getJitter()) / rayCount) * TAU;
         const radius = style.isToy ? 0.5 : 0.365 + 0.2 * (index / seedCount) ** 1.3 + 0.03 * getJitter();
-        const position = vec3(Math.cos(angle), Math.sin(angle) / coreAspect).multiplyScalar(radius);
+        const position = createVector(Math.cos(angle), Math.sin(angle) / coreAspect).multiplyScalar(radius);
         return {position, angle: angle + 0.3 * getJitter(), isSubmerged: getJitter() > 0.16};
     });
 }
@@ -116,9 +116,10 @@ function createFlesh(style: Style): Flesh {
             const radius = Math.hypot(position.x, position.y * coreAspect);
             const turns = Math.atan2(position.y * coreAspect, position.x) / TAU + 0.002 * waver;
             const {edgeDistance} = sampleSectors(turns, radius, {count: rayCount});
-            const ray = evaluateGaussian(edgeDistance, rayWidth) * smoothstep(0.92 + 0.15 * waver, 0.45, radius);
+            const ray =
+                evaluateGaussian(edgeDistance, rayWidth) * evaluateSmoothstep(0.92 + 0.15 * waver, 0.45, radius);
             const fiber = style.sampleNoise(getStreakPosition(u, v, {axialScale: 0.3}), {frequency: 17, octaves: 3});
-            const core = smoothstep(0.35, coreRadius, radius + 0.02 * waver - 0.025 * ray);
+            const core = evaluateSmoothstep(0.35, coreRadius, radius + 0.02 * waver - 0.025 * ray);
             const seedShadow = style.realism * evaluateGaussian(sampleSeeds(position).distance, 0.022);
             return {
                 color: blendColors(
@@ -128,7 +129,7 @@ function createFlesh(style: Style): Flesh {
                     [palette.ray, 0.6 * ray],
                     [palette.seedShadow, 0.7 * seedShadow],
                     [palette.core, core],
-                    [palette.skin, smoothstep(skinThickness + 0.012, skinThickness, depth)],
+                    [palette.skin, evaluateSmoothstep(skinThickness + 0.012, skinThickness, depth)],
                 ),
                 roughness: 0.17 + 0.2 * core,
                 height: (0.0007 * fiber + 0.003 * waver) * (1 - core),

@@ -1,7 +1,7 @@
 import {type MelonSection, createMelonFlesh} from '../../builders/melon';
 import {blendColors} from '../../geometry/color';
 import {createOvalProfile} from '../../geometry/lathe';
-import {evaluateGaussian, smoothstep} from '../../geometry/math';
+import {evaluateGaussian, evaluateSmoothstep} from '../../geometry/math';
 import type {Mesh} from '../../geometry/mesh';
 import {sampleSectors} from '../../geometry/sectors';
 import {type Arrangement, arrangePieces} from '../../parts/arrangement';
@@ -83,8 +83,8 @@ function createBody({realism, resolveValues, sampleNoise, sampleSpots}: Style): 
         shadeSkin: ({position, u, v}) => {
             const patch = sampleNoise(position, {frequency: 1.2, octaves: 4});
             const grain = sampleNoise(position, {frequency: 16, octaves: 3});
-            const poleFade = smoothstep(0.03, 0.1, Math.min(v, 1 - v));
-            const groove = poleFade * smoothstep(0.075, 0.045, getGrooveDistance(u) + 0.012 * (grain + patch));
+            const poleFade = evaluateSmoothstep(0.03, 0.1, Math.min(v, 1 - v));
+            const groove = poleFade * evaluateSmoothstep(0.075, 0.045, getGrooveDistance(u) + 0.012 * (grain + patch));
             return {
                 color: blendColors(
                     palette.yellow,

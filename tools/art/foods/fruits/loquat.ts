@@ -2,7 +2,7 @@ import {createFruitingTwig} from '../../builders/fruitingTwig';
 import {type Pome, type PomeSection, createPomeBody, createPomeFlesh} from '../../builders/pome';
 import {blendColors} from '../../geometry/color';
 import {createEllipsoid} from '../../geometry/lathe';
-import {TAU, smoothstep} from '../../geometry/math';
+import {TAU, evaluateSmoothstep} from '../../geometry/math';
 import {type Mesh, shadeMesh} from '../../geometry/mesh';
 import {poseAccessory} from '../../geometry/pose';
 import {transformMesh} from '../../geometry/transform';
@@ -93,7 +93,7 @@ function addCalyx(body: Body): Body {
         ...body,
         shadeSkin: vertex => {
             const {color, roughness, height = 0} = body.shadeSkin(vertex);
-            const calyx = smoothstep(0.06, 0.045, vertex.v + 0.013 * Math.cos(5 * vertex.u * TAU));
+            const calyx = evaluateSmoothstep(0.06, 0.045, vertex.v + 0.013 * Math.cos(5 * vertex.u * TAU));
             return {color: blendColors(color, [CALYX_COLOR, calyx]), roughness, height: height + calyx * vertex.v};
         },
     };

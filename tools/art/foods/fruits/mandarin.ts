@@ -2,7 +2,7 @@ import {type CitrusPeel, createWholeCitrus} from '../../builders/citrus';
 import {blendColors} from '../../geometry/color';
 import {createGrid} from '../../geometry/grid';
 import {createOvalProfile} from '../../geometry/lathe';
-import {TAU, evaluateGaussian, mix, smoothstep, vec3} from '../../geometry/math';
+import {TAU, evaluateGaussian, mixValues, evaluateSmoothstep, createVector} from '../../geometry/math';
 import {type Mesh, shadeMesh} from '../../geometry/mesh';
 import {sampleCells, warpPosition} from '../../geometry/noise';
 import {poseAccessory, poseGroup} from '../../geometry/pose';
@@ -16,7 +16,7 @@ const MANDARIN: CitrusPeel = {
         pore: 0xd85a04,
     },
     profile: createOvalProfile({radius: 1, halfHeight: 0.73, exponent: 2.3}),
-    getSectionScale: (u, v) => 1 + 0.016 * Math.cos(9 * u * TAU) * smoothstep(0.55, 0.9, v),
+    getSectionScale: (u, v) => 1 + 0.016 * Math.cos(9 * u * TAU) * evaluateSmoothstep(0.55, 0.9, v),
     asymmetry: 0.025,
     lumpHeight: 0.009,
     cavityDepth: 0.08,
@@ -47,10 +47,10 @@ function createSegmentShape(): Mesh {
     return createGrid({resolution: [300, 300], isPeriodic: true}, (u, v) => {
         const arch = Math.sin(v * Math.PI);
         const backWeight = (1 + Math.cos(u * TAU)) / 2;
-        return vec3(
+        return createVector(
             halfLength * Math.cos(v * Math.PI),
-            halfThickness * Math.sin(u * TAU) * arch * mix(0.35, 1, backWeight),
-            arch * mix(innerRadius - tipRounding * (1 - arch), outerRadius, backWeight),
+            halfThickness * Math.sin(u * TAU) * arch * mixValues(0.35, 1, backWeight),
+            arch * mixValues(innerRadius - tipRounding * (1 - arch), outerRadius, backWeight),
         );
     });
 }
@@ -61,23 +61,28 @@ function createSegment({isToy, realism, resolveValues, sampleNoise}: Style): Mes
         const backDistance = Math.min(u, 1 - u);
         const fanAngle = Math.atan2(position.x, position.z + 0.15);
         const warped = warpPosition(position, {frequency: 7, octaves: 2, amplitude: 0.015});
-        const vesicle = sampleCells(vec3(fanAngle, 0.4 * warped.length()), {frequency: 13});
-        const strandCell = sampleCells(warped.multiply(vec3(1, 0.5, 0.4)), {frequency: 9});
+        const vesicle = sampleCells(createVector(fanAngle, 0.4 * warped.length()), {frequency: 13});
+        const strandCell = sampleCells(warped.multiply(createVector(1, 0.5, 0.4)), {frequency: 9});
         const patch = sampleNoise(position, {frequency: 4, octaves: 4});
-        const strand = smoothstep(0.11, 0, strandCell.edge) * smoothstep(0.32, 0.05, backDistance + 0.14 * patch);
-        const spine = evaluateGaussian(backDistance + 0.012 * patch, 0.012) + smoothstep(0.44, 0.5, backDistance);
+        const strand =
+            evaluateSmoothstep(0.11, 0, strandCell.edge) * evaluateSmoothstep(0.32, 0.05, backDistance + 0.14 * patch);
+        const spine =
+            evaluateGaussian(backDistance + 0.012 * patch, 0.012) + evaluateSmoothstep(0.44, 0.5, backDistance);
         const toyRay = isToy
-            ? smoothstep(0.75, 0.95, Math.cos(fanAngle * 14)) * smoothstep(0.15, 0.2, backDistance)
+            ? evaluateSmoothstep(0.75, 0.95, Math.cos(fanAngle * 14)) * evaluateSmoothstep(0.15, 0.2, backDistance)
             : 0;
         return {
             color: blendColors(
                 palette.pulp,
                 [palette.darkPulp, 0.55 * realism * vesicle.id],
-                [palette.lightPulp, 0.15 + 0.4 * patch + 0.4 * realism * smoothstep(0.2, 0, vesicle.edge) + toyRay],
+                [
+                    palette.lightPulp,
+                    0.15 + 0.4 * patch + 0.4 * realism * evaluateSmoothstep(0.2, 0, vesicle.edge) + toyRay,
+                ],
                 [palette.pith, realism * (0.6 * strand + 0.7 * spine)],
             ),
             roughness: 0.33 + 0.3 * strand,
-            height: realism * (0.003 * strand + 0.003 * smoothstep(0, 0.5, vesicle.edge)) + 0.004 * patch,
+            height: realism * (0.003 * strand + 0.003 * evaluateSmoothstep(0, 0.5, vesicle.edge)) + 0.004 * patch,
         };
     });
 }

@@ -5,7 +5,7 @@ import {
     createStoneFruitHalf,
 } from '../../builders/stoneFruit';
 import {blendColors} from '../../geometry/color';
-import {evaluateGaussian, smoothstep, vec3} from '../../geometry/math';
+import {evaluateGaussian, evaluateSmoothstep, createVector} from '../../geometry/math';
 import type {Mesh} from '../../geometry/mesh';
 import {poseAccessory, poseGroup} from '../../geometry/pose';
 import {type Body, createWhole} from '../../parts/body';
@@ -39,7 +39,7 @@ const PEACH: StoneFruit = {
     pigment: {mean: 0.58, gradient: [0.26, 0, -0.42], patchAmplitude: 0.4, grainAmplitude: 0.17},
     creaseDepth: 0.1,
 };
-const MARBLING = {color: 0x9c202c, scale: vec3(1, 1, 0.5)};
+const MARBLING = {color: 0x9c202c, scale: createVector(1, 1, 0.5)};
 const HALF: StoneFruitHalf = {
     palette: {flesh: 0xf6b038, lightFlesh: 0xfccc60, cavity: 0xb82c20, skin: 0xcc4830},
     stoneRadii: [0.33, 0.45, 0.22],
@@ -83,11 +83,11 @@ function createRealisticBody(style: Style): Body {
             const sutureOffset = u - 0.75 + 0.003 * patch;
             const suture =
                 (evaluateGaussian(sutureOffset, 0.034) + 0.4 * evaluateGaussian(sutureOffset, 0.009)) *
-                smoothstep(0.05, 0.38, v);
+                evaluateSmoothstep(0.05, 0.38, v);
             return {
                 color: blendColors(color, [
                     MARBLING.color,
-                    0.3 * smoothstep(0, 0.6, marbling + 0.5 * patch - 0.4 * position.z) + 0.12 * suture ** 4,
+                    0.3 * evaluateSmoothstep(0, 0.6, marbling + 0.5 * patch - 0.4 * position.z) + 0.12 * suture ** 4,
                 ]),
                 height: height - 0.075 * suture - 0.022 * evaluateGaussian(v, 0.04),
             };

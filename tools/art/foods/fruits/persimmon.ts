@@ -1,6 +1,6 @@
 import {blendColors} from '../../geometry/color';
 import {createEllipsoid} from '../../geometry/lathe';
-import {TAU, smoothstep} from '../../geometry/math';
+import {TAU, evaluateSmoothstep} from '../../geometry/math';
 import {type Mesh, type Shader, shadeMesh} from '../../geometry/mesh';
 import {poseGroup} from '../../geometry/pose';
 import {transformGroup} from '../../geometry/transform';
@@ -67,12 +67,13 @@ function createSkinShader({realism, resolveValues, sampleNoise, sampleSpots}: St
     return ({position, v}) => {
         const patch = sampleNoise(position, {frequency: 1.1, octaves: 4});
         const grain = sampleNoise(position, {frequency: 32, octaves: 2});
-        const bloom = realism * smoothstep(-0.3, 0.8, sampleNoise(position, {frequency: 2, octaves: 5}) + 0.2 * grain);
+        const bloom =
+            realism * evaluateSmoothstep(-0.3, 0.8, sampleNoise(position, {frequency: 2, octaves: 5}) + 0.2 * grain);
         return {
             color: blendColors(
                 palette.orange,
-                [palette.red, 0.8 * smoothstep(0.65, 0.2, v) + 0.42 * patch + 0.2 * grain],
-                [palette.yellow, smoothstep(0.68, 0.92, v + 0.08 * patch)],
+                [palette.red, 0.8 * evaluateSmoothstep(0.65, 0.2, v) + 0.42 * patch + 0.2 * grain],
+                [palette.yellow, evaluateSmoothstep(0.68, 0.92, v + 0.08 * patch)],
                 [palette.bloom, 0.16 * bloom],
                 [palette.blemish, 0.8 * sampleSpots(position, {frequency: 8, radius: 0.11, density: 0.35})],
             ),

@@ -1,7 +1,15 @@
 import {blendColors} from '../../geometry/color';
 import {createGrid} from '../../geometry/grid';
 import {createEllipsoid} from '../../geometry/lathe';
-import {TAU, clamp, computeSmoothMin, evaluateGaussian, mix, smoothstep, vec3} from '../../geometry/math';
+import {
+    TAU,
+    clampValue,
+    computeSmoothMin,
+    evaluateGaussian,
+    mixValues,
+    evaluateSmoothstep,
+    createVector,
+} from '../../geometry/math';
 import {type Mesh, type Vertex, mergeMeshes, shadeMesh} from '../../geometry/mesh';
 import {poseAccessory} from '../../geometry/pose';
 import {createInstance, scatterEvenly} from '../../geometry/scatter';
@@ -79,13 +87,14 @@ function createCrown(style: Style): Mesh {
     const getJitter = style.createJitter(4);
     const sepals = Array.from({length: CHAMBER_COUNT}, (_, index) => {
         const angle = (index / CHAMBER_COUNT) * TAU;
-        const normal = vec3(Math.cos(angle), Math.sin(angle));
+        const normal = createVector(Math.cos(angle), Math.sin(angle));
         const sepal = createBract({...style.resolveValues(SEPAL), curl: SEPAL.curl + 0.45 * getJitter()});
-        return createInstance(sepal, {position: vec3(0, 0, 0.92).addScaledVector(normal, 0.19), normal});
+        return createInstance(sepal, {position: createVector(0, 0, 0.92).addScaledVector(normal, 0.19), normal});
     });
     return shadeMesh(mergeMeshes(sepals), 'waxy', ({position, u, v}) => {
         const grain = style.sampleNoise(position, {frequency: 13, octaves: 3});
-        const dryness = style.realism * (smoothstep(0.25, 0.9, v) + smoothstep(0.2, -0.3, Math.cos(u * TAU)));
+        const dryness =
+            style.realism * (evaluateSmoothstep(0.25, 0.9, v) + evaluateSmoothstep(0.2, -0.3, Math.cos(u * TAU)));
         return {color: blendColors(palette.skin, [palette.dryCrown, dryness + 0.3 * grain]), height: 0.004 * grain};
     });
 }
@@ -96,7 +105,7 @@ function createAril(style: Style): Mesh {
     const halfLength = aril.radii[1];
     const drop = deformMesh(createEllipsoid(aril), point => point.setX(point.x * (1 - (0.25 * point.y) / halfLength)));
     return shadeMesh(drop, 'polished', ({position}) => ({
-        color: blendColors(palette.aril, [palette.arilBase, smoothstep(-0.3, 1.1, position.y / halfLength)]),
+        color: blendColors(palette.aril, [palette.arilBase, evaluateSmoothstep(-0.3, 1.1, position.y / halfLength)]),
         roughness: 0.14,
         height: 0.007 * style.sampleNoise(position, {frequency: 9}),
     }));
@@ -105,16 +114,16 @@ function createAril(style: Style): Mesh {
 function getToyChamberCoverage({u, v}: Vertex): number {
     const {edgeDistance, offset} = sampleSectors(u, v, {count: CHAMBER_COUNT});
     return (
-        smoothstep(0.92, 0.86, v + 0.3 * offset ** 2) *
-        smoothstep(0.12, 0.18, v) *
-        smoothstep(0.012, 0.04, edgeDistance)
+        evaluateSmoothstep(0.92, 0.86, v + 0.3 * offset ** 2) *
+        evaluateSmoothstep(0.12, 0.18, v) *
+        evaluateSmoothstep(0.012, 0.04, edgeDistance)
     );
 }
 
 /** Returns a face whose arils are Voronoi cells, so that they press each other into facets. */
 function createPackedFlesh(style: Style): Flesh {
     const palette = style.resolveValues(PALETTE);
-    const square = createGrid({resolution: [300, 300]}, (u, v) => vec3(2 * u - 1, 2 * v - 1));
+    const square = createGrid({resolution: [300, 300]}, (u, v) => createVector(2 * u - 1, 2 * v - 1));
     const sites = scatterEvenly(square, {count: PACKED_ARILS.siteCount});
     const sampleSites = createSiteSampler(
         sites.filter(({position}) => Math.abs(position.length() - 0.51) < 0.34),
@@ -125,15 +134,15 @@ function createPackedFlesh(style: Style): Flesh {
             const grain = style.sampleNoise(position, {frequency: 12, octaves: 3});
             const patch = style.sampleNoise(position, {frequency: 1.8, octaves: 2});
             const {index, distance, secondDistance} = sampleSites(position);
-            const ripeness = style.sampleNoise(vec3(index), {frequency: 3});
+            const ripeness = style.sampleNoise(createVector(index), {frequency: 3});
             const {edgeDistance} = sampleSectors(u + 0.02 * patch, v, {count: CHAMBER_COUNT, irregularity: 0.1});
             const wallInset = Math.min(
-                edgeDistance - mix(0.035, -0.002, v) - 0.02 * patch,
-                mix(0.16, 0.098, smoothstep(0.74, 0.84, v)) - distance,
+                edgeDistance - mixValues(0.035, -0.002, v) - 0.02 * patch,
+                mixValues(0.16, 0.098, evaluateSmoothstep(0.74, 0.84, v)) - distance,
             );
             const inset = computeSmoothMin(wallInset, (secondDistance - distance) / 2, 0.025);
-            const dome = Math.sqrt(1 - (1 - clamp(inset / 0.06)) ** 2);
-            const coverage = smoothstep(-0.006, 0.002, wallInset);
+            const dome = Math.sqrt(1 - (1 - clampValue(inset / 0.06)) ** 2);
+            const coverage = evaluateSmoothstep(-0.006, 0.002, wallInset);
             const arilColor = blendColors(
                 palette.aril,
                 [palette.arilBase, (0.45 - 0.5 * ripeness) * evaluateGaussian(distance, 0.035)],
@@ -142,11 +151,11 @@ function createPackedFlesh(style: Style): Flesh {
             return {
                 color: blendColors(
                     palette.pith,
-                    [palette.skin, smoothstep(0.05, 0.01, depth + 0.012 * grain) + 0.12 * grain + 0.2 * patch],
+                    [palette.skin, evaluateSmoothstep(0.05, 0.01, depth + 0.012 * grain) + 0.12 * grain + 0.2 * patch],
                     [arilColor, coverage],
                 ),
-                roughness: mix(0.7, 0.1, coverage),
-                height: mix(
+                roughness: mixValues(0.7, 0.1, coverage),
+                height: mixValues(
                     0.02 + 0.008 * grain,
                     PACKED_ARILS.height * dome * (1 + 0.4 * ripeness - 40 * distance ** 2),
                     coverage,

@@ -1,5 +1,5 @@
 import {type Pome, type PomeSection, createPomeBody, createPomeFlesh} from '../../builders/pome';
-import {TAU, evaluateGaussian, smoothstep} from '../../geometry/math';
+import {TAU, evaluateGaussian, evaluateSmoothstep} from '../../geometry/math';
 import type {Mesh} from '../../geometry/mesh';
 import {poseAccessory, poseGroup} from '../../geometry/pose';
 import {transformMesh} from '../../geometry/transform';
@@ -99,7 +99,7 @@ function createFuzz({sampleNoise}: Style, fruit: Mesh): Mesh {
     return createHairs(fruit, {
         ...FUZZ,
         getCoverage: ({position, v}) =>
-            smoothstep(0.4, 1.1, v + 0.7 * sampleNoise(position, {frequency: 1.9, octaves: 3})),
+            evaluateSmoothstep(0.4, 1.1, v + 0.7 * sampleNoise(position, {frequency: 1.9, octaves: 3})),
     });
 }
 

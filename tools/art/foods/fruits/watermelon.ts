@@ -1,7 +1,7 @@
 import {type MelonSection, createMelonFlesh} from '../../builders/melon';
 import {blendColors} from '../../geometry/color';
 import {createOvalProfile} from '../../geometry/lathe';
-import {TAU, fract, smoothstep, vec3} from '../../geometry/math';
+import {TAU, getFractionalPart, evaluateSmoothstep, createVector} from '../../geometry/math';
 import type {Mesh} from '../../geometry/mesh';
 import {sampleCells, warpPosition} from '../../geometry/noise';
 import {type Arrangement, arrangePieces} from '../../parts/arrangement';
@@ -18,7 +18,7 @@ const PALETTE = {
     fieldSpot: 0xd0c060,
     scar: 0xb0a468,
 };
-const FIELD_SPOT_CENTER = vec3(-0.72, -0.6, -0.35);
+const FIELD_SPOT_CENTER = createVector(-0.72, -0.6, -0.35);
 const OVAL = {radius: 1, halfHeight: 1.04, exponent: 2.08};
 const STRIPES = {
     count: {realistic: 14, toy: 10},
@@ -123,18 +123,19 @@ function createBody({realism, resolveValues, sampleNoise}: Style): Body {
             const patch = sampleNoise(position, {frequency: 1.7, octaves: 2});
             const grain = sampleNoise(position, {frequency: 26, octaves: 2});
             const phase = u * count + 0.15 * fray + waveAmplitude * Math.sin(7 * v * TAU);
-            const stripeDistance = 0.5 - Math.abs(fract(phase) - 0.5) + 0.08 * patch + 0.09 * grain;
+            const stripeDistance = 0.5 - Math.abs(getFractionalPart(phase) - 0.5) + 0.08 * patch + 0.09 * grain;
             const veinCell = sampleCells(warpPosition(position, {frequency: 14, amplitude: 0.015}), {frequency: 20});
-            const fieldSpot = realism * smoothstep(0.6, 0.15, position.distanceTo(FIELD_SPOT_CENTER) + 0.1 * fray);
-            const scar = smoothstep(0.8, 1, sampleNoise(position, {frequency: 3.1, octaves: 5}));
+            const fieldSpot =
+                realism * evaluateSmoothstep(0.6, 0.15, position.distanceTo(FIELD_SPOT_CENTER) + 0.1 * fray);
+            const scar = evaluateSmoothstep(0.8, 1, sampleNoise(position, {frequency: 3.1, octaves: 5}));
             return {
                 color: blendColors(
                     palette.ground,
                     [palette.lightGround, realism * stripeDistance + 0.25 * patch + 0.2 * grain],
-                    [palette.vein, 0.55 * realism * smoothstep(0.18, 0, veinCell.edge)],
+                    [palette.vein, 0.55 * realism * evaluateSmoothstep(0.18, 0, veinCell.edge)],
                     [
                         palette.stripe,
-                        smoothstep(blur, -blur, stripeDistance - 0.2 - 0.03 * realism) * (0.94 + 0.2 * fray),
+                        evaluateSmoothstep(blur, -blur, stripeDistance - 0.2 - 0.03 * realism) * (0.94 + 0.2 * fray),
                     ],
                     [palette.fieldSpot, 0.85 * fieldSpot],
                     [palette.scar, 0.7 * scar],

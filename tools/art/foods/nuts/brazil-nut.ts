@@ -1,6 +1,6 @@
 import {blendColors} from '../../geometry/color';
 import {createOvalProfile} from '../../geometry/lathe';
-import {TAU, type Tuple2, evaluateGaussian, mix, smoothstep, vec3} from '../../geometry/math';
+import {TAU, type Tuple2, evaluateGaussian, mixValues, evaluateSmoothstep, createVector} from '../../geometry/math';
 import type {Mesh, Shader} from '../../geometry/mesh';
 import {sampleNoise} from '../../geometry/noise';
 import {poseAccessory, poseGroup} from '../../geometry/pose';
@@ -55,7 +55,7 @@ function createShellShader(style: Style): Shader {
         const patch = style.sampleNoise(position, {frequency: 1.2, octaves: 4});
         const grain = style.sampleNoise(position, {frequency: 17, octaves: 3});
         const edge = evaluateGaussian(Math.cos(1.5 * u * TAU) + 0.06 * patch, 0.15);
-        const wrinkle = sampleNoise(vec3(0.3 * x, 0.3 * y, z + 0.06 * patch), wrinkleOptions);
+        const wrinkle = sampleNoise(createVector(0.3 * x, 0.3 * y, z + 0.06 * patch), wrinkleOptions);
         const rib = 2 * evaluateGaussian(wrinkle, 0.42) - 1;
         return {
             color: blendColors(
@@ -74,19 +74,19 @@ function createKernelShader(style: Style): Shader {
     const palette = style.resolveValues(PALETTE);
     const patchOptions = style.resolveValues(COAT_PATCH);
     return ({position, u}) => {
-        const streakPosition = vec3(position.x, position.y, 0.2 * position.z);
+        const streakPosition = createVector(position.x, position.y, 0.2 * position.z);
         const patch = sampleNoise(streakPosition, patchOptions);
         const fiber = style.sampleNoise(streakPosition, {frequency: 24, octaves: 2});
-        const coat = mix(
+        const coat = mixValues(
             -1,
             0.2 * Math.cos(3 * u * TAU) + patch + 0.16 * fiber,
             getReliefWeight(style, position, FACE_AREA),
         );
-        const flake = smoothstep(0.05, 0.5, coat);
+        const flake = evaluateSmoothstep(0.05, 0.5, coat);
         return {
             color: blendColors(
                 palette.kernel,
-                [palette.stain, 0.8 * smoothstep(-0.3, 0.25, coat)],
+                [palette.stain, 0.8 * evaluateSmoothstep(-0.3, 0.25, coat)],
                 [palette.seedCoat, flake * (0.9 + 0.2 * fiber)],
             ),
             roughness: 0.4 + 0.3 * flake,

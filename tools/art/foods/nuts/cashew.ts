@@ -1,5 +1,5 @@
 import {blendColors} from '../../geometry/color';
-import {TAU, evaluateGaussian, smoothstep} from '../../geometry/math';
+import {TAU, evaluateGaussian, evaluateSmoothstep} from '../../geometry/math';
 import {type Mesh, type Shader, shadeMesh} from '../../geometry/mesh';
 import {getStreakPosition} from '../../geometry/noise';
 import {type SweepOptions, createSweep} from '../../geometry/sweep';
@@ -53,17 +53,17 @@ function createKernelShader(style: Style): Shader {
         const patch = style.sampleNoise(position, {frequency: 1.2, octaves: 4});
         const grain = style.sampleNoise(position, {frequency: 20, octaves: 3});
         const streak = style.sampleNoise(getStreakPosition(u, v, {axialScale: 1.1}), {frequency: 2.6, octaves: 4});
-        const endFade = smoothstep(0, 0.08, Math.min(v, 1 - v));
+        const endFade = evaluateSmoothstep(0, 0.08, Math.min(v, 1 - v));
         const seam = evaluateGaussian(Math.cos(u * TAU) - 0.15 + 0.02 * patch, 0.035) * Math.sqrt(endFade);
         const speck = style.sampleSpots(position, {frequency: 6, radius: 0.16 + 0.1 * grain, density: 0.35});
-        const scuff = smoothstep(0.45, 0.7, style.sampleNoise(position, {frequency: 3.1, octaves: 4}));
+        const scuff = evaluateSmoothstep(0.45, 0.7, style.sampleNoise(position, {frequency: 3.1, octaves: 4}));
         const dent = style.sampleNoise(position, {frequency: 1.05});
         return {
             color: blendColors(
                 palette.cream,
                 [
                     palette.toasted,
-                    0.55 * patch - 0.25 * streak * endFade + 0.5 * smoothstep(0.25, 0.5, Math.abs(v - 0.5)),
+                    0.55 * patch - 0.25 * streak * endFade + 0.5 * evaluateSmoothstep(0.25, 0.5, Math.abs(v - 0.5)),
                 ],
                 [palette.ivory, 0.2 * grain + 0.55 * scuff - 0.3 * patch],
                 [palette.skin, 0.55 * seam + 0.65 * speck],

@@ -3,7 +3,7 @@ import {createCrackedRim, createOpenShell} from '../../builders/openShell';
 import {blendColors} from '../../geometry/color';
 import {createGrid} from '../../geometry/grid';
 import {createOvalProfile} from '../../geometry/lathe';
-import {TAU, evaluateGaussian, mix, smoothstep, vec3} from '../../geometry/math';
+import {TAU, evaluateGaussian, mixValues, evaluateSmoothstep, createVector} from '../../geometry/math';
 import {type Mesh, shadeMesh} from '../../geometry/mesh';
 import {flipNormals, transformGroup, transformMesh} from '../../geometry/transform';
 import {type Arrangement, arrangePieces} from '../../parts/arrangement';
@@ -89,11 +89,12 @@ function createFanSheet(style: Style): Mesh {
     return createGrid({resolution: [110, 520]}, (u, v) => {
         const lengthRatio = Math.sin((u * Math.PI) / 2);
         const notch = LEAF.notchDepth * evaluateGaussian(v - 0.5, style.isToy ? 0.04 : 0.022);
-        const scallop = 0.015 * Math.cos(v * 8 * TAU) + 0.03 * style.sampleNoise(vec3(v), {frequency: 7, octaves: 3});
+        const scallop =
+            0.015 * Math.cos(v * 8 * TAU) + 0.03 * style.sampleNoise(createVector(v), {frequency: 7, octaves: 3});
         const radius = LEAF.length * lengthRatio * (1 - notch + scallop - 0.5 * (v - 0.5) ** 2);
-        const angle = (0.5 - v) * LEAF.spreadRadians * mix(0.55, 1, radius / LEAF.length);
-        const position = vec3(radius * Math.sin(angle), radius * Math.cos(angle));
-        return position.setZ(0.085 * radius * style.sampleNoise(vec3(angle, 0.2 * radius), {frequency: 1.8}));
+        const angle = (0.5 - v) * LEAF.spreadRadians * mixValues(0.55, 1, radius / LEAF.length);
+        const position = createVector(radius * Math.sin(angle), radius * Math.cos(angle));
+        return position.setZ(0.085 * radius * style.sampleNoise(createVector(angle, 0.2 * radius), {frequency: 1.8}));
     });
 }
 
@@ -109,9 +110,12 @@ function createFanLeaf(style: Style): Mesh[] {
             return {
                 color: blendColors(
                     palette.yellow,
-                    [palette.base, smoothstep(0.45, 0, u) + 0.7 * patch],
+                    [palette.base, evaluateSmoothstep(0.45, 0, u) + 0.7 * patch],
                     [palette.vein, (0.4 - 0.18 * style.realism) * vein - 0.3 * patch],
-                    [palette.margin, 0.5 * speck + 0.5 * style.realism * smoothstep(0.85, 1.05, u + 0.1 * patch)],
+                    [
+                        palette.margin,
+                        0.5 * speck + 0.5 * style.realism * evaluateSmoothstep(0.85, 1.05, u + 0.1 * patch),
+                    ],
                 ),
                 roughness: 0.55,
                 height: style.isToy
@@ -130,12 +134,15 @@ function createFanLeaf(style: Style): Mesh[] {
 function createPellicle(style: Style, kernel: Mesh): Mesh {
     return shadeMesh(kernel, 'matte', ({position}) => {
         const tear = style.sampleNoise(position, {frequency: 1.2, octaves: 4});
-        const wrinkle = style.sampleNoise(position.clone().multiply(vec3(1, 1, 0.25)), {frequency: 9, octaves: 3});
-        const coverage = smoothstep(0.26, 0.23, position.z + 0.3 * tear);
+        const wrinkle = style.sampleNoise(position.clone().multiply(createVector(1, 1, 0.25)), {
+            frequency: 9,
+            octaves: 3,
+        });
+        const coverage = evaluateSmoothstep(0.26, 0.23, position.z + 0.3 * tear);
         return {
             color: blendColors(PELLICLE_PALETTE.light, [PELLICLE_PALETTE.dark, 0.55 - 0.5 * wrinkle - position.z]),
             roughness: 0.45,
-            height: mix(-0.015, 0.016 + 0.01 * wrinkle, coverage),
+            height: mixValues(-0.015, 0.016 + 0.01 * wrinkle, coverage),
         };
     });
 }

@@ -1,7 +1,7 @@
 import {type Nut, createNut} from '../../builders/nut';
 import {blendColors} from '../../geometry/color';
 import {createGrid} from '../../geometry/grid';
-import {TAU, evaluateGaussian, smoothstep, vec3} from '../../geometry/math';
+import {TAU, evaluateGaussian, evaluateSmoothstep, createVector} from '../../geometry/math';
 import {type Mesh, shadeMesh} from '../../geometry/mesh';
 import {getStreakPosition, warpPosition} from '../../geometry/noise';
 import {createPathCurve} from '../../geometry/sweep';
@@ -66,7 +66,7 @@ function createHuskSheet(style: Style): Mesh {
     const {meridian, toothCount, toothDepth} = style.resolveValues(HUSK);
     const curve = createPathCurve(meridian);
     return createGrid({resolution: [720, 110], isPeriodic: true}, (u, v) => {
-        const direction = vec3(Math.cos(u * TAU), Math.sin(u * TAU));
+        const direction = createVector(Math.cos(u * TAU), Math.sin(u * TAU));
         const phase = (u * toothCount + 0.5 * style.sampleNoise(direction, {frequency: 1.7, octaves: 2})) * Math.PI;
         const notch = Math.sin(phase) ** 4;
         const frontGap = 0.27 * evaluateGaussian(1 + direction.y, 0.45);
@@ -96,7 +96,7 @@ function createHusk(style: Style): Mesh[] {
                     palette.green,
                     [palette.pale, 0.5 * v + 0.4 * (rib + patch)],
                     [palette.furrow, -0.5 * rib],
-                    [palette.dry, style.realism * smoothstep(0.6, 1.05, v + 0.25 * patch)],
+                    [palette.dry, style.realism * evaluateSmoothstep(0.6, 1.05, v + 0.25 * patch)],
                 ),
                 roughness: 0.6,
                 height: style.isToy ? HUSK.toyThickness * Math.sqrt(1 - v ** 4) : 0.012 * rib * v,

@@ -1,7 +1,7 @@
 import {type Nut, createNut} from '../../builders/nut';
 import {blendColors} from '../../geometry/color';
 import {createOvalProfile} from '../../geometry/lathe';
-import {evaluateGaussian, smoothstep, vec3} from '../../geometry/math';
+import {evaluateGaussian, evaluateSmoothstep, createVector} from '../../geometry/math';
 import type {Mesh, Shader, Vertex} from '../../geometry/mesh';
 import {getStreakPosition} from '../../geometry/noise';
 import {poseAccessory, poseGroup} from '../../geometry/pose';
@@ -37,7 +37,7 @@ const NET = {
     rowCount: {realistic: 27, toy: 15},
     depth: {realistic: 0.027, toy: 0.032},
 };
-const BEAK_POSITION = vec3(0.25, 0, 1.82);
+const BEAK_POSITION = createVector(0.25, 0, 1.82);
 const FACE_AREA: FaceArea = {radii: [0.6, 0.42], centerZ: 0.92};
 const KERNEL: Nut = {
     profile: [
@@ -86,12 +86,12 @@ function sampleNet(style: Style, {position, u, v}: Vertex): {pit: number; ridge:
     const column =
         u * style.selectValue(NET.columnCount) + 0.38 * style.sampleNoise(position, {frequency: 1.5, octaves: 3});
     const columnIndex = Math.floor(column);
-    const stagger = 0.5 * columnIndex + 0.7 * style.sampleNoise(vec3(columnIndex, v * 3), {frequency: 2.3});
+    const stagger = 0.5 * columnIndex + 0.7 * style.sampleNoise(createVector(columnIndex, v * 3), {frequency: 2.3});
     const row = v * style.selectValue(NET.rowCount) + stagger + 0.2 * style.sampleNoise(position, {frequency: 6});
     const cell = Math.abs(Math.sin(column * Math.PI) * Math.sin(row * Math.PI));
     const strength = 0.85 + 0.35 * style.sampleNoise(position, {frequency: 3.1});
     return {
-        pit: strength * smoothstep(0.05, 0.85, cell),
+        pit: strength * evaluateSmoothstep(0.05, 0.85, cell),
         ridge: evaluateGaussian(Math.sin((column * Math.PI) / 2), 0.4),
     };
 }
@@ -102,7 +102,7 @@ function createShellShader(style: Style): Shader {
     return vertex => {
         const {position, u, v} = vertex;
         const {pit, ridge} = sampleNet(style, vertex);
-        const mask = getReliefWeight(style, position, FACE_AREA) * smoothstep(0.01, 0.09, Math.min(v, 1 - v));
+        const mask = getReliefWeight(style, position, FACE_AREA) * evaluateSmoothstep(0.01, 0.09, Math.min(v, 1 - v));
         const patch = style.sampleNoise(position, {frequency: 1.1, octaves: 4});
         const grain = style.sampleNoise(position, {frequency: 24, octaves: 2});
         const fiber = style.sampleNoise(getStreakPosition(u, v, {axialScale: 1}), {frequency: 17});
@@ -146,8 +146,8 @@ function createCotyledon(style: Style): Mesh[] {
         material: 'satin',
         shadeFace: ({position, depth}) => {
             const patch = style.sampleNoise(position, {frequency: 3, octaves: 4});
-            const groove = evaluateGaussian(position.x + 0.015 * patch, 0.06) * smoothstep(0.05, 0.3, depth);
-            const germ = smoothstep(0.13, 0.05, Math.hypot(1.8 * position.x, position.y + 0.46));
+            const groove = evaluateGaussian(position.x + 0.015 * patch, 0.06) * evaluateSmoothstep(0.05, 0.3, depth);
+            const germ = evaluateSmoothstep(0.13, 0.05, Math.hypot(1.8 * position.x, position.y + 0.46));
             return {
                 color: blendColors(cream, [toasted, 0.15 + 0.2 * patch + 0.4 * groove]),
                 roughness: 0.45,

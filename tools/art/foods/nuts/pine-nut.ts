@@ -2,7 +2,7 @@ import {MathUtils} from 'three';
 import {type Nut, createNut} from '../../builders/nut';
 import {blendColors} from '../../geometry/color';
 import {createEllipsoid, createLathe} from '../../geometry/lathe';
-import {GOLDEN_ANGLE, TAU, createRamp, mix, smoothstep} from '../../geometry/math';
+import {GOLDEN_ANGLE, TAU, createRamp, mixValues, evaluateSmoothstep} from '../../geometry/math';
 import {type Mesh, shadeMesh} from '../../geometry/mesh';
 import {getStreakPosition} from '../../geometry/noise';
 import {poseGroup} from '../../geometry/pose';
@@ -105,16 +105,16 @@ function createScale(style: Style, seed: number): Mesh {
             frequency: 2.6,
             octaves: 3,
         });
-        const shield = smoothstep(0.76, 0.88, position.z);
+        const shield = evaluateSmoothstep(0.76, 0.88, position.z);
         return {
             color: blendColors(
                 palette.shaft,
                 [palette.shield, 0.3 * v + shield * (0.7 + 0.4 * fiber)],
                 [palette.light, 0.4 * fiber + 1.6 * shield * (1 - shield) * style.realism],
-                [palette.boss, smoothstep(1, 1.03, position.z)],
+                [palette.boss, evaluateSmoothstep(1, 1.03, position.z)],
             ),
-            roughness: mix(0.75, 0.4, shield),
-            height: 0.012 * fiber * smoothstep(1, 0.9, v),
+            roughness: mixValues(0.75, 0.4, shield),
+            height: 0.012 * fiber * evaluateSmoothstep(1, 0.9, v),
         };
     });
     return transformMesh(scale, {scale: [width * thicknessRatio, width, 1]});

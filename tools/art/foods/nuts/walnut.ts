@@ -1,7 +1,7 @@
 import type {Vector3} from 'three';
 import {type LobedKernel, createLobedKernel} from '../../builders/lobedKernel';
 import {blendColors} from '../../geometry/color';
-import {TAU, evaluateGaussian, smoothstep, vec3} from '../../geometry/math';
+import {TAU, evaluateGaussian, evaluateSmoothstep, createVector} from '../../geometry/math';
 import type {Mesh, Shader} from '../../geometry/mesh';
 import {sampleNoise, warpPosition} from '../../geometry/noise';
 import {transformMesh} from '../../geometry/transform';
@@ -162,9 +162,10 @@ function createShellShader(style: Style): Shader {
         const seamDistance = Math.cos(u * TAU) * Math.hypot(position.x, position.y) + 0.012 * patch;
         const flange = mask * evaluateGaussian(seamDistance, 0.12);
         const seam = mask * evaluateGaussian(seamDistance, seamWidth);
-        const relief = mask * (1 - flange) * smoothstep(0, 0.12, Math.min(v, 1 - v));
+        const relief = mask * (1 - flange) * evaluateSmoothstep(0, 0.12, Math.min(v, 1 - v));
         const furrow = style.realism * relief * Math.exp(-sampleVeins(2 * u - 1, 2 * v - 1).distance / 0.014);
-        const wrinkle = relief * sampleWrinkle(vec3(Math.abs(position.x), position.y, 0.55 * position.z), frequency);
+        const wrinkle =
+            relief * sampleWrinkle(createVector(Math.abs(position.x), position.y, 0.55 * position.z), frequency);
         const pit = relief * style.sampleSpots(position, {frequency: 6, radius: 0.45 + 0.1 * grain});
         return {
             color: blendColors(

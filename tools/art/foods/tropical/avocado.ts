@@ -1,6 +1,6 @@
 import {blendColors} from '../../geometry/color';
 import {createEllipsoid} from '../../geometry/lathe';
-import {evaluateGaussian, smoothstep, vec3} from '../../geometry/math';
+import {evaluateGaussian, evaluateSmoothstep, createVector} from '../../geometry/math';
 import {type Mesh, shadeMesh} from '../../geometry/mesh';
 import {sampleCells} from '../../geometry/noise';
 import {deformMesh, transformMesh} from '../../geometry/transform';
@@ -59,7 +59,7 @@ function createBody(style: Style): Body {
         material: 'waxy',
         shadeSkin: ({position}) => {
             const pebble =
-                smoothstep(0.75, 0.1, sampleCells(position, pebbles).distance) *
+                evaluateSmoothstep(0.75, 0.1, sampleCells(position, pebbles).distance) *
                 getReliefWeight(style, position, FACE_AREA);
             const patch = style.sampleNoise(position, {frequency: 1.2, octaves: 3});
             const lump = style.sampleNoise(position, {frequency: 6, octaves: 2});
@@ -89,9 +89,12 @@ function createStone(style: Style): Mesh {
     );
     const stone = shadeMesh(ovoid, 'waxy', ({position}) => {
         const patch = style.sampleNoise(position, {frequency: 2, octaves: 6});
-        const veinNoise = style.sampleNoise(position.clone().multiply(vec3(1, 0.35, 1)), {frequency: 6, octaves: 3});
+        const veinNoise = style.sampleNoise(position.clone().multiply(createVector(1, 0.35, 1)), {
+            frequency: 6,
+            octaves: 3,
+        });
         const vein = style.realism * evaluateGaussian(veinNoise, 0.07);
-        const seedCoat = smoothstep(0.42, 0.48, patch);
+        const seedCoat = evaluateSmoothstep(0.42, 0.48, patch);
         return {
             color: blendColors(
                 palette.brown,
@@ -114,7 +117,10 @@ function createFlesh(style: Style): Flesh {
         shadeFace: ({position, depth}) => {
             const {x, y} = position;
             const patch = style.sampleNoise(position, {frequency: 5, octaves: 5});
-            const knifeMark = style.sampleNoise(vec3(0.06 * x, y + 0.6 * x + 0.15 * x * x), {frequency: 7, octaves: 4});
+            const knifeMark = style.sampleNoise(createVector(0.06 * x, y + 0.6 * x + 0.15 * x * x), {
+                frequency: 7,
+                octaves: 4,
+            });
             const smear = style.sampleNoise(position, {frequency: 1.7, octaves: 3});
             const stoneY = y - STONE.centerY;
             const stoneDistance = Math.hypot(
@@ -127,10 +133,10 @@ function createFlesh(style: Style): Flesh {
                     palette.yellow,
                     [
                         palette.lime,
-                        smoothstep(0.36, 0.08, depth + 0.04 * patch + 0.06 * smear + 0.03 * knifeMark) +
+                        evaluateSmoothstep(0.36, 0.08, depth + 0.04 * patch + 0.06 * smear + 0.03 * knifeMark) +
                             0.1 * knifeMark,
                     ],
-                    [palette.green, smoothstep(0.14, 0.01, depth + 0.02 * (patch + smear + knifeMark))],
+                    [palette.green, evaluateSmoothstep(0.14, 0.01, depth + 0.02 * (patch + smear + knifeMark))],
                     [
                         palette.seam,
                         0.7 * style.realism * seam +

@@ -1,6 +1,6 @@
 import {blendColors} from '../../geometry/color';
 import {createEllipsoid} from '../../geometry/lathe';
-import {evaluateGaussian, fract, smoothstep} from '../../geometry/math';
+import {evaluateGaussian, getFractionalPart, evaluateSmoothstep} from '../../geometry/math';
 import {type Mesh, type Shader, shadeMesh} from '../../geometry/mesh';
 import {getStreakPosition, warpPosition} from '../../geometry/noise';
 import {poseGroup} from '../../geometry/pose';
@@ -72,7 +72,7 @@ const HAND_POSE = {rotation: [-18, 6, 0]} as const;
 const FACE = {offset: [0.56, -0.38], size: 0.92, roll: 28, blushColor: 0xff8a5c} as const;
 
 function getRidgeWeight(u: number, width: number): number {
-    return evaluateGaussian(fract(u * RIDGE_COUNT + 0.15) - 0.5, width);
+    return evaluateGaussian(getFractionalPart(u * RIDGE_COUNT + 0.15) - 0.5, width);
 }
 
 function createPeelShader({isToy, realism, resolveValues, sampleNoise, sampleSpots}: Style, seed: number): Shader {
@@ -89,19 +89,23 @@ function createPeelShader({isToy, realism, resolveValues, sampleNoise, sampleSpo
             0.7 * sampleSpots(point, {frequency: 20, radius: 0.36, density: 0.7}) +
             sampleSpots(point, {frequency: 7, radius: 0.27, density: 0.6});
         const endDistance = Math.min(v + 0.004, 1 - v) + 0.008 * (mottle + fiber);
-        const tip = isToy ? smoothstep(0.05, 0.046, endDistance) : smoothstep(0.045, 0.022, endDistance);
+        const tip = isToy
+            ? evaluateSmoothstep(0.05, 0.046, endDistance)
+            : evaluateSmoothstep(0.045, 0.022, endDistance);
         return {
             color: blendColors(
                 palette.yellow,
                 [palette.gold, 0.35 + 0.5 * ripeness + 0.2 * fiber],
                 [
                     palette.green,
-                    0.85 * smoothstep(0.3, 0.06, v + 0.03 * fiber) + 0.6 * realism * smoothstep(0.8, 0.98, v),
+                    0.85 * evaluateSmoothstep(0.3, 0.06, v + 0.03 * fiber) +
+                        0.6 * realism * evaluateSmoothstep(0.8, 0.98, v),
                 ],
-                [palette.bruise, 0.2 * ridge + 0.5 * smoothstep(0.15, 0.9, wear)],
+                [palette.bruise, 0.2 * ridge + 0.5 * evaluateSmoothstep(0.15, 0.9, wear)],
                 [
                     palette.freckle,
-                    smoothstep(0.52, 1, wear + 0.26 * mottle) + freckle * smoothstep(-0.5, 0.6, ripeness),
+                    evaluateSmoothstep(0.52, 1, wear + 0.26 * mottle) +
+                        freckle * evaluateSmoothstep(-0.5, 0.6, ripeness),
                 ],
                 [palette.tip, tip],
             ),

@@ -1,6 +1,6 @@
 import {blendColors} from '../../geometry/color';
 import {createLathe, createOvalProfile} from '../../geometry/lathe';
-import {TAU, smoothstep, vec3} from '../../geometry/math';
+import {TAU, evaluateSmoothstep, createVector} from '../../geometry/math';
 import {type Mesh, shadeMesh} from '../../geometry/mesh';
 import {createPile} from '../../geometry/pile';
 import {deformMesh, transformMesh} from '../../geometry/transform';
@@ -59,17 +59,17 @@ function createPod(style: Style): Mesh {
     const palette = style.resolveValues(POD_PALETTE);
     const surface = createLathe({profile: PROFILE, resolution: [640, 520], asymmetry: 0.05 * realism});
     return shadeMesh(surface, 'waxy', ({position, u, v}) => {
-        const wart = sampleNoise(position.clone().multiply(vec3(1, 1, 0.55)), {frequency: 6, octaves: 2});
+        const wart = sampleNoise(position.clone().multiply(createVector(1, 1, 0.55)), {frequency: 6, octaves: 2});
         const patch = sampleNoise(position, {frequency: 0.9, octaves: 4});
         const grain = sampleNoise(position, {frequency: 17, octaves: 3});
         const wave = Math.cos((u + 0.003 * wart + 0.005 * patch) * TAU * FURROWS.count);
         const furrow = ((1 + wave) / 2) ** 2.5 * getReliefWeight(style, position, FACE_AREA);
-        const scar = smoothstep(0.6, 1.05, 0.45 * wart + 0.5 * grain + 0.45 * patch - furrow);
+        const scar = evaluateSmoothstep(0.6, 1.05, 0.45 * wart + 0.5 * grain + 0.45 * patch - furrow);
         return {
             color: blendColors(
                 palette.orange,
                 [palette.yellow, 0.35 - 0.25 * position.z - 0.45 * patch + 0.15 * (wart + grain)],
-                [palette.red, 0.45 * furrow + 0.3 * patch + 0.5 * smoothstep(0.55, 1, v)],
+                [palette.red, 0.45 * furrow + 0.3 * patch + 0.5 * evaluateSmoothstep(0.55, 1, v)],
                 [palette.scar, 0.8 * scar + 0.7 * sampleSpots(position, {frequency: 14, radius: 0.2, density: 0.6})],
             ),
             roughness: 0.4 + 0.3 * scar,
@@ -81,9 +81,9 @@ function createPod(style: Style): Mesh {
 function createBean(style: Style, seed: number): Mesh {
     const palette = style.resolveValues(BEAN_PALETTE);
     const oval = createLathe({profile: createOvalProfile(BEAN_OVAL), resolution: [140, 120]});
-    const bean = deformMesh(oval, ({x, y, z}) => vec3(x * (1 - 0.45 * z), 0.64 * y, z));
+    const bean = deformMesh(oval, ({x, y, z}) => createVector(x * (1 - 0.45 * z), 0.64 * y, z));
     return shadeMesh(bean, 'matte', ({position}) => {
-        const noisePosition = vec3(position.x + seed, position.y, 0.5 * position.z);
+        const noisePosition = createVector(position.x + seed, position.y, 0.5 * position.z);
         const grain = style.sampleNoise(noisePosition, {frequency: 12, octaves: 4});
         const dent = style.sampleNoise(noisePosition, {frequency: 3.5});
         return {

@@ -1,6 +1,6 @@
 import {blendColors} from '../../geometry/color';
 import {createOvalProfile} from '../../geometry/lathe';
-import {TAU, type Tuple3, clamp, mix, smoothstep, vec3} from '../../geometry/math';
+import {TAU, type Tuple3, clampValue, mixValues, evaluateSmoothstep, createVector} from '../../geometry/math';
 import {type Mesh, mergeMeshes} from '../../geometry/mesh';
 import {createRandom, getStreakPosition, sampleNoise} from '../../geometry/noise';
 import {poseAccessory, poseGroup} from '../../geometry/pose';
@@ -45,7 +45,7 @@ const FACE = {expression: 'wink', offset: [-0.02, -0.08], roll: 3} as const;
 function createBody(style: Style): Body {
     const palette = style.resolveValues(PALETTE);
     const poreCenters = Array.from({length: PORES.count}, (_, index) =>
-        vec3(0, -PORES.ringRadius).applyAxisAngle(vec3(0, 0, 1), (index * TAU) / PORES.count),
+        createVector(0, -PORES.ringRadius).applyAxisAngle(createVector(0, 0, 1), (index * TAU) / PORES.count),
     );
     return {
         profile: createOvalProfile(style.resolveValues(OVAL)),
@@ -57,11 +57,11 @@ function createBody(style: Style): Body {
             const grain = style.sampleNoise(position, {frequency: 16, octaves: 3});
             const poreDistance = Math.min(...poreCenters.map(({x, y}) => Math.hypot(position.x - x, position.y - y)));
             const pore =
-                v > 0.5 ? smoothstep(PORES.radius * 1.15, PORES.radius * 0.8, poreDistance + 0.012 * grain) : 0;
+                v > 0.5 ? evaluateSmoothstep(PORES.radius * 1.15, PORES.radius * 0.8, poreDistance + 0.012 * grain) : 0;
             return {
                 color: blendColors(
                     palette.shell,
-                    [palette.fiber, 0.35 * (streak + grain) + 0.4 * smoothstep(0.8, 0.92, v)],
+                    [palette.fiber, 0.35 * (streak + grain) + 0.4 * evaluateSmoothstep(0.8, 0.92, v)],
                     [palette.darkShell, pore + Math.max(0, -0.5 * streak)],
                 ),
                 roughness: 0.8,
@@ -87,8 +87,8 @@ function createHusk(shell: Mesh, {coverage}: {coverage: number}): Mesh[] {
     const random = createRandom(4);
     const variants = Array.from({length: FIBERS.variantCount}, () => {
         const fiber = createTube({
-            path: createFiberPath(mix(0.25, 0.7, random()), () => 0.04 * (random() - 0.5)),
-            radius: mix(0.0025, 0.0055, random()),
+            path: createFiberPath(mixValues(0.25, 0.7, random()), () => 0.04 * (random() - 0.5)),
+            radius: mixValues(0.0025, 0.0055, random()),
             color: blendColors(PALETTE.darkFiber, [PALETTE.fiber.realistic, 1.2 * random()]),
             resolution: [3, 10],
         });
@@ -104,7 +104,7 @@ function createHusk(shell: Mesh, {coverage}: {coverage: number}): Mesh[] {
     const looseFibers = createHairs(shell, {
         ...LOOSE_FIBERS,
         count: LOOSE_FIBERS.count * coverage,
-        getCoverage: ({v}) => smoothstep(FIBERS.maxLevel, 0.6, v),
+        getCoverage: ({v}) => evaluateSmoothstep(FIBERS.maxLevel, 0.6, v),
     });
     return [{...mergeMeshes(fibers), material: 'hair'}, looseFibers];
 }
@@ -128,7 +128,7 @@ function createToyHusk(style: Style, shell: Mesh): Mesh[] {
         tipRadius: 0.014,
     });
     const tuft = packDirections(TOY_TUFT).map(normal =>
-        createInstance(strand, {position: vec3(0, 0, 0.92), normal, scale: mix(0.75, 1.1, random())}),
+        createInstance(strand, {position: createVector(0, 0, 0.92), normal, scale: mixValues(0.75, 1.1, random())}),
     );
     return [mergeMeshes([...fibers, ...tuft])];
 }
@@ -140,14 +140,14 @@ function createFlesh(style: Style): Flesh {
         shadeFace: ({position, u, v, depth}) => {
             const grain = style.sampleNoise(position, {frequency: 18, octaves: 3});
             const fiber = style.sampleNoise(getStreakPosition(u, v, {axialScale: 0.5}), {frequency: 12, octaves: 2});
-            const bowl = Math.sqrt(clamp(1 - (v / cavityRatio) ** 2));
+            const bowl = Math.sqrt(clampValue(1 - (v / cavityRatio) ** 2));
             const shell = getRindCoverage(depth + 0.008 * grain, shellThickness);
             return {
                 color: blendColors(
                     palette.meat,
                     [palette.cavity, 2 * bowl + 0.5 * fiber],
                     [palette.shell, shell],
-                    [palette.darkShell, style.realism * smoothstep(0.06, 0.045, depth) * (0.7 + 0.5 * grain)],
+                    [palette.darkShell, style.realism * evaluateSmoothstep(0.06, 0.045, depth) * (0.7 + 0.5 * grain)],
                 ),
                 roughness: 0.6 + 0.3 * shell - 0.3 * bowl,
                 height: 0.004 * grain + 0.005 * fiber * (1 - bowl) - cavityDepth * bowl,

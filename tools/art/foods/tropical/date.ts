@@ -1,6 +1,6 @@
 import {blendColors} from '../../geometry/color';
 import {createEllipsoid, createLathe, createOvalProfile} from '../../geometry/lathe';
-import {evaluateGaussian, smoothstep, vec3} from '../../geometry/math';
+import {evaluateGaussian, evaluateSmoothstep, createVector} from '../../geometry/math';
 import {type Mesh, type Shader, shadeMesh} from '../../geometry/mesh';
 import {sampleNoise, warpPosition} from '../../geometry/noise';
 import {poseGroup} from '../../geometry/pose';
@@ -35,32 +35,34 @@ function createWrinkledSkinShader(seed: number): Shader {
             octaves: 2,
             amplitude: 0.055,
         });
-        const stretchedPosition = noisePosition.clone().multiply(vec3(1, 1, 0.22));
+        const stretchedPosition = noisePosition.clone().multiply(createVector(1, 1, 0.22));
         // The absolute value of the noise makes sharp creases between rounded folds.
         const fold = Math.hypot(sampleNoise(stretchedPosition, {frequency: 2.3}), 0.07) ** 0.7;
         const wrinkle = Math.abs(sampleNoise(stretchedPosition, {frequency: 7}));
         const crinkle = Math.abs(
-            sampleNoise(noisePosition.clone().multiply(vec3(0.5, 0.5, 1)), {frequency: 11, octaves: 2}),
+            sampleNoise(noisePosition.clone().multiply(createVector(0.5, 0.5, 1)), {frequency: 11, octaves: 2}),
         );
         const patch = sampleNoise(noisePosition, {frequency: 0.9, octaves: 2});
-        const blister = smoothstep(0.3, 0.9, patch) * smoothstep(0.25, 0, crinkle);
+        const blister = evaluateSmoothstep(0.3, 0.9, patch) * evaluateSmoothstep(0.25, 0, crinkle);
         return {
             color: blendColors(
                 PALETTE.brown,
                 [PALETTE.amber, fold * (0.35 + 0.6 * patch + 0.3 * wrinkle)],
-                [PALETTE.dark, 0.7 * smoothstep(0.45, 0.1, fold) - 0.4 * patch],
+                [PALETTE.dark, 0.7 * evaluateSmoothstep(0.45, 0.1, fold) - 0.4 * patch],
                 [PALETTE.blister, 0.45 * blister],
             ),
             roughness: 0.28 + 0.3 * blister,
-            height: (0.09 * (fold - 0.5) + 0.015 * wrinkle - 0.005 * crinkle + 0.04 * patch) * smoothstep(1, 0.92, v),
+            height:
+                (0.09 * (fold - 0.5) + 0.015 * wrinkle - 0.005 * crinkle + 0.04 * patch) *
+                evaluateSmoothstep(1, 0.92, v),
         };
     };
 }
 
 function createToySkinShader(style: Style): Shader {
     return ({position, v}) => {
-        const fold = sampleNoise(position.clone().multiply(vec3(1, 1, 0.4)), {frequency: 1.9});
-        const weight = getReliefWeight(style, position, FACE_AREA) * smoothstep(0.04, 0.18, Math.min(v, 1 - v));
+        const fold = sampleNoise(position.clone().multiply(createVector(1, 1, 0.4)), {frequency: 1.9});
+        const weight = getReliefWeight(style, position, FACE_AREA) * evaluateSmoothstep(0.04, 0.18, Math.min(v, 1 - v));
         const wrinkle = weight * evaluateGaussian(fold, 0.3);
         return {color: blendColors(TOY_PALETTE.brown, [TOY_PALETTE.wrinkle, wrinkle]), height: -0.055 * wrinkle};
     };
@@ -71,7 +73,7 @@ function createDate(style: Style, seed: number): Mesh[] {
     const fruit = shadeMesh(surface, 'peel', style.isToy ? createToySkinShader(style) : createWrinkledSkinShader(seed));
     const cap = shadeMesh(createEllipsoid(style.resolveValues(CAP)), 'matte', ({position, v}) => {
         const grain = style.sampleNoise(position, {frequency: 9, octaves: 3});
-        const scar = smoothstep(0.85, 0.92, v);
+        const scar = evaluateSmoothstep(0.85, 0.92, v);
         return {
             color: blendColors(PALETTE.cap, [PALETTE.brown, 0.4 * grain + 0.6 * scar]),
             roughness: 0.7,

@@ -1,6 +1,6 @@
 import {blendColors} from '../../geometry/color';
 import {createOvalProfile} from '../../geometry/lathe';
-import {mix, smoothstep, vec3} from '../../geometry/math';
+import {mixValues, evaluateSmoothstep, createVector} from '../../geometry/math';
 import {type Mesh, type Vertex, mergeMeshes, shadeMesh} from '../../geometry/mesh';
 import {getStreakPosition} from '../../geometry/noise';
 import {createInstance, scatterEvenly, scatterPhyllotaxis, scatterRandomly} from '../../geometry/scatter';
@@ -59,14 +59,14 @@ const ARRANGEMENT: Arrangement = {
 function attachBract(style: Style, bract: Mesh, {position, normal, v}: Vertex): Mesh {
     const halfHeight = style.selectValue(OVAL.halfHeight);
     // A flatter normal raises the upper bracts into a tuft.
-    const flatNormal = normal.clone().setZ(normal.z * mix(0.8, 0.08, smoothstep(0.45, 0.8, v)));
-    const direction = vec3(0, 0, 1).projectOnPlane(flatNormal).normalize();
+    const flatNormal = normal.clone().setZ(normal.z * mixValues(0.8, 0.08, evaluateSmoothstep(0.45, 0.8, v)));
+    const direction = createVector(0, 0, 1).projectOnPlane(flatNormal).normalize();
     return deformMesh(createInstance(bract, {position, normal: flatNormal}), point => {
         const baseDistance = point.clone().sub(position).dot(direction);
         const ovalPoint = point
             .clone()
             .multiplyScalar(FILLET.ovalScale / Math.hypot(point.x, point.y, point.z / halfHeight));
-        return point.lerp(ovalPoint, smoothstep(FILLET.length, 0, baseDistance));
+        return point.lerp(ovalPoint, evaluateSmoothstep(FILLET.length, 0, baseDistance));
     });
 }
 
@@ -76,8 +76,8 @@ function createBracts(style: Style, sites: Vertex[]): Mesh {
     const getJitter = style.createJitter(8);
     const bracts = sites.map(site => {
         const bract = createBract({
-            length: mix(bottomLength, topLength, smoothstep(0, 0.7, site.v)) * (1 + 0.15 * getJitter()),
-            width: width * mix(0.5, 1, Math.sin(site.v * Math.PI)),
+            length: mixValues(bottomLength, topLength, evaluateSmoothstep(0, 0.7, site.v)) * (1 + 0.15 * getJitter()),
+            width: width * mixValues(0.5, 1, Math.sin(site.v * Math.PI)),
             thickness,
             tipExponent,
             lift: 0.04,
@@ -86,7 +86,9 @@ function createBracts(style: Style, sites: Vertex[]): Mesh {
         });
         const twist = 1.1 * getJitter();
         const sway = 0.16 * getJitter();
-        const twistedBract = deformMesh(bract, ({x, y, z}) => vec3(x + sway * y ** 3, y, z + twist * x * y * y));
+        const twistedBract = deformMesh(bract, ({x, y, z}) =>
+            createVector(x + sway * y ** 3, y, z + twist * x * y * y),
+        );
         return attachBract(style, twistedBract, site);
     });
     return shadeMesh(mergeMeshes(bracts), 'waxy', ({position, u, v}) => {
@@ -95,9 +97,9 @@ function createBracts(style: Style, sites: Vertex[]): Mesh {
         return {
             color: blendColors(
                 palette.pink,
-                [palette.yellow, smoothstep(0.28, 0.5, level)],
-                [palette.green, smoothstep(0.42, 0.62, level)],
-                [palette.dry, style.realism * smoothstep(0.68, 0.88, level)],
+                [palette.yellow, evaluateSmoothstep(0.28, 0.5, level)],
+                [palette.green, evaluateSmoothstep(0.42, 0.62, level)],
+                [palette.dry, style.realism * evaluateSmoothstep(0.68, 0.88, level)],
             ),
             roughness: 0.36,
             height: (0.009 * streak + 0.012 * style.sampleNoise(position, {frequency: 5})) * (1 - v),
@@ -125,7 +127,7 @@ function createFlesh(style: Style): Flesh {
             const rindDepth =
                 depth +
                 0.024 * style.sampleNoise(position, {frequency: 1.6, octaves: 3}) -
-                0.1 * style.realism * smoothstep(0.7, 1.2, position.y);
+                0.1 * style.realism * evaluateSmoothstep(0.7, 1.2, position.y);
             const lump = style.sampleNoise(position, {frequency: 3.4, octaves: 2});
             const submergedSeed = style.sampleSpots(position, {frequency: 15, radius: 0.45});
             return {
@@ -134,7 +136,7 @@ function createFlesh(style: Style): Flesh {
                     [palette.seedShadow, 0.4 * submergedSeed + 0.12 * (grain + lump)],
                     [
                         palette.rind,
-                        0.4 * smoothstep(0.17, 0.1, rindDepth) +
+                        0.4 * evaluateSmoothstep(0.17, 0.1, rindDepth) +
                             getRindCoverage(rindDepth + 0.008 * grain, rindThickness),
                     ],
                 ),

@@ -1,7 +1,7 @@
 import type {Vector3} from 'three';
 import {blendColors} from '../../geometry/color';
 import {createEllipsoid, createLathe, createOvalProfile} from '../../geometry/lathe';
-import {TAU, type Tuple3, evaluateGaussian, smoothstep, vec3} from '../../geometry/math';
+import {TAU, type Tuple3, evaluateGaussian, evaluateSmoothstep, createVector} from '../../geometry/math';
 import {type Mesh, shadeMesh} from '../../geometry/mesh';
 import {getStreakPosition} from '../../geometry/noise';
 import {scatterEvenly} from '../../geometry/scatter';
@@ -77,7 +77,8 @@ function createBody(style: Style): Body {
             const grain = style.sampleNoise(position, {frequency: 34, octaves: 2});
             // A spike on a pole would split along the cut.
             const toyWeight =
-                Math.round(getReliefWeight(style, center, FACE_AREA)) * smoothstep(0.01, 0.09, Math.min(v, 1 - v));
+                Math.round(getReliefWeight(style, center, FACE_AREA)) *
+                evaluateSmoothstep(0.01, 0.09, Math.min(v, 1 - v));
             const spike = style.isToy
                 ? evaluateGaussian(offset.length(), TOY_SPIKE_RADIUS) * toyWeight
                 : elevation ** 1.3 * (0.7 + 0.6 * id + 0.25 * patch);
@@ -87,7 +88,8 @@ function createBody(style: Style): Body {
                     [palette.ochre, 1.1 * spike + 0.5 * patch + 0.2 * grain],
                     [
                         palette.tip,
-                        style.realism * (smoothstep(0.45, 0.95, elevation) + 0.4 * smoothstep(0.06, 0, elevation)),
+                        style.realism *
+                            (evaluateSmoothstep(0.45, 0.95, elevation) + 0.4 * evaluateSmoothstep(0.06, 0, elevation)),
                     ],
                 ),
                 roughness: 0.55,
@@ -115,7 +117,7 @@ function createPulp(style: Style, chamber: Chamber): Mesh {
     return shadeMesh(crescent, 'peel', ({position}) => {
         const {x, y, z} = position;
         const lump = style.sampleNoise(position, {frequency: 1.9, octaves: 2});
-        const wrinkle = style.sampleNoise(vec3(x + 0.06 * lump, 0.22 * y, z), {frequency: 11, octaves: 3});
+        const wrinkle = style.sampleNoise(createVector(x + 0.06 * lump, 0.22 * y, z), {frequency: 11, octaves: 3});
         const creaseY = y + 0.5 * (x - getChamberX(chamber, y)) + 0.04 * lump;
         const crease = Math.exp(-Math.abs(creaseY - chamber.creaseY) / 0.06);
         return {
@@ -133,10 +135,13 @@ function createFlesh(style: Style): Flesh {
         createDetails: () => CHAMBERS.map(chamber => createPulp(style, chamber)),
         shadeFace: ({position, u, v, depth}) => {
             const fiber = style.sampleNoise(getStreakPosition(u, v, {axialScale: 0.6}), {frequency: 9, octaves: 3});
-            const coreFiber = style.sampleNoise(vec3(position.x, 0.15 * position.y), {frequency: 20, octaves: 2});
+            const coreFiber = style.sampleNoise(createVector(position.x, 0.15 * position.y), {
+                frequency: 20,
+                octaves: 2,
+            });
             const stain = style.sampleNoise(position, {frequency: 2.2, octaves: 4});
             const core = evaluateGaussian(position.x, 0.07);
-            const cavity = smoothstep(
+            const cavity = evaluateSmoothstep(
                 1.14,
                 0.9,
                 Math.min(...CHAMBERS.map(chamber => getChamberDistance(chamber, position))),
@@ -144,7 +149,7 @@ function createFlesh(style: Style): Flesh {
             return {
                 color: blendColors(
                     palette.pith,
-                    [palette.pithShadow, 0.3 * fiber + style.realism * smoothstep(0.16, 0.02, depth)],
+                    [palette.pithShadow, 0.3 * fiber + style.realism * evaluateSmoothstep(0.16, 0.02, depth)],
                     [palette.pithShadow, 0.4 * stain + core * (0.4 + 0.6 * coreFiber)],
                     [palette.green, getRindCoverage(depth + 0.02 * fiber, 0.04)],
                 ),

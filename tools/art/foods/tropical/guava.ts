@@ -1,5 +1,5 @@
 import {blendColors} from '../../geometry/color';
-import {TAU, smoothstep} from '../../geometry/math';
+import {TAU, evaluateSmoothstep} from '../../geometry/math';
 import type {Mesh} from '../../geometry/mesh';
 import {scatterEvenly} from '../../geometry/scatter';
 import {transformMesh} from '../../geometry/transform';
@@ -62,7 +62,7 @@ const ARRANGEMENT: Arrangement = {
 /** Returns the coverage of the seed chambers, which form a five-lobed ring. */
 function getLoculeCoverage({u, v}: {u: number; v: number}): number {
     const outerRadius = 0.58 + 0.06 * Math.cos(u * TAU * SECTION.loculeCount);
-    return smoothstep(outerRadius + 0.1, outerRadius - 0.08, v) * smoothstep(0.12, 0.36, v);
+    return evaluateSmoothstep(outerRadius + 0.1, outerRadius - 0.08, v) * evaluateSmoothstep(0.12, 0.36, v);
 }
 
 function createFlesh(style: Style): Flesh {
@@ -88,7 +88,7 @@ function createFlesh(style: Style): Flesh {
                 color: blendColors(
                     palette.pink,
                     [palette.pulp, locule * (0.8 + 0.4 * patch) + 0.25 * patch - 0.3 * grain],
-                    [palette.pith, smoothstep(0.19, 0.05, vertex.depth + 0.015 * patch) + 0.24 * grain],
+                    [palette.pith, evaluateSmoothstep(0.19, 0.05, vertex.depth + 0.015 * patch) + 0.24 * grain],
                     [palette.skin, getRindCoverage(vertex.depth, skinThickness)],
                 ),
                 roughness: 0.42 - 0.26 * locule,
@@ -103,7 +103,7 @@ export default function buildGuava(style: Style): Mesh[] {
         profile: PROFILE,
         resolution: [540, 300],
         asymmetry: 0.05 * style.realism,
-        getSectionScale: (u, v) => 1 + 0.03 * smoothstep(0.4, 0.9, v) * Math.cos(7 * u * TAU),
+        getSectionScale: (u, v) => 1 + 0.03 * evaluateSmoothstep(0.4, 0.9, v) * Math.cos(7 * u * TAU),
         material: 'waxy',
         shadeSkin: createMottledSkinShader(style, SKIN),
     };

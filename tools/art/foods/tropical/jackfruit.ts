@@ -1,6 +1,6 @@
 import {blendColors} from '../../geometry/color';
 import {createLathe} from '../../geometry/lathe';
-import {evaluateGaussian, smoothstep, vec3} from '../../geometry/math';
+import {evaluateGaussian, evaluateSmoothstep, createVector} from '../../geometry/math';
 import {type Mesh, shadeMesh} from '../../geometry/mesh';
 import {getStreakPosition} from '../../geometry/noise';
 import {poseAccessory} from '../../geometry/pose';
@@ -102,7 +102,7 @@ function createBody(style: Style): Body {
     const getJitter = style.createJitter(1);
     const sites = scatterPhyllotaxis(createLathe(shape), bumps).map(site => ({
         ...site,
-        position: vec3(getJitter(), getJitter(), getJitter())
+        position: createVector(getJitter(), getJitter(), getJitter())
             .projectOnPlane(site.normal)
             .multiplyScalar(0.024)
             .add(site.position),
@@ -114,13 +114,16 @@ function createBody(style: Style): Body {
         shadeSkin: ({position}) => {
             const {elevation, offset, id} = sampleBump(position);
             const patch = sampleNoise(position, {frequency: 1, octaves: 3});
-            const stain = smoothstep(0.2, 1, sampleNoise(position, {frequency: 1.7, octaves: 4}));
+            const stain = evaluateSmoothstep(0.2, 1, sampleNoise(position, {frequency: 1.7, octaves: 4}));
             const tip = evaluateGaussian(offset.length(), bumps.radius) * getReliefWeight(style, position, FACE_AREA);
             return {
                 color: blendColors(
                     palette.green,
                     [palette.yellow, 0.7 * tip + 0.55 * patch + 0.25 * realism * id],
-                    [palette.brown, realism * (0.4 * smoothstep(0.16, 0, elevation) + 0.7 * tip ** 5) + 0.36 * stain],
+                    [
+                        palette.brown,
+                        realism * (0.4 * evaluateSmoothstep(0.16, 0, elevation) + 0.7 * tip ** 5) + 0.36 * stain,
+                    ],
                 ),
                 roughness: 0.55,
                 height: 0.036 * tip + 0.015 * realism * elevation + 0.02 * patch,
@@ -134,7 +137,7 @@ function getBulbDistance(style: Style, {position, u, v}: FaceVertex): number {
     const count = style.selectValue(BULB_RING.count);
     const waver = style.sampleNoise(position, {frequency: 2.4, octaves: 2});
     const {index, offset} = sampleSectors(u, v, {count, irregularity: style.selectValue(BULB_RING.irregularity)});
-    const variation = style.sampleNoise(vec3(index), {frequency: 3});
+    const variation = style.sampleNoise(createVector(index), {frequency: 3});
     const radialOffset = (v - BULB_RING.level + 0.04 * variation) / BULB_RING.halfLength;
     return Math.hypot(1.9 * offset + 0.16 * waver, radialOffset, 0.65 * variation);
 }
@@ -149,10 +152,10 @@ function createFlesh(style: Style): Flesh {
                 frequency: 13,
                 octaves: 2,
             });
-            const fiberWeight = smoothstep(0.18, 0.3, v) * smoothstep(0.08, 0.16, depth);
+            const fiberWeight = evaluateSmoothstep(0.18, 0.3, v) * evaluateSmoothstep(0.08, 0.16, depth);
             const distance = getBulbDistance(style, vertex);
-            const bulb = smoothstep(1, 0.86, distance);
-            const seed = smoothstep(0.44, 0.34, distance);
+            const bulb = evaluateSmoothstep(1, 0.86, distance);
+            const seed = evaluateSmoothstep(0.44, 0.34, distance);
             const gap = style.realism * evaluateGaussian(distance - 0.47, 0.07);
             return {
                 color: blendColors(
@@ -179,7 +182,7 @@ function createBulb(style: Style): Mesh {
         const fiber = style.sampleNoise(streakPosition, {frequency: 8, octaves: 2});
         // The bulb is slit on the side that faces the camera, where its seed shows.
         const slitDistance = Math.hypot((u - 0.75 + 0.012 * fold) / 0.07, (v - 0.48) / 0.2);
-        const seed = smoothstep(1, 0.85, slitDistance);
+        const seed = evaluateSmoothstep(1, 0.85, slitDistance);
         const dent = style.sampleNoise(position, {frequency: 1.6, octaves: 2});
         return {
             color: blendColors(

@@ -1,6 +1,6 @@
 import {blendColors} from '../../geometry/color';
 import {createLathe, createOvalProfile} from '../../geometry/lathe';
-import {evaluateGaussian, smoothstep} from '../../geometry/math';
+import {evaluateGaussian, evaluateSmoothstep} from '../../geometry/math';
 import {type Mesh, type Vertex, mergeMeshes, shadeMesh} from '../../geometry/mesh';
 import {createInstance, scatterEvenly} from '../../geometry/scatter';
 import {sampleSectors} from '../../geometry/sectors';
@@ -76,7 +76,7 @@ function createBody(style: Style, profile: Body['profile'], hornSites: Vertex[])
             const {distance} = sampleHorn(position);
             const grain = style.sampleNoise(position, {frequency: 11, octaves: 2});
             const patch = style.sampleNoise(position, {frequency: 1.4, octaves: 3});
-            const marbling = style.realism * smoothstep(0.2, 0.9, 0.6 * Math.sin(distance * 48) + grain);
+            const marbling = style.realism * evaluateSmoothstep(0.2, 0.9, 0.6 * Math.sin(distance * 48) + grain);
             const speck = style.sampleSpots(position, {frequency: 20, radius: 0.36});
             const pore = style.sampleNoise(position, {frequency: 34});
             const blemish = style.sampleSpots(position.clone().addScalar(0.02 * grain), {
@@ -104,7 +104,11 @@ function createHorns(style: Style, sites: Vertex[]): Mesh {
         createLathe({profile: style.selectValue(HORN_PROFILE), resolution: [32, 32]}),
         'satin',
         ({v}) => ({
-            color: blendColors(palette.orange, [palette.yellow, 0.15 + v], [palette.hornTip, smoothstep(0.62, 0.9, v)]),
+            color: blendColors(
+                palette.orange,
+                [palette.yellow, 0.15 + v],
+                [palette.hornTip, evaluateSmoothstep(0.62, 0.9, v)],
+            ),
             roughness: 0.52,
         }),
     );
@@ -126,8 +130,10 @@ function getJellyCoverage(style: Style, {position, u, v}: Vertex): number {
     const waver = style.sampleNoise(position, {frequency: 2, octaves: 2});
     const {edgeDistance} = sampleSectors(u + 0.08 + 0.02 * waver, v, {count: SECTION.loculeCount});
     // On a realistic face, jelly covers the septa near the center.
-    const septumInset = 0.07 * style.realism * smoothstep(0.75, 0.3, v);
-    return smoothstep(0.86, 0.76, v + 0.05 * waver) * smoothstep(0.01, 0.06, edgeDistance + septumInset);
+    const septumInset = 0.07 * style.realism * evaluateSmoothstep(0.75, 0.3, v);
+    return (
+        evaluateSmoothstep(0.86, 0.76, v + 0.05 * waver) * evaluateSmoothstep(0.01, 0.06, edgeDistance + septumInset)
+    );
 }
 
 function createFlesh(style: Style): Flesh {
@@ -153,7 +159,7 @@ function createFlesh(style: Style): Flesh {
                     palette.pith,
                     [palette.jelly, jelly + 0.15 * grain],
                     [palette.darkJelly, 0.7 * jelly * ripple],
-                    [palette.yellow, smoothstep(0.13, 0.04, vertex.depth)],
+                    [palette.yellow, evaluateSmoothstep(0.13, 0.04, vertex.depth)],
                     [palette.orange, getRindCoverage(vertex.depth, skinThickness)],
                 ),
                 roughness: 0.1,

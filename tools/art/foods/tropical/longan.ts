@@ -1,6 +1,6 @@
 import {type SoapberryInterior, createPeeledSoapberry} from '../../builders/soapberry';
 import {createEllipsoid, createOvalProfile} from '../../geometry/lathe';
-import {type Tuple3, vec3} from '../../geometry/math';
+import {type Tuple3, createVector} from '../../geometry/math';
 import {type Mesh, shadeMesh} from '../../geometry/mesh';
 import {createInstance} from '../../geometry/scatter';
 import {createPathCurve} from '../../geometry/sweep';
@@ -66,14 +66,14 @@ const ARRANGEMENT: Arrangement = {
 function createCluster(style: Style, fruit: Mesh): Mesh[] {
     const branchCurve = createPathCurve(BRANCH.path);
     const fruits = FRUIT_SITES.flatMap(({center, scale, branchLevel}) => {
-        const position = vec3(...center);
+        const position = createVector(...center);
         const joint = branchCurve.getPoint(branchLevel);
         const normal = joint.clone().sub(position).normalize();
         const shoulder = position.clone().addScaledVector(normal, 0.86 * scale);
         const elbow = joint
             .clone()
             .lerp(shoulder, 0.5)
-            .add(vec3(0, 0, 0.07));
+            .add(createVector(0, 0, 0.07));
         const path = [joint, elbow, shoulder].map(point => point.toArray());
         return [
             createInstance(fruit, {position, normal, scale}),

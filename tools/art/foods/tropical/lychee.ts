@@ -1,7 +1,7 @@
 import {type SoapberryInterior, createPeeledSoapberry} from '../../builders/soapberry';
 import {blendColors} from '../../geometry/color';
 import {createLathe} from '../../geometry/lathe';
-import {evaluateGaussian, smoothstep} from '../../geometry/math';
+import {evaluateGaussian, evaluateSmoothstep} from '../../geometry/math';
 import type {Mesh} from '../../geometry/mesh';
 import {poseGroup} from '../../geometry/pose';
 import {scatterEvenly} from '../../geometry/scatter';
@@ -72,8 +72,8 @@ function createBody(style: Style): Body {
                 color: blendColors(
                     palette.red,
                     [palette.pink, style.isToy ? tip : 0.5 * id + 0.5 * patch + 0.2 * grain],
-                    [palette.groove, realism * smoothstep(0.35, 0, elevation) * (0.25 + 0.8 * patch)],
-                    [palette.tip, realism * (0.7 * tip + 0.4 * smoothstep(0.07, 0, elevation))],
+                    [palette.groove, realism * evaluateSmoothstep(0.35, 0, elevation) * (0.25 + 0.8 * patch)],
+                    [palette.tip, realism * (0.7 * tip + 0.4 * evaluateSmoothstep(0.07, 0, elevation))],
                 ),
                 roughness: 0.5,
                 height:

@@ -1,7 +1,7 @@
 import type {Vector3} from 'three';
 import {blendColors} from '../../geometry/color';
 import {createEllipsoid, createLathe, createOvalProfile} from '../../geometry/lathe';
-import {evaluateGaussian, smoothstep, vec3} from '../../geometry/math';
+import {evaluateGaussian, evaluateSmoothstep, createVector} from '../../geometry/math';
 import {type Mesh, mergeMeshes, shadeMesh} from '../../geometry/mesh';
 import {warpPosition} from '../../geometry/noise';
 import {deformMesh, transformMesh} from '../../geometry/transform';
@@ -22,7 +22,7 @@ const PALETTE = {
     darkFlesh: 0xee8a00,
 };
 const OVAL = {radius: {realistic: 1.02, toy: 1.04}, halfHeight: {realistic: 1.36, toy: 1.26}, exponent: 2.1};
-const BEAK_CENTER = vec3(-0.3, 0, -1.3);
+const BEAK_CENTER = createVector(-0.3, 0, -1.3);
 const STEM = {
     path: [
         [-0.25, 0, 1.15],
@@ -65,7 +65,11 @@ const ARRANGEMENT: Arrangement = {
 function bendFruit(point: Vector3): Vector3 {
     const beak = evaluateGaussian(point.distanceTo(BEAK_CENTER), 0.5);
     const fullness = 1 + 0.1 * point.z;
-    return vec3(point.x * fullness - 0.1 * point.z ** 2 - 0.14 * beak, point.y * 0.84 * fullness, point.z - 0.1 * beak);
+    return createVector(
+        point.x * fullness - 0.1 * point.z ** 2 - 0.14 * beak,
+        point.y * 0.84 * fullness,
+        point.z - 0.1 * beak,
+    );
 }
 
 function createFruit({realism, resolveValues, sampleNoise, sampleSpots}: Style): Mesh {
@@ -79,9 +83,9 @@ function createFruit({realism, resolveValues, sampleNoise, sampleSpots}: Style):
         return {
             color: blendColors(
                 palette.gold,
-                [palette.green, 0.85 * smoothstep(0.3, 0.02, blush)],
-                [palette.orange, smoothstep(0.3, 0.65, blush)],
-                [palette.red, smoothstep(0.5, 0.95, blush)],
+                [palette.green, 0.85 * evaluateSmoothstep(0.3, 0.02, blush)],
+                [palette.orange, evaluateSmoothstep(0.3, 0.65, blush)],
+                [palette.red, evaluateSmoothstep(0.5, 0.95, blush)],
                 [palette.lenticel, 0.65 * lenticel],
                 [palette.blemish, 0.7 * sampleSpots(position, {frequency: 6, radius: 0.11, density: 0.4})],
             ),
@@ -94,12 +98,15 @@ function createFruit({realism, resolveValues, sampleNoise, sampleSpots}: Style):
 /** Returns the normal of the inverted skin at a point of the flat cheek. */
 function getDomeNormal({x, y}: Vector3): Vector3 {
     const angle = Math.hypot(x, y) / CHEEK.domeRadius;
-    return vec3(x, y).setLength(Math.sin(angle)).setZ(Math.cos(angle));
+    return createVector(x, y).setLength(Math.sin(angle)).setZ(Math.cos(angle));
 }
 
 /** Maps a point of the square [-1, 1] x [-1, 1] to the rounded outline of the flat cheek. */
 function getCheekPoint(x: number, y: number): Vector3 {
-    return vec3(CHEEK.halfLength * x * Math.sqrt(1 - 0.42 * y * y), CHEEK.halfWidth * y * Math.sqrt(1 - 0.42 * x * x));
+    return createVector(
+        CHEEK.halfLength * x * Math.sqrt(1 - 0.42 * y * y),
+        CHEEK.halfWidth * y * Math.sqrt(1 - 0.42 * x * x),
+    );
 }
 
 function createCubes(style: Style): Mesh {
@@ -129,7 +136,10 @@ function createCubes(style: Style): Mesh {
 function createCheek(style: Style): Mesh[] {
     const palette = style.resolveValues(PALETTE);
     const flesh = shadeMesh(createCubes(style), 'polished', ({position}) => {
-        const fiber = style.sampleNoise(position.clone().multiply(vec3(0.2, 1, 0.5)), {frequency: 20, octaves: 2});
+        const fiber = style.sampleNoise(position.clone().multiply(createVector(0.2, 1, 0.5)), {
+            frequency: 20,
+            octaves: 2,
+        });
         const patch = style.sampleNoise(position, {frequency: 3.5, octaves: 2});
         return {
             color: blendColors(
@@ -147,7 +157,7 @@ function createCheek(style: Style): Mesh[] {
     });
     const dome = deformMesh(flatSkin, point => getDomeNormal(point).multiplyScalar(CHEEK.domeRadius + point.z));
     const skin = shadeMesh(dome, 'waxy', ({v}) => ({
-        color: blendColors(palette.red, [palette.flesh, smoothstep(0.48, 0.58, v)]),
+        color: blendColors(palette.red, [palette.flesh, evaluateSmoothstep(0.48, 0.58, v)]),
     }));
     return [flesh, skin];
 }

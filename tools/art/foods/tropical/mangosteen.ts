@@ -1,6 +1,6 @@
 import {blendColors} from '../../geometry/color';
 import {createEllipsoid, createLathe, createOvalProfile} from '../../geometry/lathe';
-import {evaluateGaussian, smoothstep} from '../../geometry/math';
+import {evaluateGaussian, evaluateSmoothstep} from '../../geometry/math';
 import {type Mesh, mergeMeshes, shadeMesh} from '../../geometry/mesh';
 import {getStreakPosition} from '../../geometry/noise';
 import {sampleSectors} from '../../geometry/sectors';
@@ -103,11 +103,11 @@ function createRind(style: Style): Flesh {
             return {
                 color: blendColors(
                     palette.rind,
-                    [palette.lightRind, smoothstep(0.06, 0.32, depth) + 0.35 * grain],
+                    [palette.lightRind, evaluateSmoothstep(0.06, 0.32, depth) + 0.35 * grain],
                     [palette.skin, getRindCoverage(depth + 0.006 * grain, 0.03)],
                 ),
                 roughness: 0.55,
-                height: 0.005 * grain - 0.1 * smoothstep(0.25, 0.32, depth),
+                height: 0.005 * grain - 0.1 * evaluateSmoothstep(0.25, 0.32, depth),
             };
         },
     };

@@ -1,5 +1,5 @@
 import {blendColors} from '../../geometry/color';
-import {TAU, clamp, smoothstep} from '../../geometry/math';
+import {TAU, clampValue, evaluateSmoothstep} from '../../geometry/math';
 import type {Mesh, Vertex} from '../../geometry/mesh';
 import {getStreakPosition} from '../../geometry/noise';
 import {scatterEvenly} from '../../geometry/scatter';
@@ -81,12 +81,12 @@ function createFlesh(style: Style): Flesh {
             return {
                 color: blendColors(
                     palette.orange,
-                    [palette.red, 0.8 * smoothstep(1.7, 0.9, cavityRadius) + 0.15 * grain],
-                    [palette.yellow, smoothstep(0.13, 0.02, depth) + 0.2 * fiber],
+                    [palette.red, 0.8 * evaluateSmoothstep(1.7, 0.9, cavityRadius) + 0.15 * grain],
+                    [palette.yellow, evaluateSmoothstep(0.13, 0.02, depth) + 0.2 * fiber],
                     [palette.skin, getRindCoverage(depth, skinThickness)],
                 ),
                 roughness: 0.3,
-                height: 0.002 * grain + 0.001 * fiber - cavityDepth * Math.sqrt(clamp(1 - cavityRadius ** 4)),
+                height: 0.002 * grain + 0.001 * fiber - cavityDepth * Math.sqrt(clampValue(1 - cavityRadius ** 4)),
             };
         },
     };

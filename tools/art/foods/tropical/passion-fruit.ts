@@ -1,6 +1,6 @@
 import {blendColors} from '../../geometry/color';
 import {createOvalProfile} from '../../geometry/lathe';
-import {smoothstep} from '../../geometry/math';
+import {evaluateSmoothstep} from '../../geometry/math';
 import type {Mesh} from '../../geometry/mesh';
 import {scatterEvenly} from '../../geometry/scatter';
 import {transformMesh} from '../../geometry/transform';
@@ -77,14 +77,14 @@ function createFlesh(style: Style): Flesh {
         createDetails: face => createPulp(style, face),
         shadeFace: ({position, v, depth}) => {
             const grain = style.sampleNoise(position, {frequency: 12, octaves: 3});
-            const pulp = smoothstep(pulpRatio + 0.015, pulpRatio - 0.015, v + 0.02 * grain);
-            const stain = style.realism * smoothstep(0.19, 0.04, depth + 0.02 * grain);
+            const pulp = evaluateSmoothstep(pulpRatio + 0.015, pulpRatio - 0.015, v + 0.02 * grain);
+            const stain = style.realism * evaluateSmoothstep(0.19, 0.04, depth + 0.02 * grain);
             return {
                 color: blendColors(
                     palette.pith,
                     [palette.pulp, pulp],
                     [palette.rind, stain + getRindCoverage(depth, rindThickness)],
-                    [palette.skin, style.realism * smoothstep(0.05, 0.01, depth)],
+                    [palette.skin, style.realism * evaluateSmoothstep(0.05, 0.01, depth)],
                 ),
                 roughness: 0.65 - 0.55 * pulp,
                 height: 0.005 * grain - 0.05 * pulp,

@@ -1,6 +1,6 @@
 import {blendColors} from '../../geometry/color';
 import {createLathe, createOvalProfile} from '../../geometry/lathe';
-import {GOLDEN_ANGLE, evaluateGaussian, mix, smoothstep, vec3} from '../../geometry/math';
+import {GOLDEN_ANGLE, evaluateGaussian, mixValues, evaluateSmoothstep, createVector} from '../../geometry/math';
 import {type Mesh, type Vertex, mergeMeshes, shadeMesh} from '../../geometry/mesh';
 import {getStreakPosition} from '../../geometry/noise';
 import {poseGroup} from '../../geometry/pose';
@@ -60,17 +60,17 @@ function shadeEyes({sampleNoise, sampleSpots}: Style, surface: Mesh, eyes: Verte
         );
         // The dry bract covers the part of the eye that is below an inverted V.
         const bractDistance = offset.y + 0.5 * Math.abs(offset.x) + 0.008 * grain;
-        const bract = smoothstep(0.005, -0.005, bractDistance) * smoothstep(0, 0.02, edge);
+        const bract = evaluateSmoothstep(0.005, -0.005, bractDistance) * evaluateSmoothstep(0, 0.02, edge);
         const greenness = 0.4 + 0.2 * position.z + 0.3 * patch + 0.5 * (id - 0.5) + 0.25 * wrinkle;
         return {
             color: blendColors(
                 RIND_PALETTE.gold,
-                [RIND_PALETTE.orange, smoothstep(0.15, 0.03, offset.length()) + 0.3 * grain + 0.35 * bract],
+                [RIND_PALETTE.orange, evaluateSmoothstep(0.15, 0.03, offset.length()) + 0.3 * grain + 0.35 * bract],
                 [RIND_PALETTE.green, 1.3 * greenness * evaluateGaussian(edge - 0.045, 0.05)],
-                [RIND_PALETTE.bract, 0.85 * bract * smoothstep(-0.05, -0.005, bractDistance)],
+                [RIND_PALETTE.bract, 0.85 * bract * evaluateSmoothstep(-0.05, -0.005, bractDistance)],
                 [RIND_PALETTE.groove, 0.8 * evaluateGaussian(bractDistance - 0.012, 0.012)],
                 [RIND_PALETTE.rust, 0.7 * sampleSpots(position, {frequency: 30, radius: 0.35}) - 0.4 * grain],
-                [RIND_PALETTE.groove, 0.9 * smoothstep(0.013, 0.002, edge)],
+                [RIND_PALETTE.groove, 0.9 * evaluateSmoothstep(0.013, 0.002, edge)],
             ),
             roughness: 0.38 + 0.3 * bract,
             height: 0.06 * (1 - Math.exp(-edgeDistance * 17)) + 0.014 * bract + 0.0025 * (grain + wrinkle) - 0.05,
@@ -82,7 +82,10 @@ function createRealisticRind(style: Style, surface: Mesh): Mesh[] {
     const getJitter = style.createJitter(3);
     const eyes = scatterPhyllotaxis(surface, {count: EYE_COUNT}).map(eye => ({
         ...eye,
-        position: eye.position.addScaledVector(vec3(getJitter(), getJitter(), getJitter()).cross(eye.normal), 0.02),
+        position: eye.position.addScaledVector(
+            createVector(getJitter(), getJitter(), getJitter()).cross(eye.normal),
+            0.02,
+        ),
     }));
     const bracts = eyes.map(eye => {
         const bract = createBract({...EYE_BRACT, curl: EYE_BRACT.curl + 0.8 * getJitter(), resolution: [12, 14]});
@@ -104,8 +107,8 @@ function createToyRind(style: Style, surface: Mesh): Mesh {
             Math.abs(Math.sin(Math.PI * (u * TOY_LATTICE.columnCount + direction * v * TOY_LATTICE.rowCount))),
         );
         const weight = getReliefWeight(style, position, FACE_AREA);
-        const groove = weight * (1 - smoothstep(0, 0.5, rising) * smoothstep(0, 0.5, falling));
-        const stud = weight * smoothstep(0.9, 0.97, rising * falling);
+        const groove = weight * (1 - evaluateSmoothstep(0, 0.5, rising) * evaluateSmoothstep(0, 0.5, falling));
+        const stud = weight * evaluateSmoothstep(0.9, 0.97, rising * falling);
         return {
             color: blendColors(TOY_PALETTE.gold, [TOY_PALETTE.groove, groove ** 2 + stud]),
             height: 0.015 * stud - 0.04 * groove,
@@ -118,13 +121,13 @@ function shadeLeaf(style: Style, leaf: Mesh): Mesh {
     return shadeMesh(leaf, 'satin', ({position, u, v}) => {
         const streak = style.sampleNoise(getStreakPosition(u, v, {axialScale: 0.2}), {frequency: 6});
         const patch = style.sampleNoise(position, {frequency: 3, octaves: 4});
-        const margin = style.realism * smoothstep(0.3, 0, Math.abs(Math.cos(u * 2 * Math.PI)));
+        const margin = style.realism * evaluateSmoothstep(0.3, 0, Math.abs(Math.cos(u * 2 * Math.PI)));
         return {
             color: blendColors(
                 palette.dark,
                 [palette.light, style.selectValue({realistic: 0.7 - v, toy: v}) + 0.25 * streak + 0.7 * margin],
                 [palette.bloom, 0.22 * style.realism + 0.35 * patch],
-                [palette.dry, style.realism * smoothstep(0.72, 0.86, v + 0.12 * patch)],
+                [palette.dry, style.realism * evaluateSmoothstep(0.72, 0.86, v + 0.12 * patch)],
             ),
             roughness: 0.42 + 0.1 * patch,
             height: 0.0015 * streak,
@@ -139,13 +142,16 @@ function createCrown(style: Style, baseHeight: number): Mesh {
         const level = index / (leafCount - 1);
         const leaf = createBract({
             ...section,
-            length: mix(outerLength, innerLength, Math.sqrt(level)) * (1 + 0.14 * getJitter()),
-            lift: mix(1.05, 0.04, level ** 0.7) + 0.08 * getJitter(),
-            curl: mix(1, 0.2, level ** 2) + 0.35 * getJitter(),
+            length: mixValues(outerLength, innerLength, Math.sqrt(level)) * (1 + 0.14 * getJitter()),
+            lift: mixValues(1.05, 0.04, level ** 0.7) + 0.08 * getJitter(),
+            curl: mixValues(1, 0.2, level ** 2) + 0.35 * getJitter(),
             cup: 0.1 + 0.15 * style.realism,
         });
-        const normal = vec3(Math.cos(index * GOLDEN_ANGLE), Math.sin(index * GOLDEN_ANGLE));
-        const position = vec3(0, 0, baseHeight - 0.1 + height * level).addScaledVector(normal, mix(0.2, 0.03, level));
+        const normal = createVector(Math.cos(index * GOLDEN_ANGLE), Math.sin(index * GOLDEN_ANGLE));
+        const position = createVector(0, 0, baseHeight - 0.1 + height * level).addScaledVector(
+            normal,
+            mixValues(0.2, 0.03, level),
+        );
         return createInstance(transformMesh(leaf, {rotation: [0, 12 * getJitter(), 4 * getJitter()]}), {
             position,
             normal,

@@ -1,7 +1,7 @@
 import {type SoapberryInterior, createPeeledSoapberry} from '../../builders/soapberry';
 import {blendColors} from '../../geometry/color';
 import {createOvalProfile} from '../../geometry/lathe';
-import {computeSmoothMin, smoothstep} from '../../geometry/math';
+import {computeSmoothMin, evaluateSmoothstep} from '../../geometry/math';
 import {type Mesh, type Vertex, mergeMeshes, shadeMesh} from '../../geometry/mesh';
 import {createInstance, scatterEvenly} from '../../geometry/scatter';
 import {createSweep} from '../../geometry/sweep';
@@ -81,8 +81,8 @@ function createSpines(style: Style, sites: Vertex[]): Mesh {
         return {
             color: blendColors(
                 palette.base,
-                [palette.middle, smoothstep(0.15, 0.45, v)],
-                [palette.tip, smoothstep(0.48, 0.8, level)],
+                [palette.middle, evaluateSmoothstep(0.15, 0.45, v)],
+                [palette.tip, evaluateSmoothstep(0.48, 0.8, level)],
             ),
         };
     });

@@ -1,6 +1,13 @@
 import {blendColors} from '../../geometry/color';
 import {createOvalProfile} from '../../geometry/lathe';
-import {TAU, evaluateGaussian, fract, mix, smoothstep, vec3} from '../../geometry/math';
+import {
+    TAU,
+    evaluateGaussian,
+    getFractionalPart,
+    mixValues,
+    evaluateSmoothstep,
+    createVector,
+} from '../../geometry/math';
 import type {Mesh} from '../../geometry/mesh';
 import {getStreakPosition, warpPosition} from '../../geometry/noise';
 import {poseAccessory, poseGroup} from '../../geometry/pose';
@@ -42,7 +49,7 @@ const FACE = {expression: 'laugh', size: 0.8, roll: 8, blushColor: 0xff7058} as 
 
 /** Returns 0 on a ridge and 1 in a valley. */
 function getRidgeDistance(u: number): number {
-    return 2 * Math.abs(fract(u * RIDGES.count + 0.5) - 0.5);
+    return 2 * Math.abs(getFractionalPart(u * RIDGES.count + 0.5) - 0.5);
 }
 
 function createBody({realism, resolveValues, sampleNoise, sampleSpots}: Style): Body {
@@ -62,14 +69,14 @@ function createBody({realism, resolveValues, sampleNoise, sampleSpots}: Style): 
             const patch = sampleNoise(position, {frequency: 1.7, octaves: 4});
             const grain = sampleNoise(position, {frequency: 13, octaves: 3});
             const ridgeDistance = getRidgeDistance(u);
-            const end = smoothstep(0.14, 0, Math.min(v, 1 - v));
+            const end = evaluateSmoothstep(0.14, 0, Math.min(v, 1 - v));
             return {
                 color: blendColors(
                     palette.yellow,
                     [palette.amber, 0.6 * ridgeDistance + 0.4 * patch + 0.15 * grain],
                     [
                         palette.green,
-                        mix(1, 0.7, realism) * evaluateGaussian(ridgeDistance, 0.17 + 0.1 * (realism + patch)) +
+                        mixValues(1, 0.7, realism) * evaluateGaussian(ridgeDistance, 0.17 + 0.1 * (realism + patch)) +
                             0.6 * end,
                     ],
                     [palette.brown, realism * evaluateGaussian(ridgeDistance, 0.045) * (0.3 + patch + 0.6 * grain)],
@@ -86,8 +93,8 @@ function createFlesh(style: Style): Flesh {
     const palette = style.resolveValues(PALETTE);
     const skinThickness = style.selectValue({realistic: 0.014, toy: 0.07});
     const sites = style.selectValue(SEEDED_RIDGE_INDICES).map(index => ({
-        position: vec3(SEED_RING_RADIUS, 0, mix(0.07, -0.012, style.realism)).applyAxisAngle(
-            vec3(0, 0, 1),
+        position: createVector(SEED_RING_RADIUS, 0, mixValues(0.07, -0.012, style.realism)).applyAxisAngle(
+            createVector(0, 0, 1),
             (index * TAU) / RIDGES.count,
         ),
     }));
@@ -98,7 +105,7 @@ function createFlesh(style: Style): Flesh {
         shadeFace: ({position, u, depth}) => {
             const grain = style.sampleNoise(position, {frequency: 11, octaves: 4});
             const radius = position.length();
-            const vein = evaluateGaussian(getRidgeDistance(u) * radius, 0.05) * smoothstep(1, 0.3, radius);
+            const vein = evaluateGaussian(getRidgeDistance(u) * radius, 0.05) * evaluateSmoothstep(1, 0.3, radius);
             const locule = style.realism * vein * evaluateGaussian(radius - SEED_RING_RADIUS, 0.1);
             const fiber = style.sampleNoise(getStreakPosition(u, radius, {axialScale: 0.5}), {
                 frequency: 10,
@@ -118,7 +125,7 @@ function createFlesh(style: Style): Flesh {
                     ],
                     [palette.brown, 0.45 * locule - 0.1 * fiber],
                     [palette.amber, skin],
-                    [palette.green, skin * smoothstep(0.6, 0.95, radius)],
+                    [palette.green, skin * evaluateSmoothstep(0.6, 0.95, radius)],
                 ),
                 height: 0.002 * (grain + fiber) - 0.04 * locule,
             };

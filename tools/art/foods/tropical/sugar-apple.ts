@@ -1,6 +1,6 @@
 import {blendColors} from '../../geometry/color';
 import {createLathe} from '../../geometry/lathe';
-import {TAU, evaluateGaussian, mix, smoothstep, vec3} from '../../geometry/math';
+import {TAU, evaluateGaussian, mixValues, evaluateSmoothstep, createVector} from '../../geometry/math';
 import {type Mesh, findNearestPosition} from '../../geometry/mesh';
 import {sampleCells, warpPosition} from '../../geometry/noise';
 import {scatterPhyllotaxis} from '../../geometry/scatter';
@@ -80,16 +80,19 @@ function createBody(style: Style): Body {
                 (1 - Math.exp(-edgeDistance * knobs.edgeSlope)) *
                 evaluateGaussian(Math.hypot(offset.x, offset.y + 0.05), knobs.radius);
             // A knob on a pole would split along the cut.
-            const poleFade = smoothstep(0, 0.07, Math.min(v, 1 - v));
+            const poleFade = evaluateSmoothstep(0, 0.07, Math.min(v, 1 - v));
             // Displacement stretches the skin next to the cut (y = 0), which would smear a bruise.
-            const bruiseWeight = 0.7 * style.realism * smoothstep(0.06, 0.16, Math.abs(position.y));
+            const bruiseWeight = 0.7 * style.realism * evaluateSmoothstep(0.06, 0.16, Math.abs(position.y));
             const groove = (1 - dome) * getReliefWeight(style, position, FACE_AREA);
             return {
                 color: blendColors(
                     palette.green,
-                    [palette.bloom, smoothstep(0.45, 0, groove) * (0.7 + 0.4 * patch) + 0.2 * grain],
-                    [palette.groove, smoothstep(0.62, 0.95, groove)],
-                    [palette.bruise, bruiseWeight * smoothstep(1, 1.55, dome + 0.35 * (patch + grain) + 0.2 * id)],
+                    [palette.bloom, evaluateSmoothstep(0.45, 0, groove) * (0.7 + 0.4 * patch) + 0.2 * grain],
+                    [palette.groove, evaluateSmoothstep(0.62, 0.95, groove)],
+                    [
+                        palette.bruise,
+                        bruiseWeight * evaluateSmoothstep(1, 1.55, dome + 0.35 * (patch + grain) + 0.2 * id),
+                    ],
                 ),
                 roughness: 0.72,
                 height: knobs.height * poleFade * (1 - groove) * (1 + 0.6 * style.realism * (id - 0.5)) + 0.002 * grain,
@@ -107,7 +110,10 @@ function createFlesh(style: Style): Flesh {
                 const angle = ((index + 0.5) / SECTOR_COUNT) * TAU;
                 const radius = 0.48 + 0.09 * getJitter();
                 return {
-                    position: findNearestPosition(face, vec3(Math.cos(angle), Math.sin(angle)).multiplyScalar(radius)),
+                    position: findNearestPosition(
+                        face,
+                        createVector(Math.cos(angle), Math.sin(angle)).multiplyScalar(radius),
+                    ),
                 };
             });
             const seed = transformMesh(createSeed(style.resolveValues(SEED)), style.selectValue(SEED_POSE));
@@ -126,13 +132,13 @@ function createFlesh(style: Style): Flesh {
                 .setZ(0.25 * radius)
                 .addScalar(0.012 * grain);
             const lobe = sampleCells(lobePosition, {frequency: 3.6});
-            const pulp = smoothstep(0.08, 0.25, depth) * smoothstep(0.1, 0.3, radius);
-            const crease = pulp * Math.exp(-mix(28 * edgeDistance, 5 * lobe.edge, style.realism));
+            const pulp = evaluateSmoothstep(0.08, 0.25, depth) * evaluateSmoothstep(0.1, 0.3, radius);
+            const crease = pulp * Math.exp(-mixValues(28 * edgeDistance, 5 * lobe.edge, style.realism));
             const swelling = style.realism * (pulp - crease) * (0.5 + lobe.id);
             return {
                 color: blendColors(
                     palette.pulp,
-                    [palette.pulpCrease, 0.6 * crease + 0.2 * grain + 0.7 * smoothstep(0.16, 0.03, depth)],
+                    [palette.pulpCrease, 0.6 * crease + 0.2 * grain + 0.7 * evaluateSmoothstep(0.16, 0.03, depth)],
                     [palette.green, getRindCoverage(depth + 0.02 * grain, 0.03)],
                 ),
                 roughness: 0.17,

@@ -1,5 +1,5 @@
 import {blendColors} from '../../geometry/color';
-import {TAU, type Tuple3, evaluateGaussian, mix, smoothstep, vec3} from '../../geometry/math';
+import {TAU, type Tuple3, evaluateGaussian, mixValues, evaluateSmoothstep, createVector} from '../../geometry/math';
 import {type Mesh, type Vertex, shadeMesh} from '../../geometry/mesh';
 import {getStreakPosition, sampleCells} from '../../geometry/noise';
 import {poseGroup} from '../../geometry/pose';
@@ -76,9 +76,9 @@ const FACE = {expression: 'smile', offset: [-0.38, 0.05], size: 0.74} as const;
 
 /** Returns 1 between two seeds and 0 over a seed. */
 function getConstriction(style: Style, {seedCount}: Pod, v: number): number {
-    const phase = v * seedCount + 0.3 * style.sampleNoise(vec3(v, seedCount), {frequency: 2});
-    const depth = 1 + 0.8 * style.sampleNoise(vec3(seedCount, v), {frequency: 3});
-    return depth * Math.cos(phase * Math.PI) ** 4 * smoothstep(0.04, 0.14, Math.min(v, 1 - v));
+    const phase = v * seedCount + 0.3 * style.sampleNoise(createVector(v, seedCount), {frequency: 2});
+    const depth = 1 + 0.8 * style.sampleNoise(createVector(seedCount, v), {frequency: 3});
+    return depth * Math.cos(phase * Math.PI) ** 4 * evaluateSmoothstep(0.04, 0.14, Math.min(v, 1 - v));
 }
 
 function createPodSurface(style: Style, pod: Pod, layer: typeof SHELL): Mesh {
@@ -105,10 +105,10 @@ function createShell(style: Style, pod: Pod): Mesh {
         const patch = style.sampleNoise(position.clone().addScalar(pod.seedCount), {frequency: 1.5, octaves: 4});
         const grain = style.sampleNoise(position, {frequency: 26, octaves: 2});
         const seam = style.realism * evaluateGaussian(Math.cos(u * TAU), 0.05);
-        const scuff = smoothstep(0.25, 0.5, style.sampleNoise(position, {frequency: 3, octaves: 5}));
+        const scuff = evaluateSmoothstep(0.25, 0.5, style.sampleNoise(position, {frequency: 3, octaves: 5}));
         const fissure =
-            smoothstep(0.03, 0, sampleCells(position, {frequency: 2.2}).edge + 0.012 * grain) *
-            smoothstep(0.05, 0.3, patch);
+            evaluateSmoothstep(0.03, 0, sampleCells(position, {frequency: 2.2}).edge + 0.012 * grain) *
+            evaluateSmoothstep(0.05, 0.3, patch);
         const crackDistance = getCrackDistance(style, pod, vertex);
         return {
             color: blendColors(
@@ -120,7 +120,7 @@ function createShell(style: Style, pod: Pod): Mesh {
                         fissure +
                         0.7 * style.sampleSpots(position, {frequency: 12, radius: 0.22}),
                 ],
-                [palette.lining, smoothstep(-0.004, 0, crackDistance)],
+                [palette.lining, evaluateSmoothstep(-0.004, 0, crackDistance)],
             ),
             roughness: 0.72,
             // Beyond the crack, the shell sinks out of sight inside the pulp.
@@ -128,7 +128,7 @@ function createShell(style: Style, pod: Pod): Mesh {
                 0.014 * patch +
                 0.0025 * grain +
                 0.008 * (seam - fissure) -
-                sinkDepth * smoothstep(0, 0.004, crackDistance),
+                sinkDepth * evaluateSmoothstep(0, 0.004, crackDistance),
         };
     });
 }
@@ -154,13 +154,16 @@ function createFibers(style: Style, pod: Pod): Mesh[] {
     const curve = createPathCurve(PATH);
     return style.selectValue(FIBER_TURNS).map(turns => {
         const path = Array.from({length: FIBER_POINT_COUNT}, (_, index): Tuple3 => {
-            const v = mix(0.3, 1, index / (FIBER_POINT_COUNT - 1));
-            const angle = turns * TAU + 0.3 * style.sampleNoise(vec3(v, turns * 9), {frequency: 4});
+            const v = mixValues(0.3, 1, index / (FIBER_POINT_COUNT - 1));
+            const angle = turns * TAU + 0.3 * style.sampleNoise(createVector(v, turns * 9), {frequency: 4});
             const distance =
                 radius *
                 (radiusRatio + 0.04 - 0.5 * constrictionDepth * getConstriction(style, pod, v)) *
-                Math.sqrt(smoothstep(1.01, 0.93, v));
-            return vec3(0, -distance).applyAxisAngle(curve.getTangent(v), angle).add(curve.getPoint(v)).toArray();
+                Math.sqrt(evaluateSmoothstep(1.01, 0.93, v));
+            return createVector(0, -distance)
+                .applyAxisAngle(curve.getTangent(v), angle)
+                .add(curve.getPoint(v))
+                .toArray();
         });
         return createTube({
             path,
@@ -187,7 +190,7 @@ function createPinnateLeaf(style: Style): Mesh[] {
         const side = index % 2 === 0 ? 1 : -1;
         return transformMesh(leaflet, {
             scale: 1 - 0.25 * level ** 3,
-            rotation: [20 * getJitter(), 10 * getJitter(), side * mix(72, 38, level ** 3) + 5 * getJitter()],
+            rotation: [20 * getJitter(), 10 * getJitter(), side * mixValues(72, 38, level ** 3) + 5 * getJitter()],
             position: [level * length, 0, 0],
         });
     });
@@ -207,7 +210,7 @@ function createPinnateLeaf(style: Style): Mesh[] {
 /** Moves the tip of the stem to the origin, so that a pose swings the pod about it. */
 function moveStemToOrigin(pod: Mesh[]): Mesh[] {
     return transformGroup(pod, {
-        position: vec3(...STEM.path[2])
+        position: createVector(...STEM.path[2])
             .negate()
             .toArray(),
     });

@@ -2,7 +2,7 @@ import {MathUtils} from 'three';
 import {type Sheath, createSheath} from '../../builders/sheath';
 import {type Stalk, createStalk} from '../../builders/stalk';
 import {createLathe, createLatheSurface} from '../../geometry/lathe';
-import {GOLDEN_ANGLE, type Tuple2, mix, smoothstep} from '../../geometry/math';
+import {GOLDEN_ANGLE, type Tuple2, mixValues, evaluateSmoothstep} from '../../geometry/math';
 import {type Mesh, shadeMesh} from '../../geometry/mesh';
 import {poseGroup} from '../../geometry/pose';
 import {addToyFace} from '../../parts/toyFace';
@@ -104,10 +104,10 @@ function createBracts(style: Style): Mesh[] {
     return sites
         .filter(({angle, baseV}) => !(style.isToy && isOverToyFace(angle, baseV)))
         .map(({angle, baseV}, seed) => {
-            const tipLift = lift * (1 + 0.25 * getJitter()) * (1 - 0.6 * smoothstep(0.75, 1, baseV + span));
+            const tipLift = lift * (1 + 0.25 * getJitter()) * (1 - 0.6 * evaluateSmoothstep(0.75, 1, baseV + span));
             const spine = [0, 0.35, 0.7, 1].map((ratio): Tuple2 => {
                 const point = getRing(Math.min(1, baseV + ratio * span))(0);
-                point.setLength(point.length() + mix(-baseDepth, tipLift, ratio));
+                point.setLength(point.length() + mixValues(-baseDepth, tipLift, ratio));
                 return [point.x, point.z];
             });
             const girth = Math.max(0.4, spine[2][0]);

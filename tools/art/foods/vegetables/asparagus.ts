@@ -1,7 +1,14 @@
 import {MathUtils} from 'three';
 import {type Sheath, createSheath} from '../../builders/sheath';
 import {type Stalk, createStalk} from '../../builders/stalk';
-import {GOLDEN_ANGLE, type Tuple2, type Tuple3, createRamp, smoothstep, vec3} from '../../geometry/math';
+import {
+    GOLDEN_ANGLE,
+    type Tuple2,
+    type Tuple3,
+    createRamp,
+    evaluateSmoothstep,
+    createVector,
+} from '../../geometry/math';
 import {type Mesh, mergeMeshes} from '../../geometry/mesh';
 import {poseAccessory, poseGroup} from '../../geometry/pose';
 import {deformMesh, transformGroup} from '../../geometry/transform';
@@ -144,10 +151,10 @@ function varySpear(style: Style, spear: Mesh[], seed: number): Mesh[] {
     return spear.map(mesh =>
         deformMesh(mesh, ({x, y, z}) => {
             const freeLength = Math.max(0, z - TIE_HEIGHT);
-            const radialScale = 1 + (headScale - 1) * smoothstep(TIE_HEIGHT, SHAFT_LENGTH, z);
-            const wave = 0.026 * style.sampleNoise(vec3(z, 3.7 * seed), {frequency: 0.55});
-            return vec3(x * radialScale, y * radialScale, z).add(
-                vec3(wave + bend * freeLength ** 2, wave, stretch * freeLength),
+            const radialScale = 1 + (headScale - 1) * evaluateSmoothstep(TIE_HEIGHT, SHAFT_LENGTH, z);
+            const wave = 0.026 * style.sampleNoise(createVector(z, 3.7 * seed), {frequency: 0.55});
+            return createVector(x * radialScale, y * radialScale, z).add(
+                createVector(wave + bend * freeLength ** 2, wave, stretch * freeLength),
             );
         }),
     );

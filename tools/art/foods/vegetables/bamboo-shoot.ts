@@ -1,7 +1,7 @@
 import {type Sheath, createSheath} from '../../builders/sheath';
 import {blendColors} from '../../geometry/color';
 import {createLathe} from '../../geometry/lathe';
-import {TAU, type Tuple2, type Tuple3, createRamp, mix, smoothstep} from '../../geometry/math';
+import {TAU, type Tuple2, type Tuple3, createRamp, mixValues, evaluateSmoothstep} from '../../geometry/math';
 import {type Mesh, mergeMeshes, shadeMesh} from '../../geometry/mesh';
 import {getStreakPosition, warpPosition} from '../../geometry/noise';
 import {poseAccessory, poseGroup} from '../../geometry/pose';
@@ -110,7 +110,8 @@ function createBase(style: Style): Mesh {
         const patch = style.sampleNoise(position, {frequency: 3, octaves: 4});
         const node = style.realism * Math.sin(20 * position.z + 0.3 * patch) ** 16;
         const vascularBundle =
-            smoothstep(0.15, 0.6, style.sampleNoise(position, {frequency: 22})) * smoothstep(0.05, 0, position.z);
+            evaluateSmoothstep(0.15, 0.6, style.sampleNoise(position, {frequency: 22})) *
+            evaluateSmoothstep(0.05, 0, position.z);
         return {
             color: blendColors(palette.flesh, [
                 palette.node,
@@ -157,7 +158,7 @@ function warpPart(part: Mesh): Mesh {
     return deformMesh(part, point => {
         const warped = warpPosition(point, {frequency: 0.9, octaves: 3, amplitude: 0.07});
         warped.x += TIP_CURVATURE * point.z ** 2;
-        return warped.setZ(mix(point.z, warped.z, smoothstep(0, 0.3, point.z)));
+        return warped.setZ(mixValues(point.z, warped.z, evaluateSmoothstep(0, 0.3, point.z)));
     });
 }
 

@@ -2,7 +2,7 @@ import {createCrinkledBlade} from '../../builders/crinkledBlade';
 import {createFoliage} from '../../builders/rootFoliage';
 import {createTaproot, createTaprootBody} from '../../builders/taproot';
 import {blendColors} from '../../geometry/color';
-import {TAU, smoothstep, vec3} from '../../geometry/math';
+import {TAU, evaluateSmoothstep, createVector} from '../../geometry/math';
 import type {Mesh} from '../../geometry/mesh';
 import {getStreakPosition} from '../../geometry/noise';
 import {type Arrangement, arrangePieces} from '../../parts/arrangement';
@@ -130,14 +130,16 @@ function createFlesh(style: Style): Flesh {
             const ray = style.sampleNoise(getStreakPosition(u, v, {axialScale: 1.1}), {frequency: 11, octaves: 3});
             const stain = style.sampleNoise(position, {frequency: 1.4, octaves: 3});
             const grain = style.sampleNoise(position, {frequency: 17, octaves: 2});
-            const knifeMark = style.sampleNoise(vec3(position.x + 0.6 * position.y, 0.1 * position.y), {frequency: 7});
-            const ring = smoothstep(-0.5, 1.1, Math.cos((v ** 1.3 + drift) * ringCount * TAU) + 0.8 * ray);
+            const knifeMark = style.sampleNoise(createVector(position.x + 0.6 * position.y, 0.1 * position.y), {
+                frequency: 7,
+            });
+            const ring = evaluateSmoothstep(-0.5, 1.1, Math.cos((v ** 1.3 + drift) * ringCount * TAU) + 0.8 * ray);
             return {
                 color: blendColors(
                     palette.flesh,
                     [palette.ring, ring * (0.8 - 0.3 * style.realism + 0.3 * ray - 0.45 * stain)],
                     [palette.juice, 0.45 * stain + 0.15 * grain + 0.4 * style.realism * v ** 4],
-                    [skinColor, smoothstep(0.04, 0.02, depth)],
+                    [skinColor, evaluateSmoothstep(0.04, 0.02, depth)],
                 ),
                 roughness: 0.27,
                 height: 0.0002 * grain + 0.002 * knifeMark + 0.001 * ring,

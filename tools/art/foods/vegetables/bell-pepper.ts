@@ -1,7 +1,14 @@
 import {blendColors} from '../../geometry/color';
 import {createGridByRow} from '../../geometry/grid';
 import {createLatheSurface} from '../../geometry/lathe';
-import {TAU, clamp, evaluateGaussian, fract, smoothstep, vec3} from '../../geometry/math';
+import {
+    TAU,
+    clampValue,
+    evaluateGaussian,
+    getFractionalPart,
+    evaluateSmoothstep,
+    createVector,
+} from '../../geometry/math';
 import {type Mesh, shadeMesh} from '../../geometry/mesh';
 import {getStreakPosition, warpPosition} from '../../geometry/noise';
 import {type Arrangement, arrangePieces} from '../../parts/arrangement';
@@ -71,8 +78,8 @@ const ARRANGEMENT: Arrangement = {
 /** Returns 1 in a full crease and 0 on the crest of a lobe. */
 function getCreaseDepth(style: Style, u: number): number {
     const depths = style.selectValue(CREASES).map(([creaseU, depth]) => {
-        const distance = Math.hypot(fract(u - creaseU + 0.5) - 0.5, 0.014);
-        return 1.3 * depth * clamp(1 - distance / 0.125) ** 2.4;
+        const distance = Math.hypot(getFractionalPart(u - creaseU + 0.5) - 0.5, 0.014);
+        return 1.3 * depth * clampValue(1 - distance / 0.125) ** 2.4;
     });
     return depths.reduce((sum, depth) => sum + depth);
 }
@@ -85,8 +92,9 @@ function createFruit(style: Style, palette: PepperPalette): Mesh {
         const flankFade = 1 - style.selectValue({realistic: 0.35, toy: 0.75}) * evaluateGaussian(v - 0.5, 0.18);
         return u => {
             const point = getRingPoint(u);
-            const depth = getCreaseDepth(style, u) * flankFade * smoothstep(0.1, 0.5, Math.hypot(point.x, point.y));
-            point.multiply(vec3(1 - 0.15 * depth, 1 - 0.15 * depth, 1 - 0.11 * depth));
+            const depth =
+                getCreaseDepth(style, u) * flankFade * evaluateSmoothstep(0.1, 0.5, Math.hypot(point.x, point.y));
+            point.multiply(createVector(1 - 0.15 * depth, 1 - 0.15 * depth, 1 - 0.11 * depth));
             return warpPosition(point, {frequency: 0.6, amplitude: 0.055 * style.realism});
         };
     });

@@ -1,7 +1,7 @@
 import {bendAxis} from '../../geometry/axisBend';
 import {blendColors} from '../../geometry/color';
 import {createLathe} from '../../geometry/lathe';
-import {evaluateGaussian, mix, smoothstep, vec3} from '../../geometry/math';
+import {evaluateGaussian, mixValues, evaluateSmoothstep, createVector} from '../../geometry/math';
 import type {Mesh} from '../../geometry/mesh';
 import {getStreakPosition} from '../../geometry/noise';
 import {scatterEvenly} from '../../geometry/scatter';
@@ -55,7 +55,7 @@ const WARTS = {
     exponent: {realistic: 3.5, toy: 2},
 };
 /** Warts are scattered on a body that is compressed by this scale, which elongates them along the axis. */
-const WART_SCALE = vec3(1, 1, 0.5);
+const WART_SCALE = createVector(1, 1, 0.5);
 const RIDGES = {count: 9, irregularity: 0.12};
 const STEM = {
     ...GREEN_STEM,
@@ -118,18 +118,18 @@ function createFruit(style: Style): Mesh {
             const wart =
                 (1 - ((2 * distance) / (distance + secondDistance)) ** warts.exponent) *
                 (0.85 + 0.35 * swelling) *
-                mix(1, evaluateGaussian(distance, 0.088), style.realism);
+                mixValues(1, evaluateGaussian(distance, 0.088), style.realism);
             const ridge =
                 style.realism *
-                smoothstep(-0.7, 0.2, swelling) *
+                evaluateSmoothstep(-0.7, 0.2, swelling) *
                 evaluateGaussian(sampleSectors(u + 0.008 * patch, 1, RIDGES).offset, 0.15);
             const reliefWeight = getReliefWeight(style, position, FACE_AREA);
-            const relief = mix(0.5, mix(wart, 1.25, 0.75 * ridge), reliefWeight);
+            const relief = mixValues(0.5, mixValues(wart, 1.25, 0.75 * ridge), reliefWeight);
             return {
                 color: blendColors(
                     palette.furrow,
-                    [palette.skin, smoothstep(0, 0.5, relief)],
-                    [palette.crest, smoothstep(0.5, 1.2, relief) + 0.35 * patch + 0.15 * grain],
+                    [palette.skin, evaluateSmoothstep(0, 0.5, relief)],
+                    [palette.crest, evaluateSmoothstep(0.5, 1.2, relief) + 0.35 * patch + 0.15 * grain],
                 ),
                 roughness: 0.36 + 0.1 * patch,
                 height: warts.height * relief * Math.sqrt(Math.sin(v * Math.PI)) + 0.0012 * grain,
@@ -158,17 +158,17 @@ function createRing(style: Style): Mesh[] {
         createDetails: () => style.selectValue(SEED_POSES).map(pose => transformMesh(createSeed(SEED), pose)),
         shadeFace: ({position, v, depth}) => {
             const grain = style.sampleNoise(position, {frequency: 18, octaves: 3});
-            const pith = smoothstep(0.68, 0.56, v + 0.04 * grain);
-            const pore = pith * smoothstep(0, 0.7, style.sampleNoise(position, {frequency: 9, octaves: 3}));
+            const pith = evaluateSmoothstep(0.68, 0.56, v + 0.04 * grain);
+            const pore = pith * evaluateSmoothstep(0, 0.7, style.sampleNoise(position, {frequency: 9, octaves: 3}));
             return {
                 color: blendColors(
                     palette.flesh,
                     [palette.pith, pith],
                     [palette.pore, 0.5 * pore],
-                    [palette.skin, smoothstep(0.12, 0.01, depth + 0.015 * grain)],
+                    [palette.skin, evaluateSmoothstep(0.12, 0.01, depth + 0.015 * grain)],
                 ),
                 roughness: 0.22 + 0.5 * pith,
-                height: 0.003 * grain - 0.03 * pore - 0.05 * style.realism * smoothstep(0.58, 0.3, v),
+                height: 0.003 * grain - 0.03 * pore - 0.05 * style.realism * evaluateSmoothstep(0.58, 0.3, v),
             };
         },
     });

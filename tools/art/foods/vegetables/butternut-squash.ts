@@ -1,7 +1,7 @@
 import {MathUtils} from 'three';
 import {createGourdBody, createGourdStem} from '../../builders/gourd';
 import {blendColors} from '../../geometry/color';
-import {TAU, evaluateGaussian, smoothstep, vec3} from '../../geometry/math';
+import {TAU, evaluateGaussian, evaluateSmoothstep, createVector} from '../../geometry/math';
 import {type Mesh, findNearestPosition} from '../../geometry/mesh';
 import {transformMesh} from '../../geometry/transform';
 import {type Arrangement, arrangePieces} from '../../parts/arrangement';
@@ -69,14 +69,18 @@ const STEM = {
         toy: {ridge: 0x74a838, furrow: 0x50882c, cut: 0x8cbc48},
     },
 } as const;
-const CAVITY = {center: vec3(0, -0.86), radii: vec3(0.44, 0.53, 1), depth: {realistic: 0.24, toy: 0.12}};
+const CAVITY = {
+    center: createVector(0, -0.86),
+    radii: createVector(0.44, 0.53, 1),
+    depth: {realistic: 0.24, toy: 0.12},
+};
 const SEED_COUNT = {realistic: 28, toy: 7};
 const SEED = {
     radii: {realistic: [0.052, 0.1, 0.016], toy: [0.07, 0.12, 0.04]},
     color: {realistic: 0xecc888, toy: 0xfff0c8},
     material: 'wet',
 } as const;
-const FIBER_SCALE = vec3(1, 0.2, 1);
+const FIBER_SCALE = createVector(1, 0.2, 1);
 const ARRANGEMENT: Arrangement = {
     mainPose: {realistic: {rotation: [0, -3, 0]}, toy: {scale: [1.08, 1.08, 0.92], rotation: [0, -4, 0]}},
     accessoryPoses: {
@@ -92,7 +96,7 @@ function createSeeds(style: Style, face: Mesh): Mesh[] {
     const getJitter = style.createJitter(2);
     return Array.from({length: seedCount}, (_, index) => {
         const angle = (index / seedCount) * TAU;
-        const offset = vec3(Math.cos(angle), Math.sin(angle)).multiplyScalar(0.52 + 0.26 * getJitter());
+        const offset = createVector(Math.cos(angle), Math.sin(angle)).multiplyScalar(0.52 + 0.26 * getJitter());
         const site = offset.multiply(CAVITY.radii).add(CAVITY.center).setZ(-style.selectValue(CAVITY.depth));
         const {x, y, z} = findNearestPosition(face, site);
         return transformMesh(seed, {
@@ -112,14 +116,14 @@ function createFlesh(style: Style): Flesh {
             const fiber = style.sampleNoise(position.clone().multiply(FIBER_SCALE), {frequency: 16, octaves: 3});
             const patch = style.sampleNoise(position, {frequency: 3, octaves: 4});
             const cavityRatio = position.clone().sub(CAVITY.center).divide(CAVITY.radii).length() + 0.05 * patch;
-            const cavity = smoothstep(1.02, 0.7, cavityRatio);
+            const cavity = evaluateSmoothstep(1.02, 0.7, cavityRatio);
             const core = style.realism * evaluateGaussian(position.x, 0.22);
             return {
                 color: blendColors(
                     palette.flesh,
                     [palette.light, 0.3 * fiber + 0.25 * patch + 0.45 * core],
-                    [palette.pulp, smoothstep(1.15, 0.9, cavityRatio) * (0.85 - 0.5 * fiber)],
-                    [palette.rind, smoothstep(rindThickness, rindThickness - 0.04, depth)],
+                    [palette.pulp, evaluateSmoothstep(1.15, 0.9, cavityRatio) * (0.85 - 0.5 * fiber)],
+                    [palette.rind, evaluateSmoothstep(rindThickness, rindThickness - 0.04, depth)],
                 ),
                 roughness: 0.38 - 0.2 * cavity,
                 height: cavity * (0.035 * fiber - cavityDepth) + 0.0008 * fiber + 0.002 * patch,

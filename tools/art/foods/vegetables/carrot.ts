@@ -2,7 +2,7 @@ import {createFoliage} from '../../builders/rootFoliage';
 import {createTaproot} from '../../builders/taproot';
 import {blendColors} from '../../geometry/color';
 import {createGrid} from '../../geometry/grid';
-import {mix, vec3} from '../../geometry/math';
+import {mixValues, createVector} from '../../geometry/math';
 import {type Mesh, mergeMeshes, shadeMesh} from '../../geometry/mesh';
 import {poseAccessory, poseGroup, poseOnSupports} from '../../geometry/pose';
 import {transformMesh} from '../../geometry/transform';
@@ -114,8 +114,8 @@ const FACE = {expression: 'laugh', offset: [0.08, 0.48], size: 0.95, roll: -18, 
 function createLobe(length: number): Mesh {
     const halfWidth = Math.min(0.021, 0.15 * length);
     const sheet = createGrid({resolution: [6, 3]}, (u, v) => {
-        const y = (2 * v - 1) * halfWidth * Math.sin(Math.PI * mix(0.1, 1, u));
-        return vec3(u * length, y, 0.4 * Math.abs(y));
+        const y = (2 * v - 1) * halfWidth * Math.sin(Math.PI * mixValues(0.1, 1, u));
+        return createVector(u * length, y, 0.4 * Math.abs(y));
     });
     return shadeMesh(sheet, 'leaf', ({u}) => ({
         color: blendColors(FROND_PALETTE.base, [FROND_PALETTE.tip, u]),
@@ -131,7 +131,7 @@ function createFrond(length: number, pairCounts: readonly number[], getJitter: (
         const side = index % 2 === 0 ? 1 : -1;
         const pinnaLength = 0.1 + 0.42 * length * (1 - progress) * (1 + 0.2 * getJitter());
         return transformMesh(createFrond(pinnaLength, childPairCounts, getJitter), {
-            rotation: [35 * getJitter(), 24 * getJitter(), side * (mix(46, 24, progress) + 7 * getJitter())],
+            rotation: [35 * getJitter(), 24 * getJitter(), side * (mixValues(46, 24, progress) + 7 * getJitter())],
             position: [progress * length, 0, 0],
         });
     });

@@ -2,7 +2,7 @@ import {type BroadLeaf, OBOVATE_OUTLINE, createBroadLeaf} from '../../builders/b
 import {type FloretDome, createFlorets} from '../../builders/florets';
 import {blendColors} from '../../geometry/color';
 import {createSmoothUnion} from '../../geometry/implicit';
-import {smoothstep, vec3} from '../../geometry/math';
+import {evaluateSmoothstep, createVector} from '../../geometry/math';
 import {type Mesh, shadeMesh} from '../../geometry/mesh';
 import {sampleCells} from '../../geometry/noise';
 import {poseGroup} from '../../geometry/pose';
@@ -14,13 +14,16 @@ import type {Style} from '../../style';
 const PALETTE = {curd: {realistic: 0xf2ecd0, toy: 0xf0e2c0}, crevice: 0xd8c080};
 const CURD: FloretDome = {
     floretCount: {realistic: 36, toy: 17},
-    radii: {realistic: vec3(0.8, 0.8, 0.64), toy: vec3(0.82, 0.6, 0.85)},
-    center: {realistic: vec3(0, 0, 0), toy: vec3(0, 0, 0.14)},
+    radii: {realistic: createVector(0.8, 0.8, 0.64), toy: createVector(0.82, 0.6, 0.85)},
+    center: {realistic: createVector(0, 0, 0), toy: createVector(0, 0, 0.14)},
     floretRadius: {realistic: 0.3, toy: 0.42},
     clusterCount: {realistic: 24, toy: 10},
     clusterRatio: {realistic: 0.29, toy: 0.46},
 };
-const CORE = {realistic: {center: vec3(0, 0, 0), radius: 0.82}, toy: {center: vec3(0, -0.42, 0.08), radius: 0.72}};
+const CORE = {
+    realistic: {center: createVector(0, 0, 0), radius: 0.82},
+    toy: {center: createVector(0, -0.42, 0.08), radius: 0.72},
+};
 const CLUSTER_RANGE = {realistic: 0.16, toy: 0.27};
 const LEAF: BroadLeaf = {
     palette: {
@@ -58,7 +61,7 @@ const LEAF_SPINES = {
     ],
 } as const;
 const LEAF_AZIMUTHS = {realistic: [0, 38, -42, 76, -80, 112, -118, 152, -160], toy: [28, -28, 82, -82, 128, -128, 180]};
-const TOY_FACE_CENTER = vec3(0, -1, 0.1);
+const TOY_FACE_CENTER = createVector(0, -1, 0.1);
 const POSE = {realistic: {rotation: [14, -5, 0]}, toy: {rotation: [2, 0, 0]}} as const;
 const FACE = {expression: 'smile', size: 0.74, offset: [0, -0.3]} as const;
 
@@ -77,8 +80,8 @@ function createCurd(style: Style): Mesh {
         const crevice = style.realism * sampleCells(position, {frequency: 21}).distance ** 2;
         const {distance, secondDistance} = sampleClusters(position);
         const seam =
-            smoothstep(0.8, 1, distance / secondDistance) *
-            smoothstep(1, 0.85, distance / style.selectValue(CLUSTER_RANGE));
+            evaluateSmoothstep(0.8, 1, distance / secondDistance) *
+            evaluateSmoothstep(1, 0.85, distance / style.selectValue(CLUSTER_RANGE));
         const grain = style.sampleNoise(position, {frequency: 45});
         const patch = style.sampleNoise(position, {frequency: 2.5, octaves: 3});
         return {
@@ -91,7 +94,7 @@ function createCurd(style: Style): Mesh {
 export default function buildCauliflower(style: Style): Mesh[] {
     const getJitter = style.createJitter(2);
     const leaves = style.selectValue(LEAF_AZIMUTHS).map((azimuth, seed) => {
-        const heightRatio = smoothstep(10, 150, Math.abs(azimuth)) + 0.14 * (style.realism + getJitter());
+        const heightRatio = evaluateSmoothstep(10, 150, Math.abs(azimuth)) + 0.14 * (style.realism + getJitter());
         const spine = mixSpines(LEAF_SPINES.front, LEAF_SPINES.back, heightRatio);
         return createBroadLeaf(style, LEAF, {
             spine,

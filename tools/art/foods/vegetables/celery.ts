@@ -1,7 +1,7 @@
 import {MathUtils} from 'three';
 import {type Stalk, createStalk} from '../../builders/stalk';
 import {drapeOnFloor} from '../../geometry/drape';
-import {type Tuple3, smoothstep, vec3} from '../../geometry/math';
+import {type Tuple3, evaluateSmoothstep, createVector} from '../../geometry/math';
 import type {Mesh} from '../../geometry/mesh';
 import {warpPosition} from '../../geometry/noise';
 import {poseGroup} from '../../geometry/pose';
@@ -117,7 +117,7 @@ function createSprig(style: Style, seed: number): Mesh[] {
             transformMesh(leaf, {
                 scale: 1 + 0.3 * getJitter(),
                 rotation: [90 + 35 * getJitter(), angle - 90, 35 * getJitter()],
-                position: vec3(...tip)
+                position: createVector(...tip)
                     .multiplyScalar(1 - 0.55 * style.realism * (angle / 90) ** 2)
                     .toArray(),
             }),
@@ -134,7 +134,10 @@ function createLeafyStalk(style: Style, {azimuth, height, tipOffset}: typeof LOO
         [0, -offsets.middle - 0.28 * tipOffset, 0.6 * height],
         [0, -tipOffset, height],
     ];
-    const top = vec3(0, -tipOffset, height - 0.08).applyAxisAngle(vec3(0, 0, 1), MathUtils.degToRad(azimuth));
+    const top = createVector(0, -tipOffset, height - 0.08).applyAxisAngle(
+        createVector(0, 0, 1),
+        MathUtils.degToRad(azimuth),
+    );
     return [
         transformMesh(createStalk(style, STALK, path, seed), {rotation: [0, 0, azimuth]}),
         ...transformGroup(createSprig(style, seed), {rotation: [0, 24 * top.x, 0], position: top.toArray()}),
@@ -144,8 +147,12 @@ function createLeafyStalk(style: Style, {azimuth, height, tipOffset}: typeof LOO
 /** Bends the stalks slightly and the thin branches and leaves above them strongly. */
 function warpPart(part: Mesh): Mesh {
     return deformMesh(part, point => {
-        const bentPoint = warpPosition(point, {frequency: 0.6, amplitude: 0.1 * smoothstep(0, 2.5, point.z)});
-        return warpPosition(bentPoint, {frequency: 2, octaves: 3, amplitude: 0.055 * smoothstep(2.6, 3.6, point.z)});
+        const bentPoint = warpPosition(point, {frequency: 0.6, amplitude: 0.1 * evaluateSmoothstep(0, 2.5, point.z)});
+        return warpPosition(bentPoint, {
+            frequency: 2,
+            octaves: 3,
+            amplitude: 0.055 * evaluateSmoothstep(2.6, 3.6, point.z),
+        });
     });
 }
 

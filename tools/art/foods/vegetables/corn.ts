@@ -1,7 +1,7 @@
 import {type Sheath, createSheath} from '../../builders/sheath';
 import {blendColors} from '../../geometry/color';
 import {drapeOnFloor} from '../../geometry/drape';
-import {type Tuple3, fract, mix, smoothstep, vec3} from '../../geometry/math';
+import {type Tuple3, getFractionalPart, mixValues, evaluateSmoothstep, createVector} from '../../geometry/math';
 import {type Mesh, type Shader, mergeMeshes} from '../../geometry/mesh';
 import {warpPosition} from '../../geometry/noise';
 import {poseAccessory, poseGroup} from '../../geometry/pose';
@@ -140,7 +140,7 @@ const SILK = {
     smoothing: 0,
     resolution: [5, 36],
 } as const;
-const TOY_FACE_CENTER = vec3(0, -0.47, 2.05);
+const TOY_FACE_CENTER = createVector(0, -0.47, 2.05);
 const POSE = {
     realistic: {scale: [1, 1, 1.08], rotation: [0, 56, 14], position: [0, 0, 0.24]},
     toy: {scale: [1.45, 1.3, 0.92], rotation: [-8, 10, 0]},
@@ -154,17 +154,19 @@ function createKernelShader(style: Style): Shader {
         const rowPhase =
             u * rowCount + (0.28 + 0.5 * v ** 6) * style.sampleNoise(position, {frequency: 1.1, octaves: 3});
         const rowIndex = (Math.floor(rowPhase) + rowCount) % rowCount;
-        const kernelPhase = v * countPerRow + 0.9 * style.sampleNoise(vec3(rowIndex, v), {frequency: 3, octaves: 2});
-        const tone = style.sampleNoise(vec3(rowIndex, Math.floor(kernelPhase)), {frequency: 3.3});
+        const kernelPhase =
+            v * countPerRow + 0.9 * style.sampleNoise(createVector(rowIndex, v), {frequency: 3, octaves: 2});
+        const tone = style.sampleNoise(createVector(rowIndex, Math.floor(kernelPhase)), {frequency: 3.3});
         const dome =
-            (1 - Math.abs(2 * fract(rowPhase) - 1) ** 3) * (1 - Math.abs(2 * fract(kernelPhase) - 1) ** 2.6 * 0.7);
-        const faceWeight = style.isToy ? smoothstep(0.56, 0.4, position.distanceTo(TOY_FACE_CENTER)) : 0;
-        const crown = mix(dome, 0.9, faceWeight);
+            (1 - Math.abs(2 * getFractionalPart(rowPhase) - 1) ** 3) *
+            (1 - Math.abs(2 * getFractionalPart(kernelPhase) - 1) ** 2.6 * 0.7);
+        const faceWeight = style.isToy ? evaluateSmoothstep(0.56, 0.4, position.distanceTo(TOY_FACE_CENTER)) : 0;
+        const crown = mixValues(dome, 0.9, faceWeight);
         return {
             color: blendColors(
                 palette.crevice,
-                [palette.kernel, smoothstep(0.05, 0.6, crown)],
-                [palette.paleKernel, style.realism * crown ** 3 * (0.35 + 0.7 * tone + smoothstep(0.75, 1, v))],
+                [palette.kernel, evaluateSmoothstep(0.05, 0.6, crown)],
+                [palette.paleKernel, style.realism * crown ** 3 * (0.35 + 0.7 * tone + evaluateSmoothstep(0.75, 1, v))],
             ),
             roughness: 0.26,
             height: height * (crown * (1 + 0.25 * tone) - 0.5),
@@ -178,7 +180,7 @@ function createHusks(style: Style): Mesh[] {
         const husk = createSheath(style, HUSK, {spine, azimuth, seed, width: 1.05, cup: [1.9, 1.2]});
         const layerScale = 1 + HUSK_LAYER_SPACING * style.realism * seed;
         return deformMesh(transformMesh(husk, {scale: [layerScale, layerScale, lengthScale]}), point => {
-            const amplitude = 0.09 * style.realism * smoothstep(0.55, 1.2, Math.hypot(point.x, point.y));
+            const amplitude = 0.09 * style.realism * evaluateSmoothstep(0.55, 1.2, Math.hypot(point.x, point.y));
             return warpPosition(point, {frequency: 0.9, octaves: 2, amplitude});
         });
     });

@@ -1,7 +1,7 @@
 import {addWarts, createGourdBody} from '../../builders/gourd';
 import {bendAxis} from '../../geometry/axisBend';
 import {blendColors} from '../../geometry/color';
-import {TAU, evaluateGaussian, smoothstep, vec3} from '../../geometry/math';
+import {TAU, evaluateGaussian, evaluateSmoothstep, createVector} from '../../geometry/math';
 import {type Mesh, findNearestPosition} from '../../geometry/mesh';
 import {poseAccessory, poseOnSupports} from '../../geometry/pose';
 import {sampleSectors} from '../../geometry/sectors';
@@ -115,7 +115,9 @@ function createSeeds(style: Style, face: Mesh, sliceIndex: number): Mesh[] {
     return Array.from({length: LOCULE_COUNT * seedCount}, (_, index) => {
         const loculeOffset = 0.1 + (0.8 * ((index % seedCount) + 0.5 + 0.5 * getJitter())) / seedCount;
         const turns = (Math.floor(index / seedCount) + loculeOffset) / LOCULE_COUNT;
-        const site = vec3(Math.cos(turns * TAU), Math.sin(turns * TAU)).multiplyScalar(0.235 + 0.045 * getJitter());
+        const site = createVector(Math.cos(turns * TAU), Math.sin(turns * TAU)).multiplyScalar(
+            0.235 + 0.045 * getJitter(),
+        );
         return transformMesh(seed, {
             scale: 1 + 0.5 * getJitter(),
             rotation: [0, 0, turns * 360 + 90 + 24 * getJitter()],
@@ -133,14 +135,14 @@ function createFlesh(style: Style, sliceIndex: number): Flesh {
             const grain = style.sampleNoise(position, {frequency: 22, octaves: 3});
             const patch = style.sampleNoise(position.clone().setZ(sliceIndex), {frequency: 4, octaves: 3});
             const {offset, edgeDistance} = sampleSectors(u + 0.02 * patch, v, {count: LOCULE_COUNT});
-            const septum = smoothstep(septumWidth, 0.015, edgeDistance + 0.03 * grain) * septumOpacity;
-            const gel = smoothstep(0.66, 0.58, v + 0.4 * offset ** 2 + 0.07 * patch) * (1 - septum);
+            const septum = evaluateSmoothstep(septumWidth, 0.015, edgeDistance + 0.03 * grain) * septumOpacity;
+            const gel = evaluateSmoothstep(0.66, 0.58, v + 0.4 * offset ** 2 + 0.07 * patch) * (1 - septum);
             return {
                 color: blendColors(
                     palette.flesh,
                     [palette.gel, 0.9 * gel + 0.22 * grain + 0.2 * patch],
                     [palette.rind, evaluateGaussian(depth, 0.075) * (1 + 0.3 * grain)],
-                    [palette.skin, smoothstep(skinThickness + 0.012, skinThickness, depth)],
+                    [palette.skin, evaluateSmoothstep(skinThickness + 0.012, skinThickness, depth)],
                 ),
                 roughness: 0.2 - 0.12 * gel,
                 height: 0.0012 * grain + (0.005 * patch - 0.003) * gel,

@@ -2,7 +2,7 @@ import {createOpenPod} from '../../builders/openPod';
 import {type Pod, createPod} from '../../builders/pod';
 import {blendColors} from '../../geometry/color';
 import {createEllipsoid} from '../../geometry/lathe';
-import {evaluateGaussian, vec3} from '../../geometry/math';
+import {evaluateGaussian, createVector} from '../../geometry/math';
 import {type Mesh, shadeMesh} from '../../geometry/mesh';
 import {type PilePose, createPile} from '../../geometry/pile';
 import {poseAccessory} from '../../geometry/pose';
@@ -85,7 +85,7 @@ function createBean(style: Style): Mesh {
     const ellipsoid = createEllipsoid({radii: BEAN_RADII, segmentCount: 120});
     const kidney = deformMesh(ellipsoid, point => point.setY(point.y + BEAN_CURVATURE * point.x ** 2));
     return shadeMesh(kidney, 'satin', ({position}) => {
-        const hilumDistance = position.distanceTo(vec3(0, BEAN_RADII[1], 0));
+        const hilumDistance = position.distanceTo(createVector(0, BEAN_RADII[1], 0));
         const patch = style.sampleNoise(position, {frequency: 4, octaves: 3});
         return {
             color: blendColors(palette.bean, [palette.hilum, evaluateGaussian(hilumDistance, 0.1) + 0.25 * patch]),

@@ -2,7 +2,7 @@ import {bendAxis} from '../../geometry/axisBend';
 import {blendColors} from '../../geometry/color';
 import {createGrid} from '../../geometry/grid';
 import {createLatheSurface} from '../../geometry/lathe';
-import {evaluateGaussian, mix, smoothstep} from '../../geometry/math';
+import {evaluateGaussian, mixValues, evaluateSmoothstep} from '../../geometry/math';
 import {type Mesh, type Shader, shadeMesh} from '../../geometry/mesh';
 import {getStreakPosition} from '../../geometry/noise';
 import {poseGroup} from '../../geometry/pose';
@@ -85,7 +85,7 @@ function createBody({realism, resolveValues, selectValue, sampleNoise}: Style): 
                 color: blendColors(
                     palette.purple,
                     [palette.dark, -0.7 * patch],
-                    [palette.neck, 0.8 * smoothstep(0.55, 0.9, v) + 0.16 * streak + 0.2 * patch],
+                    [palette.neck, 0.8 * evaluateSmoothstep(0.55, 0.9, v) + 0.16 * streak + 0.2 * patch],
                 ),
                 roughness: 0.2 + 0.04 * patch + 0.03 * grain,
                 height: 0.011 * sampleNoise(streakPosition, {frequency: 1.5}) * Math.sin(v * Math.PI) + 0.0002 * grain,
@@ -102,7 +102,7 @@ function createCapShader({realism, resolveValues, sampleNoise}: Style): Shader {
         return {
             color: blendColors(
                 palette.green,
-                [palette.light, 0.2 * realism + 0.4 * fiber + 0.3 * grain + realism * smoothstep(0.06, 0, v)],
+                [palette.light, 0.2 * realism + 0.4 * fiber + 0.3 * grain + realism * evaluateSmoothstep(0.06, 0, v)],
                 [palette.dark, 0.55 * sampleNoise(position, {frequency: 2.5, octaves: 4}) - 0.25 * fiber],
             ),
             roughness: 0.55,
@@ -121,13 +121,13 @@ function createCap(style: Style, body: Body, shadeCap: Shader): Mesh {
             ? Math.cos(offset * Math.PI) ** 2
             : (1 - Math.abs(Math.sin(offset * Math.PI))) ** 0.8;
         const variation = style.sampleNoise(getStreakPosition(u, 0, {axialScale: 1}), {frequency: 1.3, octaves: 3});
-        return getRing(mix(sepals.sinusLevel - sepals.length * extent * (1 + 0.3 * variation), 1, v * v))(u);
+        return getRing(mixValues(sepals.sinusLevel - sepals.length * extent * (1 + 0.3 * variation), 1, v * v))(u);
     });
     return shadeMesh(sheet, 'satin', vertex => {
         const surface = shadeCap(vertex);
         const keel = 0.03 * style.realism * evaluateGaussian(sampleSectors(vertex.u, 1, sepals).offset, 0.13);
         const thickness = sepals.thickness + keel + (surface.height ?? 0);
-        return {...surface, height: thickness * Math.sqrt(smoothstep(0, 0.35, vertex.v))};
+        return {...surface, height: thickness * Math.sqrt(evaluateSmoothstep(0, 0.35, vertex.v))};
     });
 }
 

@@ -1,6 +1,6 @@
 import {createBulbBody, createWholeBulb} from '../../builders/bulb';
 import {bendAxis} from '../../geometry/axisBend';
-import {TAU, smoothstep} from '../../geometry/math';
+import {TAU, evaluateSmoothstep} from '../../geometry/math';
 import type {Mesh} from '../../geometry/mesh';
 import {getStreakPosition} from '../../geometry/noise';
 import {poseGroup} from '../../geometry/pose';
@@ -72,7 +72,7 @@ function createHead(style: Style): Mesh[] {
     const getSectionScale = (u: number, v: number): number => {
         const variation = style.sampleNoise(getStreakPosition(u, v, {axialScale: 1}), {frequency: 1.4});
         const crest = Math.hypot(Math.cos(Math.PI * sampleSectors(u + 0.008 * variation, 1, lobes).offset), 0.14);
-        return 1 - lobes.depth * (1 - crest + 0.2 * variation) * smoothstep(0.88, 0.6, v);
+        return 1 - lobes.depth * (1 - crest + 0.2 * variation) * evaluateSmoothstep(0.88, 0.6, v);
     };
     return createWholeBulb(style, createBulbBody(style, {...style.resolveValues(BULB), getSectionScale}), WHOLE);
 }

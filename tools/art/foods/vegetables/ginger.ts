@@ -3,7 +3,7 @@ import {createTuberFlesh} from '../../builders/tuber';
 import {blendColors} from '../../geometry/color';
 import {type Metaball, createSmoothUnion} from '../../geometry/implicit';
 import {createOvalProfile} from '../../geometry/lathe';
-import {evaluateGaussian, fract, smoothstep, vec3} from '../../geometry/math';
+import {evaluateGaussian, getFractionalPart, evaluateSmoothstep, createVector} from '../../geometry/math';
 import {type Mesh, type Shader, shadeMesh} from '../../geometry/mesh';
 import {poseAccessory, poseGroup} from '../../geometry/pose';
 import {type Body, createSlice} from '../../parts/body';
@@ -34,16 +34,16 @@ const FLESH = {
     specks: {realistic: {frequency: 30, radius: 0.42}, toy: {frequency: 8, radius: 0.4}},
 };
 const SEGMENTS = [
-    {axis: new Line3(vec3(-0.85, 0, -0.25), vec3(-1.35, -0.1, -0.4)), radius: 0.37},
-    {axis: new Line3(vec3(-0.45, 0, -0.2), vec3(0.45, 0, -0.05)), radius: 0.58},
-    {axis: new Line3(vec3(-1.25, -0.12, -0.1), vec3(-1.45, -0.2, 0.12)), radius: 0.2},
-    {axis: new Line3(vec3(0.8, 0, 0), vec3(1.3, -0.05, 0.2)), radius: 0.42},
-    {axis: new Line3(vec3(1.35, 0, 0.45), vec3(1.5, 0, 0.72)), radius: 0.23},
-    {axis: new Line3(vec3(-0.55, 0, 0.25), vec3(-0.88, -0.05, 0.78)), radius: 0.33},
-    {axis: new Line3(vec3(-1.08, -0.05, 0.78), vec3(-1.32, -0.1, 0.9)), radius: 0.19},
-    {axis: new Line3(vec3(0.15, 0.05, 0.45), vec3(0.25, 0.05, 1.08)), radius: 0.37},
-    {axis: new Line3(vec3(0.08, 0, 1.3), vec3(-0.1, 0, 1.6)), radius: 0.24},
-    {axis: new Line3(vec3(0.5, 0, 1.15), vec3(0.76, -0.05, 1.38)), radius: 0.23},
+    {axis: new Line3(createVector(-0.85, 0, -0.25), createVector(-1.35, -0.1, -0.4)), radius: 0.37},
+    {axis: new Line3(createVector(-0.45, 0, -0.2), createVector(0.45, 0, -0.05)), radius: 0.58},
+    {axis: new Line3(createVector(-1.25, -0.12, -0.1), createVector(-1.45, -0.2, 0.12)), radius: 0.2},
+    {axis: new Line3(createVector(0.8, 0, 0), createVector(1.3, -0.05, 0.2)), radius: 0.42},
+    {axis: new Line3(createVector(1.35, 0, 0.45), createVector(1.5, 0, 0.72)), radius: 0.23},
+    {axis: new Line3(createVector(-0.55, 0, 0.25), createVector(-0.88, -0.05, 0.78)), radius: 0.33},
+    {axis: new Line3(createVector(-1.08, -0.05, 0.78), createVector(-1.32, -0.1, 0.9)), radius: 0.19},
+    {axis: new Line3(createVector(0.15, 0.05, 0.45), createVector(0.25, 0.05, 1.08)), radius: 0.37},
+    {axis: new Line3(createVector(0.08, 0, 1.3), createVector(-0.1, 0, 1.6)), radius: 0.24},
+    {axis: new Line3(createVector(0.5, 0, 1.15), createVector(0.76, -0.05, 1.38)), radius: 0.23},
 ];
 const METABALLS_PER_SEGMENT = 5;
 const NODES = {frequency: {realistic: 4, toy: 2.6}, width: {realistic: 0.07, toy: 0.06}};
@@ -67,7 +67,10 @@ function createMetaballs(): Metaball[] {
     return SEGMENTS.flatMap(({axis, radius}) =>
         Array.from({length: METABALLS_PER_SEGMENT}, (_, index) => {
             const progress = index / (METABALLS_PER_SEGMENT - 1);
-            return {center: axis.at(progress, vec3()), radius: radius * (0.68 + 0.28 * Math.sin(progress * 2.6))};
+            return {
+                center: axis.at(progress, createVector()),
+                radius: radius * (0.68 + 0.28 * Math.sin(progress * 2.6)),
+            };
         }),
     );
 }
@@ -77,10 +80,12 @@ function sampleSegments(position: Vector3): SegmentSample[] {
     const samples = SEGMENTS.map(({axis, radius}) => {
         const axialDistance = axis.closestPointToPointParameter(position, false) * axis.distance();
         return {
-            distance: axis.closestPointToPoint(position, true, vec3()).distanceTo(position) - radius,
+            distance: axis.closestPointToPoint(position, true, createVector()).distanceTo(position) - radius,
             axialDistance,
-            bud: smoothstep(0.6 * radius, radius, axialDistance - axis.distance()),
-            streakPosition: position.clone().addScaledVector(axis.delta(vec3()).normalize(), -0.82 * axialDistance),
+            bud: evaluateSmoothstep(0.6 * radius, radius, axialDistance - axis.distance()),
+            streakPosition: position
+                .clone()
+                .addScaledVector(axis.delta(createVector()).normalize(), -0.82 * axialDistance),
         };
     });
     return samples.sort((left, right) => left.distance - right.distance);
@@ -94,22 +99,23 @@ function createSkinShader(style: Style): Shader {
         const patch = style.sampleNoise(position, {frequency: 2, octaves: 4});
         const grain = style.sampleNoise(position, {frequency: 24, octaves: 3});
         const phase =
-            fract(
+            getFractionalPart(
                 (nearest.axialDistance + 0.02 * patch + 0.09 * style.sampleNoise(position, {frequency: 1.1})) *
                     nodes.frequency,
             ) - 0.5;
         const reliefWeight = getReliefWeight(style, position, FACE_AREA);
-        const nodeWeight = smoothstep(0, 0.06, second.distance - nearest.distance) * reliefWeight;
+        const nodeWeight = evaluateSmoothstep(0, 0.06, second.distance - nearest.distance) * reliefWeight;
         const wear = style.sampleNoise(position, {frequency: 2.9, octaves: 2});
         const wrinkle = style.sampleNoise(nearest.streakPosition, {frequency: 19, octaves: 2});
-        const node = nodeWeight * smoothstep(0.55, 0, wear) * evaluateGaussian(phase + 0.05 * wrinkle, nodes.width);
+        const node =
+            nodeWeight * evaluateSmoothstep(0.55, 0, wear) * evaluateGaussian(phase + 0.05 * wrinkle, nodes.width);
         const sheath = style.realism * nodeWeight * (1 - wear) * evaluateGaussian(phase + 0.15 + 0.05 * wrinkle, 0.13);
-        const joint = style.realism * smoothstep(0.09, 0, second.distance - nearest.distance);
+        const joint = style.realism * evaluateSmoothstep(0.09, 0, second.distance - nearest.distance);
         const abrasion =
             style.sampleNoise(position.clone().addScalar(4), {frequency: 1.5, octaves: 5}) +
             0.4 * style.realism * nearest.bud;
-        const scar = smoothstep(0.62, 0.68, abrasion);
-        const scarRim = smoothstep(0.46, 0.62, abrasion) - scar;
+        const scar = evaluateSmoothstep(0.62, 0.68, abrasion);
+        const scarRim = evaluateSmoothstep(0.46, 0.62, abrasion) - scar;
         const speck = style.sampleSpots(position, {frequency: 12, radius: 0.2});
         return {
             color: blendColors(
@@ -146,10 +152,13 @@ function createFibrousSlice(style: Style, seed: number): Mesh[] {
         shadeFace: vertex => ({
             color: flesh.shadeFace(vertex).color,
             roughness: 0.26,
-            height: 0.003 * style.sampleNoise(vertex.position.clone().multiply(vec3(0.3, 1, 1)), {frequency: 22}),
+            height:
+                0.003 * style.sampleNoise(vertex.position.clone().multiply(createVector(0.3, 1, 1)), {frequency: 22}),
         }),
     });
-    const fibers = style.isToy ? [] : [createHairs(face, {...FIBERS, getCoverage: ({v}) => smoothstep(0.9, 0.7, v)})];
+    const fibers = style.isToy
+        ? []
+        : [createHairs(face, {...FIBERS, getCoverage: ({v}) => evaluateSmoothstep(0.9, 0.7, v)})];
     return distortGroup(style, [skin, face, ...fibers], SLICE_DISTORTION, seed);
 }
 

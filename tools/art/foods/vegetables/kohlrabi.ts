@@ -4,7 +4,7 @@ import {type Sheath, createSheath} from '../../builders/sheath';
 import {type StalkedBlade, type StalkedLeafPose, createStalkedBlade} from '../../builders/stalkedLeaf';
 import {blendColors} from '../../geometry/color';
 import {createLathe} from '../../geometry/lathe';
-import {type Tuple2, type Tuple3, evaluateGaussian, smoothstep, vec3} from '../../geometry/math';
+import {type Tuple2, type Tuple3, evaluateGaussian, evaluateSmoothstep, createVector} from '../../geometry/math';
 import {type Mesh, shadeMesh} from '../../geometry/mesh';
 import {getStreakPosition} from '../../geometry/noise';
 import {poseGroup} from '../../geometry/pose';
@@ -131,9 +131,9 @@ function sampleNodes(nodes: LeafNode[], position: Vector3): {scar: number; swell
     let swelling = 0;
     for (const {azimuth, latitude} of nodes) {
         const [x, y, z] = revolvePoint(getProfilePoint(latitude), azimuth);
-        const angle = vec3(x, y).angleTo(vec3(position.x, position.y));
+        const angle = createVector(x, y).angleTo(createVector(position.x, position.y));
         const offset = position.z - z + 0.3 * angle * angle;
-        const weight = smoothstep(0.8, 0.25, angle);
+        const weight = evaluateSmoothstep(0.8, 0.25, angle);
         scar += weight * evaluateGaussian(offset, 0.014);
         swelling += weight * evaluateGaussian(offset, offset > 0 ? 0.04 : 0.3);
     }
@@ -151,11 +151,13 @@ function createGlobe(style: Style): Mesh {
         return {
             color: blendColors(
                 palette.skin,
-                [palette.paleSkin, smoothstep(0.8, 0.1, v) + 0.5 * bloom + 0.3 * streak],
+                [palette.paleSkin, evaluateSmoothstep(0.8, 0.1, v) + 0.5 * bloom + 0.3 * streak],
                 [palette.scar, scar],
                 [
                     palette.root,
-                    smoothstep(0.3, 0.1, v + 0.06 * bloom * style.realism) ** 2 + 0.7 * blemish + 0.5 * scar ** 4,
+                    evaluateSmoothstep(0.3, 0.1, v + 0.06 * bloom * style.realism) ** 2 +
+                        0.7 * blemish +
+                        0.5 * scar ** 4,
                 ],
             ),
             roughness: 0.45 + 0.1 * bloom,

@@ -1,7 +1,7 @@
 import {MathUtils} from 'three';
 import {type BroadLeaf, type BroadLeafPose, OBOVATE_OUTLINE, createBroadLeaf} from '../../builders/broadLeaf';
 import {drapeOnFloor} from '../../geometry/drape';
-import {GOLDEN_ANGLE, mix} from '../../geometry/math';
+import {GOLDEN_ANGLE, mixValues} from '../../geometry/math';
 import type {Mesh} from '../../geometry/mesh';
 import {poseGroup} from '../../geometry/pose';
 import {mixSpines} from '../../geometry/spine';
@@ -83,9 +83,9 @@ function createRosette(style: Style): Mesh[] {
         const openness = (index / (LEAF_COUNT - 1)) ** 0.85;
         return createBroadLeaf(style, LEAF, {
             spine: mixSpines(SPINES.inner, SPINES.outer, openness),
-            width: mix(1.15, 1.75, openness),
-            cup: [mix(3, 1.4, openness), mix(2, 0.4, openness)],
-            maturity: mix(0.3, 0.8, openness),
+            width: mixValues(1.15, 1.75, openness),
+            cup: [mixValues(3, 1.4, openness), mixValues(2, 0.4, openness)],
+            maturity: mixValues(0.3, 0.8, openness),
             azimuth: MathUtils.radToDeg(index * GOLDEN_ANGLE),
             seed: index,
         });

@@ -2,7 +2,7 @@ import type {Vector3} from 'three';
 import {createTuberBody, createTuberFlesh} from '../../builders/tuber';
 import {bendAxis} from '../../geometry/axisBend';
 import {blendColors} from '../../geometry/color';
-import {TAU, evaluateGaussian, smoothstep} from '../../geometry/math';
+import {TAU, evaluateGaussian, evaluateSmoothstep} from '../../geometry/math';
 import type {Mesh, Vertex} from '../../geometry/mesh';
 import {getStreakPosition} from '../../geometry/noise';
 import {type Arrangement, arrangePieces} from '../../parts/arrangement';
@@ -90,7 +90,7 @@ const ARRANGEMENT: Arrangement = {
 const FACE_AREA = {radii: [0.7, 0.55], centerZ: 1.15} as const;
 
 function getNodeCoverage({position}: Vertex): number {
-    return evaluateGaussian(position.z, 0.17) + smoothstep(2.1, 2.2, Math.abs(position.z));
+    return evaluateGaussian(position.z, 0.17) + evaluateSmoothstep(2.1, 2.2, Math.abs(position.z));
 }
 
 function createBody(style: Style): Body {
@@ -145,7 +145,7 @@ function createFlesh(style: Style): Flesh {
             const {color, height = 0} = flesh.shadeFace(vertex);
             const ratio = Math.min(...canals.map(canal => getCanalRatio(vertex.position, canal)));
             const cavity =
-                smoothstep(1.12, 0.86, ratio + 0.06 * style.sampleNoise(vertex.position, {frequency: 5})) ** 2;
+                evaluateSmoothstep(1.12, 0.86, ratio + 0.06 * style.sampleNoise(vertex.position, {frequency: 5})) ** 2;
             return {
                 color: blendColors(color, [CANAL_COLOR, 2 * cavity]),
                 roughness: 0.3,

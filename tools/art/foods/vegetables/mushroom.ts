@@ -1,6 +1,6 @@
 import {blendColors} from '../../geometry/color';
 import {createLathe} from '../../geometry/lathe';
-import {evaluateGaussian, smoothstep} from '../../geometry/math';
+import {evaluateGaussian, evaluateSmoothstep} from '../../geometry/math';
 import {type Mesh, shadeMesh} from '../../geometry/mesh';
 import {getStreakPosition, warpPosition} from '../../geometry/noise';
 import {poseAccessory, poseGroup} from '../../geometry/pose';
@@ -67,15 +67,19 @@ function createCap(style: Style): Mesh {
         const fibril = style.sampleNoise(getStreakPosition(u, v, {axialScale: 0.5}), {frequency: 20, octaves: 3});
         const patch = style.sampleNoise(position, {frequency: 1.8, octaves: 4});
         const flakeNoise = style.sampleNoise(position, {frequency: 17, octaves: 3});
-        const flake = smoothstep(0.15, 0.6, flakeNoise + 0.3 * fibril) * smoothstep(0.9, 0.35, v);
+        const flake = evaluateSmoothstep(0.15, 0.6, flakeNoise + 0.3 * fibril) * evaluateSmoothstep(0.9, 0.35, v);
         return {
             color: blendColors(
                 palette.cap,
-                [palette.capCenter, smoothstep(0.25, 0.95, v) + 0.3 * patch + 0.25 * fibril * (1.1 - v)],
-                [palette.capMargin, smoothstep(0.26, 0.1, v + 0.04 * flakeNoise) + 0.16 * flake],
+                [palette.capCenter, evaluateSmoothstep(0.25, 0.95, v) + 0.3 * patch + 0.25 * fibril * (1.1 - v)],
+                [palette.capMargin, evaluateSmoothstep(0.26, 0.1, v + 0.04 * flakeNoise) + 0.16 * flake],
             ),
             roughness: 0.55 + 0.2 * flake,
-            height: 0.008 * patch + 0.0012 * fibril + 0.003 * flake + 0.014 * flakeNoise * smoothstep(0.18, 0.08, v),
+            height:
+                0.008 * patch +
+                0.0012 * fibril +
+                0.003 * flake +
+                0.014 * flakeNoise * evaluateSmoothstep(0.18, 0.08, v),
         };
     });
 }
@@ -105,7 +109,7 @@ function createStipe(style: Style): Mesh {
             color: blendColors(
                 palette.stem,
                 [palette.stemFiber, 0.12 * style.realism + 0.35 * fiber + 0.15 * patch + 0.35 * annulus],
-                [palette.soil, smoothstep(0.4, 0.1, v) * (0.2 + 0.3 * patch)],
+                [palette.soil, evaluateSmoothstep(0.4, 0.1, v) * (0.2 + 0.3 * patch)],
             ),
             roughness: 0.7,
             height: 0.0025 * fiber + 0.0015 * patch + 0.018 * annulus,

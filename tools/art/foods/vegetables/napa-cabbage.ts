@@ -1,5 +1,5 @@
 import {type BroadLeaf, createBroadLeaf} from '../../builders/broadLeaf';
-import {mix} from '../../geometry/math';
+import {mixValues} from '../../geometry/math';
 import type {Mesh} from '../../geometry/mesh';
 import {poseGroup} from '../../geometry/pose';
 import {mixSpines} from '../../geometry/spine';
@@ -68,7 +68,7 @@ export default function buildNapaCabbage(style: Style): Mesh[] {
             spine,
             azimuth,
             width: LEAF_WIDTH,
-            maturity: mix(0.1, 0.7, layerRatio),
+            maturity: mixValues(0.1, 0.7, layerRatio),
             seed: index,
         });
     });

@@ -1,6 +1,6 @@
 import {type Pod, createPod} from '../../builders/pod';
 import {blendColors} from '../../geometry/color';
-import {TAU, smoothstep, vec3} from '../../geometry/math';
+import {TAU, evaluateSmoothstep, createVector} from '../../geometry/math';
 import type {Mesh} from '../../geometry/mesh';
 import {createPile} from '../../geometry/pile';
 import {poseGroup} from '../../geometry/pose';
@@ -88,7 +88,7 @@ function getRidgeScale(turns: number): number {
 function createStarSlice(style: Style): Mesh[] {
     const palette = style.resolveValues(PALETTE);
     const chamberCenters = Array.from({length: RIDGE_COUNT}, (_, index) =>
-        vec3(CHAMBER_DISTANCE).applyAxisAngle(vec3(0, 0, 1), (index * TAU) / RIDGE_COUNT),
+        createVector(CHAMBER_DISTANCE).applyAxisAngle(createVector(0, 0, 1), (index * TAU) / RIDGE_COUNT),
     );
     const seed = createSeed({radii: [0.155, 0.155, 0.12], color: palette.seed, taper: 0});
     const getJitter = style.createJitter(1);
@@ -104,11 +104,11 @@ function createStarSlice(style: Style): Mesh[] {
         shadeFace: ({position, depth}) => {
             const grain = style.sampleNoise(position, {frequency: 6, octaves: 3});
             const distance = Math.min(...chamberCenters.map(center => center.distanceTo(position)));
-            const chamber = smoothstep(0.25, 0.2, distance + 0.03 * grain - 0.035 * style.realism);
+            const chamber = evaluateSmoothstep(0.25, 0.2, distance + 0.03 * grain - 0.035 * style.realism);
             return {
                 color: blendColors(
                     palette.flesh,
-                    [palette.skin, smoothstep(0.16, 0.03, depth) + 0.15 * grain],
+                    [palette.skin, evaluateSmoothstep(0.16, 0.03, depth) + 0.15 * grain],
                     [palette.chamber, chamber],
                 ),
                 height: 0.004 * grain - (0.1 + 0.12 * style.realism) * chamber,

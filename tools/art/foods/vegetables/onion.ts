@@ -1,6 +1,6 @@
 import {createBulbBody, createWholeBulb} from '../../builders/bulb';
 import {blendColors} from '../../geometry/color';
-import {computeSmoothMin, evaluateGaussian, mix, smoothstep, vec3} from '../../geometry/math';
+import {computeSmoothMin, evaluateGaussian, mixValues, evaluateSmoothstep, createVector} from '../../geometry/math';
 import type {Mesh} from '../../geometry/mesh';
 import {getStreakPosition} from '../../geometry/noise';
 import {type Arrangement, arrangePieces} from '../../parts/arrangement';
@@ -48,7 +48,7 @@ const WHOLE = {
     rootLength: {realistic: 0.2, toy: 0.11},
 } as const;
 const SECTION = {ringCount: {realistic: 8, toy: 4}, skinThickness: {realistic: 0.012, toy: 0.08}};
-const GROWING_POINTS = [vec3(-0.1, -0.06), vec3(0.02, 0.17)];
+const GROWING_POINTS = [createVector(-0.1, -0.06), createVector(0.02, 0.17)];
 const HALF_DISTORTION = {frequency: 0.6, amplitude: 0.04};
 const ARRANGEMENT: Arrangement = {
     mainPose: {realistic: {rotation: [-8, 46, 0]}, toy: {rotation: [0, -4, 0]}},
@@ -67,7 +67,7 @@ function addCreases(style: Style, body: Body): Body {
             const {color, roughness = 0, height = 0} = body.shadeSkin(vertex);
             const crease = Math.abs(style.sampleNoise(vertex.position, {frequency: 2.6, octaves: 3}));
             const patch = style.sampleNoise(vertex.position, {frequency: 0.9, octaves: 5});
-            const blister = smoothstep(0.15, 0.5, patch);
+            const blister = evaluateSmoothstep(0.15, 0.5, patch);
             return {
                 color: blendColors(color, [PATCH_PALETTE.pale, 0.5 * blister], [PATCH_PALETTE.dark, -0.6 * patch]),
                 roughness: roughness + 0.2 * blister,
@@ -83,7 +83,11 @@ function getRingRatio(style: Style, {position, v}: FaceVertex): number {
         return v;
     }
     const [leftDistance, rightDistance] = GROWING_POINTS.map(point => point.distanceTo(position));
-    const ratio = mix(computeSmoothMin(leftDistance, rightDistance + 0.075, 0.06 + 0.4 * v), v, smoothstep(0.1, 1, v));
+    const ratio = mixValues(
+        computeSmoothMin(leftDistance, rightDistance + 0.075, 0.06 + 0.4 * v),
+        v,
+        evaluateSmoothstep(0.1, 1, v),
+    );
     return ratio + 0.02 * Math.sin(ratio * 17) + 0.028 * style.sampleNoise(position, {frequency: 1.5, octaves: 2});
 }
 
@@ -115,7 +119,7 @@ function createFlesh(style: Style): Flesh {
                     ],
                     [palette.core, 0.8 * evaluateGaussian(v, 0.24)],
                     [palette.gap, 0.65 * gap],
-                    [palette.skin, smoothstep(skinThickness + 0.012, skinThickness, depth)],
+                    [palette.skin, evaluateSmoothstep(skinThickness + 0.012, skinThickness, depth)],
                 ),
                 roughness: 0.15,
                 height: -0.006 * gap + 0.012 * ringLift + 0.001 * grain,

@@ -2,7 +2,7 @@ import {type Pod, createPod} from '../../builders/pod';
 import {type Sheath, createSheath} from '../../builders/sheath';
 import {blendColors} from '../../geometry/color';
 import {createEllipsoid} from '../../geometry/lathe';
-import {vec3} from '../../geometry/math';
+import {createVector} from '../../geometry/math';
 import {type Mesh, shadeMesh} from '../../geometry/mesh';
 import {poseAccessory, poseGroup} from '../../geometry/pose';
 import {deformMesh, transformGroup, transformMesh} from '../../geometry/transform';
@@ -122,7 +122,7 @@ const FACE = {size: 0.46, blushColor: 0xff9a86};
 
 function createPea(style: Style, radius: number, seed: number): Mesh {
     const palette = style.resolveValues(PALETTE);
-    const tone = style.sampleNoise(vec3(seed), {frequency: 1.7});
+    const tone = style.sampleNoise(createVector(seed), {frequency: 1.7});
     const sphere = createEllipsoid({radii: [radius * (1 + 0.14 * tone), radius, radius * 0.94], segmentCount: 150});
     return shadeMesh(sphere, 'waxy', ({normal}) => {
         const point = normal.clone().addScalar(3 * seed);

@@ -1,7 +1,7 @@
 import {createTuberBody, createTuberFlesh} from '../../builders/tuber';
 import {bendAxis} from '../../geometry/axisBend';
 import {blendColors} from '../../geometry/color';
-import {evaluateGaussian, smoothstep, vec3} from '../../geometry/math';
+import {evaluateGaussian, evaluateSmoothstep, createVector} from '../../geometry/math';
 import type {Mesh} from '../../geometry/mesh';
 import {poseAccessory, poseOnSupports} from '../../geometry/pose';
 import {type Body, createCrosswiseHalf, createSlice, createWhole} from '../../parts/body';
@@ -51,7 +51,7 @@ const FLESH = {
     speckColor: {realistic: 0xf8c464, toy: 0xffa028},
     specks: {realistic: {frequency: 13, radius: 0.4}, toy: {frequency: 5, radius: 0.35}},
 };
-const SCAR = {color: 0xc89c80, scale: vec3(0.2, 0.2, 1)};
+const SCAR = {color: 0xc89c80, scale: createVector(0.2, 0.2, 1)};
 const SOIL_COLOR = 0x7c5c48;
 const STARCH_COLOR = 0xfcc070;
 const DISTORTION = {frequency: 0.45, octaves: 4, amplitude: 0.06};
@@ -78,7 +78,11 @@ function addScars(style: Style, body: Body): Body {
                 .addScalar(0.015 * soil);
             const scar = style.sampleSpots(scarPosition, {frequency: 9, radius: 0.27, density: 0.7});
             return {
-                color: blendColors(color, [SOIL_COLOR, 0.55 * smoothstep(0.1, 0.7, soil)], [SCAR.color, 0.7 * scar]),
+                color: blendColors(
+                    color,
+                    [SOIL_COLOR, 0.55 * evaluateSmoothstep(0.1, 0.7, soil)],
+                    [SCAR.color, 0.7 * scar],
+                ),
                 roughness,
                 height: height + 0.006 * scar,
             };

@@ -1,6 +1,6 @@
 import {createTuberBody, createTuberFlesh} from '../../builders/tuber';
 import {blendColors} from '../../geometry/color';
-import {evaluateGaussian, fract, smoothstep, vec3} from '../../geometry/math';
+import {evaluateGaussian, getFractionalPart, evaluateSmoothstep, createVector} from '../../geometry/math';
 import type {Mesh, Vertex} from '../../geometry/mesh';
 import {getStreakPosition, warpPosition} from '../../geometry/noise';
 import {type Arrangement, arrangePieces} from '../../parts/arrangement';
@@ -62,13 +62,13 @@ const FACE_AREA = {radii: [0.75, 0.46], centerZ: 0.3} as const;
 /** Returns the signed distance to the nearest leaf scar, in ring spacings. */
 function getRingOffset(style: Style, {position, v}: Vertex): number {
     const waver = 0.016 * style.sampleNoise(position, {frequency: 0.9, octaves: 5});
-    const drift = 0.03 * style.sampleNoise(vec3(0.1 * position.x, 0.1 * position.y, v), {frequency: 4});
-    return fract((v + waver + drift) * style.selectValue(RING_COUNT)) - 0.5;
+    const drift = 0.03 * style.sampleNoise(createVector(0.1 * position.x, 0.1 * position.y, v), {frequency: 4});
+    return getFractionalPart((v + waver + drift) * style.selectValue(RING_COUNT)) - 0.5;
 }
 
 function getScarCoverage(style: Style, vertex: Vertex): number {
     const reliefWeight = getReliefWeight(style, vertex.position, FACE_AREA);
-    const continuity = smoothstep(-0.6, -0.1, style.sampleNoise(vertex.position, {frequency: 1.7, octaves: 3}));
+    const continuity = evaluateSmoothstep(-0.6, -0.1, style.sampleNoise(vertex.position, {frequency: 1.7, octaves: 3}));
     return reliefWeight * continuity * evaluateGaussian(getRingOffset(style, vertex), 0.13);
 }
 
@@ -84,7 +84,7 @@ function createBody(style: Style): Body {
                 octaves: 2,
             });
             const wear = style.sampleNoise(vertex.position, {frequency: 2.2, octaves: 3});
-            const flake = smoothstep(
+            const flake = evaluateSmoothstep(
                 0.22,
                 0.3,
                 style.sampleNoise(vertex.position, {frequency: 1.3, octaves: 5}) + 0.15 * fiber,
@@ -96,7 +96,7 @@ function createBody(style: Style): Body {
                     color,
                     [palette.band, band * (0.45 + 0.7 * wear) + 0.2 * fiber + 0.4 * wear],
                     [palette.scar, scar * (0.7 - 0.4 * wear) - 0.3 * fiber + 0.5 * flake],
-                    [palette.bud, smoothstep(0.9, 0.93, vertex.v + 0.03 * fiber)],
+                    [palette.bud, evaluateSmoothstep(0.9, 0.93, vertex.v + 0.03 * fiber)],
                 ),
                 roughness: 0.8,
                 height: height + 0.012 * scar * (1 + fiber - wear) + 0.002 * fiber + flake * (0.016 + 0.01 * fiber),
@@ -110,10 +110,13 @@ function createFlesh(style: Style): Flesh {
     return {
         shadeFace: vertex => {
             const {position, depth} = vertex;
-            const veinPosition = warpPosition(position, {frequency: 3.5, amplitude: 0.08}).multiply(vec3(0.4, 1, 1));
-            const vein = style.sampleSpots(veinPosition, {frequency: 23, radius: 0.56}) * smoothstep(0.06, 0.4, depth);
+            const veinPosition = warpPosition(position, {frequency: 3.5, amplitude: 0.08}).multiply(
+                createVector(0.4, 1, 1),
+            );
+            const vein =
+                style.sampleSpots(veinPosition, {frequency: 23, radius: 0.56}) * evaluateSmoothstep(0.06, 0.4, depth);
             const patch = style.sampleNoise(position, {frequency: 3, octaves: 4});
-            const knifeMark = style.sampleNoise(vec3(position.x + position.y, 0.1 * position.y), {
+            const knifeMark = style.sampleNoise(createVector(position.x + position.y, 0.1 * position.y), {
                 frequency: 6,
                 octaves: 3,
             });
@@ -122,8 +125,8 @@ function createFlesh(style: Style): Flesh {
                 color: blendColors(
                     flesh.shadeFace(vertex).color,
                     [FLESH_PALETTE.vein, vein * (1 + patch) + 0.12 * patch],
-                    [FLESH_PALETTE.stain, 0.6 * style.realism * smoothstep(0.11, 0, depth + 0.06 * patch)],
-                    [SKIN_COLOR.realistic, style.realism * smoothstep(0.03, 0.018, depth + 0.025 * patch)],
+                    [FLESH_PALETTE.stain, 0.6 * style.realism * evaluateSmoothstep(0.11, 0, depth + 0.06 * patch)],
+                    [SKIN_COLOR.realistic, style.realism * evaluateSmoothstep(0.03, 0.018, depth + 0.025 * patch)],
                 ),
                 roughness: 0.32,
                 height: 0.005 * knifeMark + 0.0015 * starch - 0.003 * vein,

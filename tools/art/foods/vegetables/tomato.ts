@@ -1,5 +1,5 @@
 import {blendColors} from '../../geometry/color';
-import {evaluateGaussian, smoothstep} from '../../geometry/math';
+import {evaluateGaussian, evaluateSmoothstep} from '../../geometry/math';
 import type {Mesh, Shader} from '../../geometry/mesh';
 import {getStreakPosition, warpPosition} from '../../geometry/noise';
 import {poseGroup} from '../../geometry/pose';
@@ -70,8 +70,8 @@ function createSkinShader({realism, resolveValues, sampleNoise, sampleSpots}: St
             color: blendColors(
                 palette.red,
                 [palette.darkRed, -0.6 * patch],
-                [palette.shoulder, 0.7 * smoothstep(0.62, 0.95, v + 0.05 * streak) + 0.22 * patch],
-                [palette.cavity, realism * smoothstep(0.9, 0.98, v + 0.025 * streak)],
+                [palette.shoulder, 0.7 * evaluateSmoothstep(0.62, 0.95, v + 0.05 * streak) + 0.22 * patch],
+                [palette.cavity, realism * evaluateSmoothstep(0.9, 0.98, v + 0.025 * streak)],
                 [palette.speck, 0.3 * sampleSpots(position, {frequency: 44, radius: 0.22})],
             ),
             roughness: 0.23 + 0.05 * sampleNoise(position, {frequency: 7, octaves: 3}),

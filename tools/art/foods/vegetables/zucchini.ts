@@ -2,7 +2,15 @@ import {createGourdBody, createGourdStem} from '../../builders/gourd';
 import {bendAxis} from '../../geometry/axisBend';
 import {blendColors} from '../../geometry/color';
 import {createGrid} from '../../geometry/grid';
-import {TAU, createRamp, evaluateGaussian, fract, mix, smoothstep, vec3} from '../../geometry/math';
+import {
+    TAU,
+    createRamp,
+    evaluateGaussian,
+    getFractionalPart,
+    mixValues,
+    evaluateSmoothstep,
+    createVector,
+} from '../../geometry/math';
 import {type Mesh, shadeMesh} from '../../geometry/mesh';
 import {getStreakPosition, sampleNoise, warpPosition} from '../../geometry/noise';
 import {poseAccessory, poseGroup} from '../../geometry/pose';
@@ -114,12 +122,12 @@ const FACE = {expression: 'laugh', offset: [0.2, 0.4], size: 1.04, roll: -24, li
 /** Returns a crumpled trumpet of fused, pointed petals that opens toward +Z. */
 function createCorolla(): Mesh {
     const getRadius = createRamp(COROLLA.radius);
-    const getPetalOffset = (u: number): number => Math.abs(fract(u * PETAL_COUNT) - 0.5);
+    const getPetalOffset = (u: number): number => Math.abs(getFractionalPart(u * PETAL_COUNT) - 0.5);
     const trumpet = createGrid({resolution: [400, 140], isPeriodic: true}, (u, v) => {
-        const progress = v * mix(1, 0.62, (2 * getPetalOffset(u)) ** 1.2);
+        const progress = v * mixValues(1, 0.62, (2 * getPetalOffset(u)) ** 1.2);
         const radius = getRadius(progress) * (1 - 0.5 * progress * getPetalOffset(u));
         const angle = u * TAU + 0.5 * progress ** 2;
-        const position = vec3(radius * Math.cos(angle), radius * Math.sin(angle), progress * COROLLA.length);
+        const position = createVector(radius * Math.cos(angle), radius * Math.sin(angle), progress * COROLLA.length);
         return warpPosition(position, {frequency: 1.8, octaves: 3, amplitude: 0.07 * progress ** 2});
     });
     return shadeMesh(trumpet, 'papery', ({u, v}) => {
@@ -129,8 +137,8 @@ function createCorolla(): Mesh {
         return {
             color: blendColors(
                 COROLLA_PALETTE.base,
-                [COROLLA_PALETTE.yellow, smoothstep(0.08, 0.45, v)],
-                [COROLLA_PALETTE.tip, smoothstep(0.45, 1, v + 0.2 * crease)],
+                [COROLLA_PALETTE.yellow, evaluateSmoothstep(0.08, 0.45, v)],
+                [COROLLA_PALETTE.tip, evaluateSmoothstep(0.45, 1, v + 0.2 * crease)],
                 [COROLLA_PALETTE.vein, vein * (1 - 0.75 * v)],
             ),
             roughness: 0.6,
@@ -151,7 +159,7 @@ function createToySlices(style: Style, body: Body): Mesh[] {
         shadeFace: ({u, v, depth}) => ({
             color: blendColors(
                 flesh,
-                [core, smoothstep(0.5, 0.42, v + 0.04 * Math.cos(6 * u * TAU))],
+                [core, evaluateSmoothstep(0.5, 0.42, v + 0.04 * Math.cos(6 * u * TAU))],
                 [skin, getRindCoverage(depth, 0.07)],
             ),
         }),
