@@ -3,23 +3,17 @@ import {getFood} from '../../src/data/foods';
 import {deleteFocusPoint} from './metadata/focusPoints';
 import {getImagePath} from './metadata/imagePaths';
 import type {RenderResult} from './pipeline/blender';
-import {writeFoodImage, writeSilhouette} from './pipeline/imageFiles';
+import {fitInSquare, writeFoodImage, writeSilhouette} from './pipeline/imageFiles';
 import {FINAL_QUALITY} from './pipeline/quality';
 
 const USAGE = 'Usage: npm run art:photo -- <foodId> <photoPath>';
 const MARGIN = 48;
-const TRANSPARENT = '#00000000';
 
 /** Crops the photograph to its content and centers it at the size of a final render. */
 async function framePhoto(photoPath: string): Promise<RenderResult> {
     const {size} = FINAL_QUALITY.realistic;
-    const contentSize = size - 2 * MARGIN;
-    const rgba = await sharp(photoPath, {autoOrient: true})
-        .trim({background: TRANSPARENT})
-        .resize(contentSize, contentSize, {fit: 'contain', background: TRANSPARENT})
-        .extend({top: MARGIN, bottom: MARGIN, left: MARGIN, right: MARGIN, background: TRANSPARENT})
-        .raw()
-        .toBuffer();
+    const content = sharp(photoPath, {autoOrient: true}).trim({background: 'transparent'});
+    const rgba = await fitInSquare(content, {size, margin: MARGIN}).raw().toBuffer();
     const silhouette = await sharp(rgba, {raw: {width: size, height: size, channels: 4}})
         .extractChannel('alpha')
         .toBuffer();

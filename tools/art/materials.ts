@@ -1,5 +1,5 @@
+import type {ImageStyle} from '../../src/entities/ImageStyle';
 import type {Tuple3} from './geometry/math';
-import type {StyleName} from './style';
 
 /** Read by blender/materials.py. Color and, unless it is set here, roughness come from the vertices. */
 interface MaterialPreset {
@@ -56,6 +56,6 @@ export type MaterialName = keyof typeof MATERIAL_PRESETS;
 
 const TOY_MATERIALS: MaterialName[] = ['vinyl', 'gloss', 'emissive'];
 
-export function resolveMaterial(material: MaterialName, styleName: StyleName): MaterialName {
-    return styleName === 'toy' && !TOY_MATERIALS.includes(material) ? 'vinyl' : material;
+export function resolveMaterial(material: MaterialName, imageStyle: ImageStyle): MaterialName {
+    return imageStyle === 'toy' && !TOY_MATERIALS.includes(material) ? 'vinyl' : material;
 }

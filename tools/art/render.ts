@@ -1,23 +1,24 @@
 import {availableParallelism} from 'node:os';
 import {join} from 'node:path';
 import {parseArgs} from 'node:util';
+import {IMAGE_STYLES, type ImageStyle} from '../../src/entities/ImageStyle';
 import {setMeshDensity} from './geometry/density';
+import {IMAGES_DIRECTORY, getImagePath} from './metadata/imagePaths';
 import {getDenoiserPath, renderMeshes} from './pipeline/blender';
 import {listFoodIds, loadFoodBuilder} from './pipeline/foodFiles';
 import {writeContactSheet, writeFoodImage, writeSilhouette} from './pipeline/imageFiles';
 import {FINAL_QUALITY, PREVIEW_QUALITY} from './pipeline/quality';
-import {STYLE_NAMES, type StyleName, createStyle} from './style';
+import {createStyle} from './style';
 
 interface CommandOptions {
     foodIds: string[];
-    styleNames: StyleName[];
+    imageStyles: ImageStyle[];
     isPreview: boolean;
     threadCount: number;
     denoiserPath: string;
 }
 
 const USAGE = 'Usage: npm run art:render -- [--preview] [--style realistic|toy] [--threads n] (--all | <foodId>...)';
-const FINAL_DIRECTORY = join(__dirname, '../../assets/images');
 const PREVIEW_DIRECTORY = join(__dirname, '../../build/art');
 
 function parseCommandOptions(): CommandOptions {
@@ -31,34 +32,34 @@ function parseCommandOptions(): CommandOptions {
         },
     });
     const foodIds = values.all ? listFoodIds() : positionals;
-    const styleNames = STYLE_NAMES.filter(name => values.style === undefined || name === values.style);
+    const imageStyles = IMAGE_STYLES.filter(imageStyle => values.style === undefined || imageStyle === values.style);
     const threadCount = Number(values.threads);
-    if (foodIds.length === 0 || styleNames.length === 0 || !Number.isInteger(threadCount) || threadCount < 1) {
+    if (foodIds.length === 0 || imageStyles.length === 0 || !Number.isInteger(threadCount) || threadCount < 1) {
         throw new Error(USAGE);
     }
-    return {foodIds, styleNames, isPreview: values.preview, threadCount, denoiserPath: getDenoiserPath()};
+    return {foodIds, imageStyles, isPreview: values.preview, threadCount, denoiserPath: getDenoiserPath()};
 }
 
 /** Renders one image, and the silhouette with the realistic one. Returns the path of the image. */
-async function renderFood(foodId: string, styleName: StyleName, options: CommandOptions): Promise<string> {
+async function renderFood(foodId: string, imageStyle: ImageStyle, options: CommandOptions): Promise<string> {
     const {isPreview, threadCount, denoiserPath} = options;
-    const quality = (isPreview ? PREVIEW_QUALITY : FINAL_QUALITY)[styleName];
-    const outputDirectory = isPreview ? PREVIEW_DIRECTORY : FINAL_DIRECTORY;
+    const quality = (isPreview ? PREVIEW_QUALITY : FINAL_QUALITY)[imageStyle];
+    const outputDirectory = isPreview ? PREVIEW_DIRECTORY : IMAGES_DIRECTORY;
     const startTime = performance.now();
 
     setMeshDensity(quality.meshDensity);
-    const meshes = loadFoodBuilder(foodId)(createStyle(styleName));
+    const meshes = loadFoodBuilder(foodId)(createStyle(imageStyle));
     const meshSeconds = ((performance.now() - startTime) / 1000).toFixed(1);
-    const result = renderMeshes(meshes, {...quality, styleName, threadCount, denoiserPath});
+    const result = renderMeshes(meshes, {...quality, imageStyle, threadCount, denoiserPath});
 
-    const imagePath = join(outputDirectory, styleName, `${foodId}.webp`);
+    const imagePath = getImagePath(foodId, imageStyle, outputDirectory);
     await writeFoodImage(result, imagePath);
-    if (styleName === 'realistic') {
-        await writeSilhouette(result, join(outputDirectory, 'silhouette', `${foodId}.png`));
+    if (imageStyle === 'realistic') {
+        await writeSilhouette(result, getImagePath(foodId, 'silhouette', outputDirectory));
     }
     const triangleCount = meshes.reduce((sum, mesh) => sum + mesh.indices.length / 3, 0);
     const totalSeconds = ((performance.now() - startTime) / 1000).toFixed(1);
-    console.log(`${foodId} ${styleName}: ${triangleCount} triangles, ${totalSeconds} s (meshes ${meshSeconds} s)`);
+    console.log(`${foodId} ${imageStyle}: ${triangleCount} triangles, ${totalSeconds} s (meshes ${meshSeconds} s)`);
     return imagePath;
 }
 
@@ -66,12 +67,12 @@ async function runCommand(): Promise<void> {
     const options = parseCommandOptions();
     const imagePaths: string[] = [];
     for (const foodId of options.foodIds) {
-        for (const styleName of options.styleNames) {
+        for (const imageStyle of options.imageStyles) {
             // One failing food must not discard the rest of a long batch.
             try {
-                imagePaths.push(await renderFood(foodId, styleName, options));
+                imagePaths.push(await renderFood(foodId, imageStyle, options));
             } catch (error) {
-                console.error(`${foodId} ${styleName} failed:`, error);
+                console.error(`${foodId} ${imageStyle} failed:`, error);
                 process.exitCode = 1;
             }
         }

@@ -123,12 +123,12 @@ def render_scene(scene_directory: Path) -> None:
     bpy.data.batch_remove(list(bpy.data.objects))
     configure_cycles(bpy.context.scene)
     parts, points = load_parts(manifest, scene_directory)
-    floor = build_studio(bpy.context.scene, manifest['styleName'], points)
+    floor = build_studio(bpy.context.scene, manifest['imageStyle'], points)
     color, coverage = render_color(manifest, scene_directory)
 
     accessories = [part for part, entry in zip(parts, manifest['meshes']) if entry['isAccessory']]
     silhouette = coverage
-    if accessories and manifest['styleName'] == 'realistic':
+    if accessories and manifest['imageStyle'] == 'realistic':
         for part in accessories:
             part.visible_camera = False
         silhouette = render_alpha(scene_directory, manifest['size'], SILHOUETTE_SAMPLE_COUNT)

@@ -1,7 +1,7 @@
 import sharp from 'sharp';
+import {writeImage} from '../writeImage';
 import {generateTabIcons} from './generateTabIcons';
 import {renderBackgroundLayer, renderFlatIcon, renderMascotLayer, renderMonochromeLayer} from './iconLayers';
-import {writeImage} from './writeImage';
 
 const ANDROID_RESOURCE_DIRECTORY = 'android/app/src/main/res';
 const IOS_ASSET_DIRECTORY = 'ios/Peekaberry/Images.xcassets';

@@ -1,5 +1,5 @@
+import {writeImage} from '../writeImage';
 import {renderSvg} from './renderSvg';
-import {writeImage} from './writeImage';
 
 const ICON_SIZE_DP = 26;
 const SCALE_SUFFIXES = ['', '@2x', '@3x'];

@@ -80,9 +80,9 @@ def frame_points(camera: bpy.types.Object, points: np.ndarray) -> None:
     camera.data.shift_x, camera.data.shift_y = (projected.max(0) + projected.min(0)) / 2 / extent - (0, 0.01)
 
 
-def build_studio(scene: bpy.types.Scene, style_name: str, points: np.ndarray) -> bpy.types.Object:
+def build_studio(scene: bpy.types.Scene, image_style: str, points: np.ndarray) -> bpy.types.Object:
     """Adds the camera, lights and world, all scaled to `points`. Returns the floor."""
-    studio = STUDIOS[style_name]
+    studio = STUDIOS[image_style]
     center = Vector((points.min(0) + points.max(0)) / 2)
     radius = float(np.linalg.norm(points - np.array(center), axis=1).max())
 

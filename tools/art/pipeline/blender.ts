@@ -2,13 +2,13 @@ import {spawnSync} from 'node:child_process';
 import {appendFileSync, existsSync, mkdtempSync, readFileSync, rmSync, writeFileSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
+import type {ImageStyle} from '../../../src/entities/ImageStyle';
 import {type Mesh, getVertexCount, mergeMeshes} from '../geometry/mesh';
 import {MATERIAL_PRESETS, resolveMaterial} from '../materials';
-import type {StyleName} from '../style';
 import type {RenderQuality} from './quality';
 
 interface RenderSettings extends RenderQuality {
-    styleName: StyleName;
+    imageStyle: ImageStyle;
     threadCount: number;
     denoiserPath: string;
 }
@@ -32,13 +32,13 @@ export function getDenoiserPath(): string {
 }
 
 /** Blender has a fixed cost per object, so meshes with the same material and accessory flag become one. */
-function batchMeshes(meshes: Mesh[], styleName: StyleName): Mesh[] {
+function batchMeshes(meshes: Mesh[], imageStyle: ImageStyle): Mesh[] {
     const batches = new Map<string, Mesh[]>();
     meshes.forEach((mesh, index) => {
         if (mesh.positions.includes(NaN) || mesh.colors.includes(NaN)) {
             throw new Error(`The mesh at index ${index} (material ${mesh.material}) has a NaN position or color.`);
         }
-        const material = resolveMaterial(mesh.material, styleName);
+        const material = resolveMaterial(mesh.material, imageStyle);
         const key = `${material}:${mesh.isAccessory}`;
         const batch = batches.get(key) ?? [];
         batch.push({...mesh, material});
@@ -85,7 +85,7 @@ function runBlender(sceneDirectory: string, threadCount: number): void {
 export function renderMeshes(meshes: Mesh[], settings: RenderSettings): RenderResult {
     const sceneDirectory = mkdtempSync(join(tmpdir(), 'peekaberry-scene-'));
     try {
-        writeScene(batchMeshes(meshes, settings.styleName), settings, sceneDirectory);
+        writeScene(batchMeshes(meshes, settings.imageStyle), settings, sceneDirectory);
         runBlender(sceneDirectory, settings.threadCount);
         return {
             size: settings.size,

@@ -1,34 +1,33 @@
-import {mkdirSync} from 'node:fs';
-import {dirname} from 'node:path';
 import sharp, {type Sharp} from 'sharp';
+import {writeImage} from '../../writeImage';
 import type {RenderResult} from './blender';
 
 const WEBP_OPTIONS = {quality: 84, alphaQuality: 90, smartSubsample: true};
-const SILHOUETTE = {contentSize: 448, margin: 32, colorCount: 16};
+const SILHOUETTE = {size: 512, margin: 32, colorCount: 16};
 const CONTACT_SHEET = {tileSize: 384, maxColumnCount: 4, background: '#fff8ec'};
-const TRANSPARENT = '#00000000';
 
-async function writeImage(image: Sharp, path: string): Promise<void> {
-    mkdirSync(dirname(path), {recursive: true});
-    await image.toFile(path);
+/** Scales `image` to fit a transparent square of `size` pixels, inside a `margin`. */
+export function fitInSquare(image: Sharp, {size, margin}: {size: number; margin: number}): Sharp {
+    const contentSize = size - 2 * margin;
+    return image
+        .resize(contentSize, contentSize, {fit: 'contain', background: 'transparent'})
+        .extend({top: margin, bottom: margin, left: margin, right: margin, background: 'transparent'});
 }
 
 export async function writeFoodImage({rgba, size}: RenderResult, path: string): Promise<void> {
-    await writeImage(sharp(rgba, {raw: {width: size, height: size, channels: 4}}).webp(WEBP_OPTIONS), path);
+    const image = sharp(rgba, {raw: {width: size, height: size, channels: 4}}).webp(WEBP_OPTIONS);
+    writeImage(path, await image.toBuffer());
 }
 
-/** Writes the silhouette in black on a transparent 512 px square, cropped to its content and centered. */
+/** Writes the silhouette in black on a transparent square, cropped to its content and centered. */
 export async function writeSilhouette({silhouette, size}: RenderResult, path: string): Promise<void> {
-    const {contentSize, margin, colorCount} = SILHOUETTE;
     const rgba = Buffer.alloc(size * size * 4);
     silhouette.forEach((alpha, index) => rgba.writeUInt8(alpha, index * 4 + 3));
-    const image = sharp(rgba, {raw: {width: size, height: size, channels: 4}})
-        .trim()
-        .resize(contentSize, contentSize, {fit: 'contain', background: TRANSPARENT})
-        .extend({top: margin, bottom: margin, left: margin, right: margin, background: TRANSPARENT})
+    const content = sharp(rgba, {raw: {width: size, height: size, channels: 4}}).trim();
+    const image = fitInSquare(content, SILHOUETTE)
         .blur(0.7)
-        .png({palette: true, colors: colorCount, dither: 0, effort: 3});
-    await writeImage(image, path);
+        .png({palette: true, colors: SILHOUETTE.colorCount, dither: 0, effort: 3});
+    writeImage(path, await image.toBuffer());
 }
 
 export async function writeContactSheet(imagePaths: string[], path: string): Promise<void> {
@@ -43,5 +42,5 @@ export async function writeContactSheet(imagePaths: string[], path: string): Pro
         })),
     );
     const canvas = {width: columnCount * tileSize, height: rowCount * tileSize, channels: 3, background} as const;
-    await writeImage(sharp({create: canvas}).composite(tiles).png(), path);
+    writeImage(path, await sharp({create: canvas}).composite(tiles).png().toBuffer());
 }
