@@ -5,7 +5,7 @@ import {type NoiseOptions, type SpotOptions, createRandom, sampleNoise, sampleSp
 /** One value per style. */
 export type Styled<Value> = Readonly<Record<ImageStyle, Value>>;
 type ResolvedValue<Value> = Value extends Styled<unknown> ? Value[ImageStyle] : Value;
-export type Resolved<Values> = {[Key in keyof Values]: ResolvedValue<Values[Key]>};
+type Resolved<Values> = {[Key in keyof Values]: ResolvedValue<Values[Key]>};
 
 /** Every source of irregularity returns 0 in the toy style, so one shader yields both natural skin and clean vinyl. */
 export interface Style {
@@ -42,8 +42,8 @@ export function createStyle(imageStyle: ImageStyle): Style {
         sampleNoise: isToy ? (): number => 0 : sampleNoise,
         sampleSpots: isToy ? (): number => 0 : sampleSpots,
         createJitter: seed => {
-            const random = createRandom(seed);
-            return () => realism * (random() * 2 - 1);
+            const getRandom = createRandom(seed);
+            return () => realism * (getRandom() * 2 - 1);
         },
     };
 }

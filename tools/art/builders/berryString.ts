@@ -19,7 +19,7 @@ export interface StalkedBerry {
     pedicel: {radius: number; color: number};
 }
 
-export interface BerryString extends StalkedBerry {
+interface BerryString extends StalkedBerry {
     path: readonly Tuple3[];
     sites: readonly BerrySite[];
     /** Fraction of `path` by which a pedicel starts before the point that is nearest to its berry. */

@@ -2,7 +2,7 @@ import type {Vector3} from 'three';
 import {blendColors} from '../geometry/color';
 import {createSmoothCurve} from '../geometry/curve';
 import {type FrillSample, addFrill} from '../geometry/frill';
-import {createGrid} from '../geometry/grid';
+import {createGrid, getColumnCount} from '../geometry/grid';
 import {TAU, type Tuple2, clampValue, mixValues, evaluateSmoothstep, createVector} from '../geometry/math';
 import {type Mesh, type Shader, getVertexCount, mergeMeshes, shadeMesh} from '../geometry/mesh';
 import {type SpinePose, bendAlongSpine, getSpineLength} from '../geometry/spine';
@@ -216,7 +216,7 @@ function createToyBlade(sheet: Mesh, ruffleShaders: Shader[], shadeBlade: Shader
 function closeTipSeam(sheet: Mesh): Mesh {
     const positions = sheet.positions.slice();
     const lastIndex = getVertexCount(sheet) - 1;
-    const firstIndex = (sheet.uvs.findIndex((value, offset) => offset % 2 === 1 && value === 1) - 1) / 2;
+    const firstIndex = getVertexCount(sheet) - getColumnCount(sheet);
     for (let index = firstIndex; index <= lastIndex; index++) {
         const opposite = createVector().fromArray(sheet.positions, (firstIndex + lastIndex - index) * 3);
         opposite.lerp(createVector().fromArray(sheet.positions, index * 3), 0.5).toArray(positions, index * 3);

@@ -21,7 +21,7 @@ interface AttachedFruit extends Attachment {
     face?: ToyFaceOptions;
 }
 
-export interface FruitingTwig {
+interface FruitingTwig {
     twig: StemOptions;
     leaf: LeafOptions;
     leafPoses: readonly (Attachment & Omit<Transform, 'position'>)[];

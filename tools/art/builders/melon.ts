@@ -1,11 +1,12 @@
 import {MathUtils, type Vector3} from 'three';
 import {blendColors} from '../geometry/color';
-import {evaluateGaussian, mixValues, evaluateSmoothstep, createVector} from '../geometry/math';
+import {createRadialDirection, createVector, evaluateGaussian, evaluateSmoothstep, mixValues} from '../geometry/math';
 import {type Mesh, mergeMeshes} from '../geometry/mesh';
 import {getStreakPosition, sampleCells} from '../geometry/noise';
 import {createSiteSampler} from '../geometry/sites';
 import {type Transform, transformMesh} from '../geometry/transform';
 import type {Flesh} from '../parts/cutFace';
+import {getRindCoverage} from '../parts/rind';
 import {type SeedOptions, createSeed} from '../parts/seed';
 import type {Style, Styled} from '../style';
 
@@ -64,7 +65,7 @@ function getSeedSites(style: Style, seeds: MelonSeeds): SeedSite[] {
         Array.from({length: count}, (_, index) => {
             const degrees = ((index + 0.5) / count - 0.5) * seeds.arc;
             const angle = MathUtils.degToRad(degrees);
-            const site = createVector(Math.cos(angle), Math.sin(angle)).multiplyScalar(radius);
+            const site = createRadialDirection(angle).multiplyScalar(radius);
             site.addScaledVector(createVector(getJitter(), getJitter()), seeds.jitter);
             return {
                 scale: 1 + 0.2 * getJitter(),
@@ -120,7 +121,7 @@ export function createMelonFlesh(style: Style, section: MelonSection): Flesh {
                     ],
                     [palette.innerRind, 1 - flesh],
                     [palette.outerRind, evaluateSmoothstep(0.75 * rindThickness, skinThickness, depth)],
-                    [palette.skin, evaluateSmoothstep(skinThickness + 0.012, skinThickness, depth)],
+                    [palette.skin, getRindCoverage(depth, skinThickness)],
                 ),
                 roughness: mixValues(0.4, 0.27 - 0.17 * wetness, flesh),
                 height:

@@ -1,7 +1,7 @@
 import type {Vector3} from 'three';
 import {blendColors} from '../geometry/color';
 import {createGrid} from '../geometry/grid';
-import {TAU, type Tuple3, createVector} from '../geometry/math';
+import {TAU, type Tuple3, createRadialDirection, createVector} from '../geometry/math';
 import {type Mesh, type Shader, shadeMesh} from '../geometry/mesh';
 import type {Style, Styled} from '../style';
 import {type NutSkin, createNutShader} from './nut';
@@ -33,7 +33,7 @@ export function createOpenShell(style: Style, shell: OpenShell): Mesh[] {
     const rimBulge = thickness * style.selectValue({realistic: 0.06, toy: 0.25});
     const getPoint = (u: number, v: number, inset: number): Vector3 => {
         const latitude = v * shell.getRimLevel(u) * Math.PI;
-        const direction = createVector(Math.cos(u * TAU), Math.sin(u * TAU)).multiplyScalar(Math.sin(latitude));
+        const direction = createRadialDirection(u * TAU).multiplyScalar(Math.sin(latitude));
         return direction.setZ(-Math.cos(latitude)).multiply(createVector(...shell.radii).subScalar(inset));
     };
     const outside = createGrid({resolution: [280, 100], isPeriodic: true}, (u, v) => getPoint(u, v, 0));
@@ -56,7 +56,7 @@ export function createOpenShell(style: Style, shell: OpenShell): Mesh[] {
 /** Returns a `getRimLevel` for a broken edge: jagged in the realistic style, a regular wave on a toy. */
 export function createCrackedRim(style: Style, crack: {level: number; amplitude: number}): OpenShell['getRimLevel'] {
     return u => {
-        const fracture = style.sampleNoise(createVector(Math.cos(u * TAU), Math.sin(u * TAU)), {
+        const fracture = style.sampleNoise(createRadialDirection(u * TAU), {
             frequency: 0.8,
             octaves: 4,
         });

@@ -6,6 +6,7 @@ import {type SpotOptions, getStreakPosition, sampleSpots} from '../geometry/nois
 import type {MaterialName} from '../materials';
 import type {Body} from '../parts/body';
 import type {Flesh} from '../parts/cutFace';
+import {getRindCoverage} from '../parts/rind';
 import type {Style, Styled} from '../style';
 
 type PomeColorName = 'ground' | 'patch' | 'blush' | 'lenticel' | 'russet';
@@ -87,7 +88,7 @@ export function createPomeFlesh(style: Style, section: PomeSection): Flesh {
                     palette.flesh,
                     [palette.lightFlesh, 0.6 * evaluateSmoothstep(0, 0.25, depth) + 0.25 * patch + 0.35 * granule],
                     [palette.core, core + 0.6 * evaluateGaussian(position.x, 0.035)],
-                    [palette.skin, evaluateSmoothstep(skinThickness + 0.012, skinThickness, depth)],
+                    [palette.skin, getRindCoverage(depth, skinThickness)],
                 ),
                 roughness: 0.28,
                 height: 0.003 * patch + 0.0012 * granule,

@@ -8,7 +8,7 @@ import {createSweep} from '../geometry/sweep';
 import {deformMesh, transformGroup, transformMesh} from '../geometry/transform';
 import type {Style} from '../style';
 
-export interface LeafPose {
+interface LeafPose {
     /** Angle between the base of the petiole and +Z, in degrees. The leaf curves further in the same direction. */
     lean: number;
     /** Direction of the lean in degrees, from +X toward +Y. */

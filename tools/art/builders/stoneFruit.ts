@@ -7,6 +7,7 @@ import {deformMesh} from '../geometry/transform';
 import type {MaterialName} from '../materials';
 import {type Body, createLengthwiseHalf} from '../parts/body';
 import type {Flesh} from '../parts/cutFace';
+import {getRindCoverage} from '../parts/rind';
 import type {Style, Styled} from '../style';
 
 /** One species. The profile should have a radius of about 1 and the stem at the top. */
@@ -121,7 +122,7 @@ export function createStoneFruitFlesh(style: Style, section: StoneFruitSection, 
                         mixValues(0.5, 1, cavity) * evaluateSmoothstep(1.6, 0.95, stoneDistance - 0.35 * fiber),
                     ],
                     [palette.cavity, 0.5 * realism * evaluateSmoothstep(0.13, 0, depth + 0.03 * patch)],
-                    [palette.skin, evaluateSmoothstep(skinThickness + 0.014, skinThickness, depth)],
+                    [palette.skin, getRindCoverage(depth, skinThickness)],
                 ),
                 roughness: 0.22,
                 height: 0.0014 * fiber + 0.004 * patch - cavityDepth * cavity,

@@ -9,6 +9,7 @@ import {createSiteSampler} from '../geometry/sites';
 import type {Body} from '../parts/body';
 import type {Flesh} from '../parts/cutFace';
 import {getReliefWeight} from '../parts/faceArea';
+import {getRindCoverage} from '../parts/rind';
 import type {Style} from '../style';
 
 interface TuberOptions extends Pick<LatheOptions, 'profile' | 'resolution'> {
@@ -126,7 +127,7 @@ export function createTuberFlesh(style: Style, options: TuberFleshOptions): Fles
                     color,
                     [ringColor, 0.5 * patch + 0.2 * grain + 0.6 * ring],
                     [speckColor, 0.9 * speck],
-                    [skinColor, evaluateSmoothstep(skinThickness + 0.012, skinThickness, depth + 0.006 * grain)],
+                    [skinColor, getRindCoverage(depth + 0.006 * grain, skinThickness)],
                 ),
                 roughness: 0.45,
                 height: 0.002 * patch + 0.0006 * grain,

@@ -1,3 +1,4 @@
+import {getColumnCount} from './grid';
 import {TAU, createVector} from './math';
 import {type Mesh, computeNormals, getVertex, getVertexCount} from './mesh';
 
@@ -13,7 +14,7 @@ const MAX_OVERHANG = 0.14;
 /** Folds a grid `sheet` along v into rounded loops. A plain sine wave of the same amplitude has sharp crests. */
 export function addFrill(sheet: Mesh, sampleFrill: (u: number, v: number) => FrillSample): Mesh {
     const vertexCount = getVertexCount(sheet);
-    const columnCount = sheet.uvs.filter((value, offset) => offset % 2 === 1 && value === 0).length;
+    const columnCount = getColumnCount(sheet);
     const normals = computeNormals(sheet);
     const positions = new Float32Array(sheet.positions.length);
     const phases = new Float64Array(vertexCount);

@@ -45,3 +45,12 @@ export function createGridByRow(options: GridOptions, createRow: (v: number) => 
     }
     return mesh;
 }
+
+/** Returns the number of vertices in each row of a mesh from createGrid. */
+export function getColumnCount({uvs}: Mesh): number {
+    let columnCount = 1;
+    while (uvs[columnCount * 2 + 1] === uvs[1]) {
+        columnCount++;
+    }
+    return columnCount;
+}

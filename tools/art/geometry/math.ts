@@ -6,9 +6,13 @@ export type Tuple3 = readonly [number, number, number];
 export const TAU = Math.PI * 2;
 export const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
 
-// vec3, clamp, mix, fract and smoothstep keep their GLSL names.
 export function createVector(x = 0, y = 0, z = 0): Vector3 {
     return new Vector3(x, y, z);
+}
+
+/** Returns the unit vector in the XY plane at `angle` radians from +X. */
+export function createRadialDirection(angle: number): Vector3 {
+    return createVector(Math.cos(angle), Math.sin(angle));
 }
 
 export function clampValue(value: number, min = 0, max = 1): number {

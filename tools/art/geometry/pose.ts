@@ -25,9 +25,13 @@ export function poseGroup(meshes: readonly Mesh[], transform: Transform = {}): M
     return transformGroup(group, {position: [0, 0, -computeBounds(group.filter(isRigid)).min.z]});
 }
 
+export function omitFromSilhouette(meshes: readonly Mesh[]): Mesh[] {
+    return meshes.map(mesh => ({...mesh, isAccessory: true}));
+}
+
 /** The same as poseGroup, for a secondary piece (a cut half, a kernel) that the silhouette omits. */
 export function poseAccessory(meshes: readonly Mesh[], transform: Transform): Mesh[] {
-    return poseGroup(meshes, transform).map(mesh => ({...mesh, isAccessory: true}));
+    return omitFromSilhouette(poseGroup(meshes, transform));
 }
 
 /** The same as poseGroup, but the piece rests on the posed `supports` where they are under it. */

@@ -1,5 +1,6 @@
 import {Matrix4, type Vector3} from 'three';
 import {type ColorInput, parseColor} from './color';
+import {getColumnCount} from './grid';
 import {GOLDEN_ANGLE, TAU, getFractionalPart, createVector} from './math';
 import {type Mesh, type Vertex, computeNormals, getVertex} from './mesh';
 import {createRandom} from './noise';
@@ -23,7 +24,7 @@ interface EvenScatterOptions {
 const CANDIDATES_PER_SITE = 30;
 
 /** Returns `count` unit directions on a Fibonacci spiral, from +Z down to z = `minZ`. */
-export function packDirections({count, minZ = -1}: {count: number; minZ?: number}): Vector3[] {
+export function packDirections({count, minZ}: {count: number; minZ: number}): Vector3[] {
     return Array.from({length: count}, (_, index) => {
         const z = 1 - ((index + 0.5) / count) * (1 - minZ);
         const radius = Math.sqrt(1 - z * z);
@@ -51,9 +52,9 @@ function sampleByArea(normals: Float32Array, count: number, getIntervalOffset: (
 }
 
 /** Returns random vertices, uniform by area. It suits tens of thousands of sites. */
-export function scatterRandomly(mesh: Mesh, {count, seed = 1}: {count: number; seed?: number}): Vertex[] {
+export function scatterRandomly(mesh: Mesh, {count}: {count: number}): Vertex[] {
     const normals = computeNormals(mesh);
-    return sampleByArea(normals, count, createRandom(seed)).map(index => getVertex(mesh, normals, index));
+    return sampleByArea(normals, count, createRandom(1)).map(index => getVertex(mesh, normals, index));
 }
 
 /** Returns blue-noise vertices by farthest-point sampling. The cost is quadratic: keep `count` under 2000. */
@@ -74,10 +75,7 @@ export function scatterEvenly(mesh: Mesh, {count, getSpacing}: EvenScatterOption
 /** Returns vertices of a lathe or sweep in golden-angle spiral rows, in order of increasing v. */
 export function scatterPhyllotaxis(mesh: Mesh, {count}: {count: number}): Vertex[] {
     const normals = computeNormals(mesh);
-    let columnCount = 1;
-    while (mesh.uvs[columnCount * 2 + 1] === mesh.uvs[1]) {
-        columnCount++;
-    }
+    const columnCount = getColumnCount(mesh);
     return sampleByArea(normals, count, () => 0.5).map((vertexIndex, index) => {
         const column = Math.floor(getFractionalPart((index * GOLDEN_ANGLE) / TAU) * columnCount);
         return getVertex(mesh, normals, vertexIndex - (vertexIndex % columnCount) + column);

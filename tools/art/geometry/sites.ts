@@ -1,7 +1,7 @@
 import type {Vector3} from 'three';
 import {createVector} from './math';
 
-export interface SiteSample {
+interface SiteSample {
     /** Index of the nearest site, or -1 when none is within range. */
     index: number;
     distance: number;

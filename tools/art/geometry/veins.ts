@@ -37,28 +37,28 @@ const MIN_WIDTH = 0.0032;
 const MAX_DISTANCE = 0.07;
 
 function traceVeins({roots, tortuosity, branchSpacing, seed = 1}: VeinMapOptions): VeinPoint[] {
-    const random = createRandom(seed);
+    const getRandom = createRandom(seed);
     const queue = [...roots];
     const points: VeinPoint[] = [];
     for (const vein of queue) {
         let {x, y, angle} = vein;
         let deviation = 0;
-        let side = random() < 0.5 ? 1 : -1;
-        let nextBranchLength = vein.length * 0.15 + branchSpacing * random();
+        let side = getRandom() < 0.5 ? 1 : -1;
+        let nextBranchLength = vein.length * 0.15 + branchSpacing * getRandom();
         for (let arcLength = 0; arcLength < vein.length; arcLength += STEP_LENGTH) {
             const width = Math.max(MIN_WIDTH, vein.width * (1 - (0.9 * arcLength) / vein.length) ** 1.3);
-            deviation = deviation * 0.93 + (random() - 0.5) * tortuosity;
+            deviation = deviation * 0.93 + (getRandom() - 0.5) * tortuosity;
             angle += (vein.curvature ?? 0) * STEP_LENGTH;
             x += Math.sin(angle + deviation) * STEP_LENGTH;
             y += Math.cos(angle + deviation) * STEP_LENGTH;
             points.push({x, y, width});
             if (vein.branchDepth > 0 && arcLength > nextBranchLength) {
                 side = -side;
-                nextBranchLength += branchSpacing * (0.5 + random());
+                nextBranchLength += branchSpacing * (0.5 + getRandom());
                 queue.push({
                     x,
                     y,
-                    angle: angle + side * (0.45 + 0.45 * random()),
+                    angle: angle + side * (0.45 + 0.45 * getRandom()),
                     length: (vein.length - arcLength) * 0.35 + 0.08,
                     width: width * 0.6,
                     curvature: -side * 0.8,

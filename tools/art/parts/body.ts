@@ -142,8 +142,8 @@ export function createLengthwiseHalf(style: Style, body: Body, flesh: Flesh): Me
  * Returns a wedge of `angle` degrees, or a crescent when it is hollow. It lies on its skin with its ridge along X,
  * and one face looks at the camera. Each face is shaded as the x > 0 side of a lengthwise half.
  */
-export function createWedge(style: Style, body: Body, options: Flesh & HollowOptions & {angle?: number}): Mesh[] {
-    const {angle = 60, hollow = 0} = options;
+export function createWedge(style: Style, body: Body, options: Flesh & HollowOptions & {angle: number}): Mesh[] {
+    const {angle, hollow = 0} = options;
     const domain: GridDomain = {uRange: [0, angle / 360]};
     const frontSection = getMeridianSection(body, 0, hollow);
     const backFace = createCutFace(style, getMeridianSection(body, angle / 360, hollow), options);

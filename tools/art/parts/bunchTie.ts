@@ -4,7 +4,7 @@ import {type Mesh, shadeMesh} from '../geometry/mesh';
 import {createSweep} from '../geometry/sweep';
 import type {Style} from '../style';
 
-export interface BunchTie {
+interface BunchTie {
     /** Radii of the coil along X and Y. */
     radii: Tuple2;
     /** The z of the coil's center. */

@@ -27,7 +27,7 @@ const SHORT_HAIR_LENGTH = 0.12;
 /** Returns fuzz, bristles or fibers that grow on `surface`, as one mesh. */
 export function createHairs(surface: Mesh, options: HairOptions): Mesh {
     const {count, length, radius = 0.003, color, tipColor, spread = 1.6, curl = 0.4, getCoverage} = options;
-    const random = createRandom(count);
+    const getRandom = createRandom(count);
     const template = createTube({
         path: [
             [0, 0, -0.1 * length],
@@ -40,13 +40,13 @@ export function createHairs(surface: Mesh, options: HairOptions): Mesh {
         tipColor,
         resolution: length < SHORT_HAIR_LENGTH ? [3, 4] : [4, 11],
     });
-    const sites = scatterRandomly(surface, {count}).filter(site => random() < (getCoverage?.(site) ?? 1));
+    const sites = scatterRandomly(surface, {count}).filter(site => getRandom() < (getCoverage?.(site) ?? 1));
     const hairs = sites.map(({position, normal}) =>
         createInstance(template, {
             position,
-            normal: normal.addScaledVector(createVector(random(), random(), random()).subScalar(0.5), spread),
-            scale: mixValues(MIN_LENGTH_RATIO, 1, random() ** 2),
-            tint: blendColors(0xffffff, [DARKEST_TINT, random()]),
+            normal: normal.addScaledVector(createVector(getRandom(), getRandom(), getRandom()).subScalar(0.5), spread),
+            scale: mixValues(MIN_LENGTH_RATIO, 1, getRandom() ** 2),
+            tint: blendColors(0xffffff, [DARKEST_TINT, getRandom()]),
         }),
     );
     return {...mergeMeshes(hairs), material: 'hair'};

@@ -4,7 +4,7 @@ import {packDirections} from '../geometry/scatter';
 import type {Style, Styled} from '../style';
 import {createTube} from './stem';
 
-export interface RootTuft {
+interface RootTuft {
     count: Styled<number>;
     /** Radius of the plate from which the roots grow. */
     plateRadius: number | Styled<number>;

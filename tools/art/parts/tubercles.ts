@@ -4,7 +4,7 @@ import type {Vertex} from '../geometry/mesh';
 import {createRandom} from '../geometry/noise';
 import {createSiteSampler} from '../geometry/sites';
 
-export interface TubercleSample {
+interface TubercleSample {
     /** Rises from 0 on the boundary of the tubercle to 1 at its center. */
     elevation: number;
     /** Approximate distance to the boundary. */
@@ -22,10 +22,10 @@ export function createTubercleSampler(
     {range}: {range: number},
 ): (position: Vector3) => TubercleSample {
     const sampleSites = createSiteSampler(sites, {range});
-    const random = createRandom(sites.length);
+    const getRandom = createRandom(sites.length);
     const frames = sites.map(({position, normal}) => {
         const tangent = createVector(0, 0, 1).cross(normal).normalize();
-        return {center: position, tangent, bitangent: normal.clone().cross(tangent), id: random()};
+        return {center: position, tangent, bitangent: normal.clone().cross(tangent), id: getRandom()};
     });
     return position => {
         const {index, distance, secondDistance} = sampleSites(position);

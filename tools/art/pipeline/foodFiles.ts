@@ -4,7 +4,7 @@ import type {Mesh} from '../geometry/mesh';
 import type {Style} from '../style';
 
 /** The default export of foods/<categoryId>/<foodId>.ts. */
-export type FoodBuilder = (style: Style) => Mesh[];
+type FoodBuilder = (style: Style) => Mesh[];
 
 const FOODS_DIRECTORY = join(__dirname, '../foods');
 

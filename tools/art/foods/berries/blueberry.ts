@@ -1,7 +1,7 @@
 import {type Berry, createBerryBody} from '../../builders/berry';
 import {blendColors} from '../../geometry/color';
 import {createGrid} from '../../geometry/grid';
-import {TAU, evaluateSmoothstep, createVector} from '../../geometry/math';
+import {TAU, createRadialDirection, evaluateSmoothstep} from '../../geometry/math';
 import {type Mesh, shadeMesh} from '../../geometry/mesh';
 import {poseGroup} from '../../geometry/pose';
 import {transformGroup, transformMesh} from '../../geometry/transform';
@@ -75,7 +75,7 @@ function createCrown(style: Style): Mesh {
     const palette = style.resolveValues(PALETTE);
     const {lobeCount, radius, baseZ, height, thickness, flare} = style.resolveValues(CROWN);
     const ring = createGrid({resolution: [240, 60], isPeriodic: true}, (u, v) => {
-        const direction = createVector(Math.cos(u * TAU), Math.sin(u * TAU));
+        const direction = createRadialDirection(u * TAU);
         const lobe = 0.5 + Math.asin(0.93 * Math.cos(u * lobeCount * TAU)) / 2.4;
         const crest = height * (0.5 + 0.5 * lobe + 0.16 * style.sampleNoise(direction, {frequency: 1.6, octaves: 3}));
         const rise = crest * Math.sin(v * Math.PI);

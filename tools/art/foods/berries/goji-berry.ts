@@ -4,13 +4,14 @@ import {blendColors} from '../../geometry/color';
 import {createLathe} from '../../geometry/lathe';
 import {createVector} from '../../geometry/math';
 import {type Mesh, shadeMesh} from '../../geometry/mesh';
-import {sampleNoise, warpPosition} from '../../geometry/noise';
-import {poseOnSupports} from '../../geometry/pose';
-import {deformMesh, transformMesh} from '../../geometry/transform';
+import {sampleNoise} from '../../geometry/noise';
+import {type PilePose, createPile} from '../../geometry/pile';
+import {transformMesh} from '../../geometry/transform';
 import {createCalyx} from '../../parts/calyx';
 import {createTwig} from '../../parts/stem';
 import {createStemLeaves} from '../../parts/stemLeaves';
 import {addToyFace} from '../../parts/toyFace';
+import {distortGroup} from '../../parts/variation';
 import type {Style} from '../../style';
 
 const BERRY: Berry = {
@@ -85,6 +86,7 @@ const LEAF_SITES = [
     [0.74, 58],
     [0.92, 36],
 ] as const;
+const DISTORTION = {frequency: 0.9, octaves: 2, amplitude: 0.055};
 const DRIED_PALETTE = {ridge: {realistic: 0xc83814, toy: 0xec4420}, furrow: {realistic: 0x7c160a, toy: 0xa81c10}};
 const DRIED_WRINKLE = {frequency: 1.5, octaves: {realistic: 3, toy: 1}};
 /** [x, y, azimuth] of each dried berry. It rests on the floor or on the berries that precede it. */
@@ -116,19 +118,14 @@ function createDriedBerry(style: Style, seed: number): Mesh {
     });
 }
 
-function createDriedHeap(style: Style): Mesh[] {
-    const heap: Mesh[] = [];
-    DRIED_SITES.forEach(([x, y, azimuth], index) => {
-        const berry = {...createDriedBerry(style, index), isAccessory: true};
-        heap.push(
-            ...poseOnSupports([berry], heap, {
-                scale: [0.13, 0.18, 0.21],
-                rotation: [0, 90, azimuth],
-                position: [x, y, 0],
-            }),
-        );
-    });
-    return heap;
+function createDriedPile(style: Style): Mesh[] {
+    const poses = DRIED_SITES.map(([x, y, azimuth]): PilePose => ({
+        scale: [0.13, 0.18, 0.21],
+        rotation: [0, 90, azimuth],
+        position: [x, y, 0],
+        isAccessory: true,
+    }));
+    return createPile(poses, (_pose, seed) => [createDriedBerry(style, seed)]);
 }
 
 export default function buildGojiBerry(style: Style): Mesh[] {
@@ -139,7 +136,6 @@ export default function buildGojiBerry(style: Style): Mesh[] {
         createTwig(style, style.resolveValues(TWIG)),
     ];
     // One warp of the whole sprig bends the pedicels and gives each berry its own shape.
-    const warpOptions = {frequency: 0.9, octaves: 2, amplitude: 0.055 * style.realism};
-    const warpedSprig = sprig.map(mesh => deformMesh(mesh, point => warpPosition(point, warpOptions)));
-    return [...addToyFace(style, warpedSprig, FACE), ...createDriedHeap(style)];
+    const warpedSprig = distortGroup(style, sprig, DISTORTION);
+    return [...addToyFace(style, warpedSprig, FACE), ...createDriedPile(style)];
 }

@@ -1,11 +1,11 @@
 import {type DrupeletFruit, createDrupeletFruit} from '../../builders/drupelets';
 import {createOvalProfile} from '../../geometry/lathe';
 import type {Mesh} from '../../geometry/mesh';
-import {warpPosition} from '../../geometry/noise';
-import {deformMesh, transformMesh} from '../../geometry/transform';
+import {transformMesh} from '../../geometry/transform';
 import {type Arrangement, arrangePieces} from '../../parts/arrangement';
 import {createLeaf} from '../../parts/leaf';
 import {GREEN_STEM, createStem} from '../../parts/stem';
+import {distortGroup} from '../../parts/variation';
 import type {Style} from '../../style';
 
 const RED_FRUIT: DrupeletFruit = {
@@ -51,6 +51,7 @@ const LEAF = {
     bend: 0.4,
 };
 const LEAF_POSE = {rotation: [104, -158, -14], position: [0, 0.5, 0.2]} as const;
+const DISTORTION = {frequency: 0.8, amplitude: 0.06};
 const ARRANGEMENT: Arrangement = {
     mainPose: {realistic: {rotation: [-8, 30, 0]}, toy: {scale: [1.15, 1.1, 1], rotation: [-6, 8, 0]}},
     accessoryPoses: {
@@ -61,9 +62,8 @@ const ARRANGEMENT: Arrangement = {
 };
 
 function createMulberry(style: Style, fruit: DrupeletFruit): Mesh[] {
-    const warp = {frequency: 0.8, amplitude: 0.06 * style.realism};
     const meshes = [...createDrupeletFruit(style, fruit), createStem(style, style.resolveValues(STALK))];
-    return meshes.map(mesh => deformMesh(mesh, point => warpPosition(point, warp)));
+    return distortGroup(style, meshes, DISTORTION);
 }
 
 export default function buildMulberry(style: Style): Mesh[] {

@@ -1,4 +1,3 @@
-import type {Vector3} from 'three';
 import {blendColors} from '../../geometry/color';
 import {createLathe} from '../../geometry/lathe';
 import {evaluateGaussian, evaluateSmoothstep} from '../../geometry/math';
@@ -8,6 +7,7 @@ import {createInstance, scatterEvenly, scatterPhyllotaxis} from '../../geometry/
 import {createSiteSampler} from '../../geometry/sites';
 import {transformGroup} from '../../geometry/transform';
 import {createCalyx} from '../../parts/calyx';
+import {getFaceDistance} from '../../parts/faceArea';
 import {createSeed} from '../../parts/seed';
 import {GREEN_STEM, createStem} from '../../parts/stem';
 import {addToyFace} from '../../parts/toyFace';
@@ -64,15 +64,12 @@ const STEM = {
 } as const;
 const CROWN_HEIGHT = {realistic: 0.84, toy: 0.88};
 const POSE = {realistic: {rotation: [4, 36, -3]}, toy: {rotation: [2, 5, 0]}} as const;
+const FACE_AREA = {radii: [0.8, 0.48], centerZ: 0.2} as const;
 const FACE = {offset: [0, 0.02], roll: -5, blushColor: 0xffa0b0} as const;
-
-function isUnderFace({x, y, z}: Vector3): boolean {
-    return y < 0 && Math.hypot(x / 0.8, (z - 0.2) / 0.48) < 1;
-}
 
 function createSeedSites(style: Style, shape: Mesh): Vertex[] {
     const sites = style.isToy
-        ? scatterPhyllotaxis(shape, {count: 84}).filter(site => !isUnderFace(site.position))
+        ? scatterPhyllotaxis(shape, {count: 84}).filter(site => getFaceDistance(style, site.position, FACE_AREA) >= 1)
         : scatterEvenly(shape, {count: 440, getSpacing: ({v}) => 0.8 + Math.min(v, 0.55)});
     return sites.filter(site => site.v < 0.87);
 }

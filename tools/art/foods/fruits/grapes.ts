@@ -158,13 +158,13 @@ function createPedicel(berry: Berry): Mesh {
 }
 
 function createBunch(style: Style): Mesh[] {
-    const random = createRandom(5);
+    const getRandom = createRandom(5);
     if (style.isToy) {
         return TOY_BERRIES.map(([x, y, z, radius]) =>
-            createBerry(style, {position: createVector(x, y, z), radius}, random()),
+            createBerry(style, {position: createVector(x, y, z), radius}, getRandom()),
         );
     }
-    return packBerries(style).flatMap(berry => [createBerry(style, berry, random()), createPedicel(berry)]);
+    return packBerries(style).flatMap(berry => [createBerry(style, berry, getRandom()), createPedicel(berry)]);
 }
 
 export default function buildGrapes(style: Style): Mesh[] {

@@ -23,7 +23,7 @@ interface Fruit {
     spin: number;
     hasLeaf: boolean;
     pose: Transform;
-    face?: ToyFaceOptions;
+    face: ToyFaceOptions;
 }
 
 const JUJUBE: StoneFruit = {
@@ -115,7 +115,7 @@ export default function buildJujube(style: Style): Mesh[] {
         });
         const fruit = transformMesh(createWhole(body), {rotation: [0, 0, spin]});
         const group = poseGroup(distortGroup(style, hasLeaf ? [fruit, stem, leaf] : [fruit, stem], DENTS), pose);
-        return face ? addToyFace(style, group, face) : group;
+        return addToyFace(style, group, face);
     });
     const half = createStoneFruitHalf(style, createStoneFruitBody(style, JUJUBE), HALF);
     return [...fruits, ...poseAccessory(half, HALF_POSE), ...poseGroup([createDriedFruit(style)], DRIED_POSE)];

@@ -11,6 +11,7 @@ import {type Arrangement, arrangePieces} from '../../parts/arrangement';
 import {type Body, createCrosswiseHalf, createWhole} from '../../parts/body';
 import type {Flesh} from '../../parts/cutFace';
 import {createHairs} from '../../parts/hairs';
+import {getRindCoverage} from '../../parts/rind';
 import {createSeed} from '../../parts/seed';
 import type {Style} from '../../style';
 
@@ -129,7 +130,7 @@ function createFlesh(style: Style): Flesh {
                     [palette.ray, 0.6 * ray],
                     [palette.seedShadow, 0.7 * seedShadow],
                     [palette.core, core],
-                    [palette.skin, evaluateSmoothstep(skinThickness + 0.012, skinThickness, depth)],
+                    [palette.skin, getRindCoverage(depth, skinThickness)],
                 ),
                 roughness: 0.17 + 0.2 * core,
                 height: (0.0007 * fiber + 0.003 * waver) * (1 - core),

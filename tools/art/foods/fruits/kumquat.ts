@@ -39,7 +39,7 @@ const TWIG = {
     ],
     radius: {realistic: 0.042, toy: 0.07},
 } as const;
-const LEAF = {...CITRUS_LEAF, length: {realistic: 1.3, toy: 0.95}, width: {realistic: 0.44, toy: 0.44}, bend: 0.6};
+const LEAF = {...CITRUS_LEAF, length: {realistic: 1.3, toy: 0.95}, width: 0.44, bend: 0.6};
 const LEAF_POSES = [
     {twigRatio: 0.01, rotation: [-50, -38, 166], scale: 0.85},
     {twigRatio: 0.3, rotation: [-52, -60, 160]},

@@ -5,10 +5,11 @@ import {
     TAU,
     clampValue,
     computeSmoothMin,
-    evaluateGaussian,
-    mixValues,
-    evaluateSmoothstep,
+    createRadialDirection,
     createVector,
+    evaluateGaussian,
+    evaluateSmoothstep,
+    mixValues,
 } from '../../geometry/math';
 import {type Mesh, type Vertex, mergeMeshes, shadeMesh} from '../../geometry/mesh';
 import {poseAccessory} from '../../geometry/pose';
@@ -87,7 +88,7 @@ function createCrown(style: Style): Mesh {
     const getJitter = style.createJitter(4);
     const sepals = Array.from({length: CHAMBER_COUNT}, (_, index) => {
         const angle = (index / CHAMBER_COUNT) * TAU;
-        const normal = createVector(Math.cos(angle), Math.sin(angle));
+        const normal = createRadialDirection(angle);
         const sepal = createBract({...style.resolveValues(SEPAL), curl: SEPAL.curl + 0.45 * getJitter()});
         return createInstance(sepal, {position: createVector(0, 0, 0.92).addScaledVector(normal, 0.19), normal});
     });

@@ -1,7 +1,7 @@
 import {type Nut, createNut} from '../../builders/nut';
 import {type OpenShell, createOpenShell} from '../../builders/openShell';
 import {blendColors} from '../../geometry/color';
-import {TAU, createVector} from '../../geometry/math';
+import {TAU, createRadialDirection, createVector} from '../../geometry/math';
 import {type Mesh, mergeMeshes} from '../../geometry/mesh';
 import {poseAccessory, poseGroup} from '../../geometry/pose';
 import {createInstance, scatterEvenly} from '../../geometry/scatter';
@@ -108,7 +108,7 @@ function createSpines(style: Style, husk: Mesh): Mesh {
 
 /** Returns the rim of a burr that has split into four valves. */
 function getRimLevel(style: Style, u: number): number {
-    const tear = style.sampleNoise(createVector(Math.cos(u * TAU), Math.sin(u * TAU)), {frequency: 1.4, octaves: 4});
+    const tear = style.sampleNoise(createRadialDirection(u * TAU), {frequency: 1.4, octaves: 4});
     return 0.74 - 0.13 * Math.abs(Math.sin(2 * u * TAU)) - 0.03 * style.realism + 0.03 * tear;
 }
 

@@ -1,7 +1,7 @@
 import {type Nut, createNut} from '../../builders/nut';
 import {blendColors} from '../../geometry/color';
 import {createGrid} from '../../geometry/grid';
-import {TAU, evaluateGaussian, evaluateSmoothstep, createVector} from '../../geometry/math';
+import {TAU, createRadialDirection, evaluateGaussian, evaluateSmoothstep} from '../../geometry/math';
 import {type Mesh, shadeMesh} from '../../geometry/mesh';
 import {getStreakPosition, warpPosition} from '../../geometry/noise';
 import {createPathCurve} from '../../geometry/sweep';
@@ -66,7 +66,7 @@ function createHuskSheet(style: Style): Mesh {
     const {meridian, toothCount, toothDepth} = style.resolveValues(HUSK);
     const curve = createPathCurve(meridian);
     return createGrid({resolution: [720, 110], isPeriodic: true}, (u, v) => {
-        const direction = createVector(Math.cos(u * TAU), Math.sin(u * TAU));
+        const direction = createRadialDirection(u * TAU);
         const phase = (u * toothCount + 0.5 * style.sampleNoise(direction, {frequency: 1.7, octaves: 2})) * Math.PI;
         const notch = Math.sin(phase) ** 4;
         const frontGap = 0.27 * evaluateGaussian(1 + direction.y, 0.45);

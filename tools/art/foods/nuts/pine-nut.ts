@@ -34,7 +34,7 @@ const CONE_PALETTE = {
     light: 0xc0945c,
     boss: {realistic: 0xb49470, toy: 0xdca868},
 };
-const SCALE = {
+const CONE_SCALE = {
     profile: [
         [0, 0],
         [0.16, 0.1],
@@ -93,14 +93,14 @@ const ARRANGEMENT: Arrangement = {
 };
 
 /** Returns one woody scale that points along +Z and is flat along X. `seed` varies its grain. */
-function createScale(style: Style, seed: number): Mesh {
+function createConeScale(style: Style, seed: number): Mesh {
     const palette = style.resolveValues(CONE_PALETTE);
-    const {profile, thicknessRatio, sectionExponent, width} = style.resolveValues(SCALE);
+    const {profile, thicknessRatio, sectionExponent, width} = style.resolveValues(CONE_SCALE);
     const getSectionScale = (u: number): number =>
         (Math.abs(Math.cos(u * TAU)) ** sectionExponent + Math.abs(Math.sin(u * TAU)) ** sectionExponent) **
         (-1 / sectionExponent);
     const lathe = createLathe({profile, getSectionScale, resolution: [56, 60]});
-    const scale = shadeMesh(lathe, 'matte', ({position, u, v}) => {
+    const coneScale = shadeMesh(lathe, 'matte', ({position, u, v}) => {
         const fiber = style.sampleNoise(getStreakPosition(u, v + seed, {axialScale: 1.5}), {
             frequency: 2.6,
             octaves: 3,
@@ -117,7 +117,7 @@ function createScale(style: Style, seed: number): Mesh {
             height: 0.012 * fiber * evaluateSmoothstep(1, 0.9, v),
         };
     });
-    return transformMesh(scale, {scale: [width * thicknessRatio, width, 1]});
+    return transformMesh(coneScale, {scale: [width * thicknessRatio, width, 1]});
 }
 
 function createCone(style: Style): Mesh[] {
@@ -126,7 +126,7 @@ function createCone(style: Style): Mesh[] {
     const getJitter = style.createJitter(2);
     const scales = Array.from({length: scaleCount}, (_, index) => {
         const heightRatio = index / (scaleCount - 1);
-        return transformMesh(createScale(style, index), {
+        return transformMesh(createConeScale(style, index), {
             scale: getLength(heightRatio) * (1 + 0.04 * getJitter()),
             rotation: [
                 3 * getJitter(),

@@ -84,15 +84,15 @@ function createFiberPath(length: number, getOffset: () => number): Tuple3[] {
 }
 
 function createHusk(shell: Mesh, {coverage}: {coverage: number}): Mesh[] {
-    const random = createRandom(4);
+    const getRandom = createRandom(4);
     const variants = Array.from({length: FIBERS.variantCount}, () => {
         const fiber = createTube({
-            path: createFiberPath(mixValues(0.25, 0.7, random()), () => 0.04 * (random() - 0.5)),
-            radius: mixValues(0.0025, 0.0055, random()),
-            color: blendColors(PALETTE.darkFiber, [PALETTE.fiber.realistic, 1.2 * random()]),
+            path: createFiberPath(mixValues(0.25, 0.7, getRandom()), () => 0.04 * (getRandom() - 0.5)),
+            radius: mixValues(0.0025, 0.0055, getRandom()),
+            color: blendColors(PALETTE.darkFiber, [PALETTE.fiber.realistic, 1.2 * getRandom()]),
             resolution: [3, 10],
         });
-        return transformMesh(fiber, {rotation: [0, 0, 240 * (random() - 0.5) ** 3]});
+        return transformMesh(fiber, {rotation: [0, 0, 240 * (getRandom() - 0.5) ** 3]});
     });
     const fibers = scatterRandomly(shell, {count: FIBERS.count * coverage})
         .filter(({v}) => v < FIBERS.maxLevel)
@@ -111,12 +111,12 @@ function createHusk(shell: Mesh, {coverage}: {coverage: number}): Mesh[] {
 
 function createToyHusk(style: Style, shell: Mesh): Mesh[] {
     const {count, length, ...radii} = TOY_FIBERS;
-    const random = createRandom(2);
+    const getRandom = createRandom(2);
     const colors = {color: PALETTE.darkFiber, tipColor: PALETTE.fiber.realistic};
     const fiber = createTube({...radii, ...colors, path: createFiberPath(length, () => 0.018), resolution: [8, 16]});
     const fibers = scatterEvenly(shell, {count})
         .filter(({position}) => getReliefWeight(style, position, FACE_AREA) > 0.5)
-        .map(site => createInstance(transformMesh(fiber, {rotation: [0, 0, 24 * (random() - 0.5)]}), site));
+        .map(site => createInstance(transformMesh(fiber, {rotation: [0, 0, 24 * (getRandom() - 0.5)]}), site));
     const strand = createTube({
         ...colors,
         path: [
@@ -128,7 +128,7 @@ function createToyHusk(style: Style, shell: Mesh): Mesh[] {
         tipRadius: 0.014,
     });
     const tuft = packDirections(TOY_TUFT).map(normal =>
-        createInstance(strand, {position: createVector(0, 0, 0.92), normal, scale: mixValues(0.75, 1.1, random())}),
+        createInstance(strand, {position: createVector(0, 0, 0.92), normal, scale: mixValues(0.75, 1.1, getRandom())}),
     );
     return [mergeMeshes([...fibers, ...tuft])];
 }

@@ -3,11 +3,11 @@ import {blendColors} from '../../geometry/color';
 import {createEllipsoid, createLathe, createOvalProfile} from '../../geometry/lathe';
 import {evaluateGaussian, evaluateSmoothstep, createVector} from '../../geometry/math';
 import {type Mesh, mergeMeshes, shadeMesh} from '../../geometry/mesh';
-import {warpPosition} from '../../geometry/noise';
 import {deformMesh, transformMesh} from '../../geometry/transform';
 import {type Arrangement, arrangePieces} from '../../parts/arrangement';
 import {createLeaf} from '../../parts/leaf';
 import {createStem} from '../../parts/stem';
+import {distortGroup} from '../../parts/variation';
 import type {Style} from '../../style';
 
 const PALETTE = {
@@ -52,6 +52,7 @@ const CUBES = {
     height: {realistic: 0.62, toy: 0.54},
     fill: {realistic: 0.95, toy: 0.93},
 };
+const CUBE_DISTORTION = {frequency: 1.3, amplitude: 0.026};
 const ARRANGEMENT: Arrangement = {
     mainPose: {realistic: {rotation: [-6, 34, 0]}, toy: {rotation: [0, 14, 0]}},
     accessoryPoses: {
@@ -128,9 +129,7 @@ function createCubes(style: Style): Mesh {
                 .addScaledVector(axis, (thickness * (z + 0.9)) / 2);
         });
     });
-    return deformMesh(mergeMeshes(cubes), point =>
-        warpPosition(point, {frequency: 1.3, amplitude: 0.026 * style.realism}),
-    );
+    return mergeMeshes(distortGroup(style, cubes, CUBE_DISTORTION));
 }
 
 function createCheek(style: Style): Mesh[] {

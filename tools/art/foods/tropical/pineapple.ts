@@ -1,6 +1,14 @@
 import {blendColors} from '../../geometry/color';
 import {createLathe, createOvalProfile} from '../../geometry/lathe';
-import {GOLDEN_ANGLE, evaluateGaussian, mixValues, evaluateSmoothstep, createVector} from '../../geometry/math';
+import {
+    GOLDEN_ANGLE,
+    TAU,
+    createRadialDirection,
+    createVector,
+    evaluateGaussian,
+    evaluateSmoothstep,
+    mixValues,
+} from '../../geometry/math';
 import {type Mesh, type Vertex, mergeMeshes, shadeMesh} from '../../geometry/mesh';
 import {getStreakPosition} from '../../geometry/noise';
 import {poseGroup} from '../../geometry/pose';
@@ -121,7 +129,7 @@ function shadeLeaf(style: Style, leaf: Mesh): Mesh {
     return shadeMesh(leaf, 'satin', ({position, u, v}) => {
         const streak = style.sampleNoise(getStreakPosition(u, v, {axialScale: 0.2}), {frequency: 6});
         const patch = style.sampleNoise(position, {frequency: 3, octaves: 4});
-        const margin = style.realism * evaluateSmoothstep(0.3, 0, Math.abs(Math.cos(u * 2 * Math.PI)));
+        const margin = style.realism * evaluateSmoothstep(0.3, 0, Math.abs(Math.cos(u * TAU)));
         return {
             color: blendColors(
                 palette.dark,
@@ -147,7 +155,7 @@ function createCrown(style: Style, baseHeight: number): Mesh {
             curl: mixValues(1, 0.2, level ** 2) + 0.35 * getJitter(),
             cup: 0.1 + 0.15 * style.realism,
         });
-        const normal = createVector(Math.cos(index * GOLDEN_ANGLE), Math.sin(index * GOLDEN_ANGLE));
+        const normal = createRadialDirection(index * GOLDEN_ANGLE);
         const position = createVector(0, 0, baseHeight - 0.1 + height * level).addScaledVector(
             normal,
             mixValues(0.2, 0.03, level),

@@ -1,6 +1,6 @@
 import {blendColors} from '../../geometry/color';
 import {createLathe} from '../../geometry/lathe';
-import {TAU, evaluateGaussian, mixValues, evaluateSmoothstep, createVector} from '../../geometry/math';
+import {TAU, createRadialDirection, evaluateGaussian, evaluateSmoothstep, mixValues} from '../../geometry/math';
 import {type Mesh, findNearestPosition} from '../../geometry/mesh';
 import {sampleCells, warpPosition} from '../../geometry/noise';
 import {scatterPhyllotaxis} from '../../geometry/scatter';
@@ -110,10 +110,7 @@ function createFlesh(style: Style): Flesh {
                 const angle = ((index + 0.5) / SECTOR_COUNT) * TAU;
                 const radius = 0.48 + 0.09 * getJitter();
                 return {
-                    position: findNearestPosition(
-                        face,
-                        createVector(Math.cos(angle), Math.sin(angle)).multiplyScalar(radius),
-                    ),
+                    position: findNearestPosition(face, createRadialDirection(angle).multiplyScalar(radius)),
                 };
             });
             const seed = transformMesh(createSeed(style.resolveValues(SEED)), style.selectValue(SEED_POSE));

@@ -45,7 +45,7 @@ const SHAFT: Stalk = {
     ribs: {realistic: {count: 13, height: 0.018}, toy: {count: 0, height: 0}},
     resolution: [96, 260],
 };
-const SCALE: Sheath = {
+const SCALE_LEAF: Sheath = {
     colors: {
         realistic: [
             [0, 0x9cc050],
@@ -136,7 +136,7 @@ function createTipScales(style: Style): Mesh[] {
             return [getTipRadius(z / length) * (0.7 + 0.55 * Math.sqrt(ratio)), TIP.baseZ + z];
         });
         const azimuth = MathUtils.radToDeg(index * GOLDEN_ANGLE);
-        return createSheath(style, SCALE, {spine, azimuth, width: 2 * spine[1][0], seed: index});
+        return createSheath(style, SCALE_LEAF, {spine, azimuth, width: 2 * spine[1][0], seed: index});
     });
 }
 
@@ -177,7 +177,7 @@ function createSpear(style: Style, seed: number): Mesh[] {
             [radius - 0.004, z],
             [radius + 0.014 + 0.02 * style.realism, z + 0.19],
         ];
-        return createSheath(style, SCALE, {
+        return createSheath(style, SCALE_LEAF, {
             spine,
             azimuth: MathUtils.radToDeg((index + seed) * GOLDEN_ANGLE),
             width: 0.13,

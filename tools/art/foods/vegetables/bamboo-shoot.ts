@@ -4,7 +4,7 @@ import {createLathe} from '../../geometry/lathe';
 import {TAU, type Tuple2, type Tuple3, createRamp, mixValues, evaluateSmoothstep} from '../../geometry/math';
 import {type Mesh, mergeMeshes, shadeMesh} from '../../geometry/mesh';
 import {getStreakPosition, warpPosition} from '../../geometry/noise';
-import {poseAccessory, poseGroup} from '../../geometry/pose';
+import {omitFromSilhouette, poseAccessory, poseGroup} from '../../geometry/pose';
 import {deformMesh, transformMesh} from '../../geometry/transform';
 import {createHairs} from '../../parts/hairs';
 import {createSeed} from '../../parts/seed';
@@ -168,7 +168,7 @@ export default function buildBambooShoot(style: Style): Mesh[] {
     if (style.isToy) {
         return addToyFace(style, poseGroup(parts, TOY_POSE), FACE);
     }
-    const hairs = husks.map(husk => ({...createHairs(husk, HUSK_HAIRS), isAccessory: true}));
+    const hairs = omitFromSilhouette(husks.map(husk => createHairs(husk, HUSK_HAIRS)));
     const shoot = [...parts, ...hairs].map(warpPart);
     return [...poseGroup(shoot), ...poseAccessory(shoot, LYING_SHOOT_POSE)];
 }

@@ -1,7 +1,7 @@
 import {MathUtils} from 'three';
 import {createGourdBody, createGourdStem} from '../../builders/gourd';
 import {blendColors} from '../../geometry/color';
-import {TAU, evaluateGaussian, evaluateSmoothstep, createVector} from '../../geometry/math';
+import {TAU, createRadialDirection, createVector, evaluateGaussian, evaluateSmoothstep} from '../../geometry/math';
 import {type Mesh, findNearestPosition} from '../../geometry/mesh';
 import {transformMesh} from '../../geometry/transform';
 import {type Arrangement, arrangePieces} from '../../parts/arrangement';
@@ -96,7 +96,7 @@ function createSeeds(style: Style, face: Mesh): Mesh[] {
     const getJitter = style.createJitter(2);
     return Array.from({length: seedCount}, (_, index) => {
         const angle = (index / seedCount) * TAU;
-        const offset = createVector(Math.cos(angle), Math.sin(angle)).multiplyScalar(0.52 + 0.26 * getJitter());
+        const offset = createRadialDirection(angle).multiplyScalar(0.52 + 0.26 * getJitter());
         const site = offset.multiply(CAVITY.radii).add(CAVITY.center).setZ(-style.selectValue(CAVITY.depth));
         const {x, y, z} = findNearestPosition(face, site);
         return transformMesh(seed, {

@@ -4,7 +4,7 @@ import {drapeOnFloor} from '../../geometry/drape';
 import {type Tuple3, evaluateSmoothstep, createVector} from '../../geometry/math';
 import type {Mesh} from '../../geometry/mesh';
 import {warpPosition} from '../../geometry/noise';
-import {poseGroup} from '../../geometry/pose';
+import {omitFromSilhouette, poseGroup} from '../../geometry/pose';
 import {deformMesh, transformGroup, transformMesh} from '../../geometry/transform';
 import {createPalmateLeaf} from '../../parts/palmateLeaf';
 import {createTube} from '../../parts/stem';
@@ -162,8 +162,5 @@ export default function buildCelery(style: Style): Mesh[] {
         return poseGroup(addToyFace(style, bunch, FACE), POSE.toy);
     }
     const looseStalk = drapeOnFloor(createLeafyStalk(style, LOOSE_STALK, 7).map(warpPart), LOOSE_STALK_POSE);
-    return [
-        ...poseGroup(bunch.map(warpPart), POSE.realistic),
-        ...looseStalk.map(part => ({...part, isAccessory: true})),
-    ];
+    return [...poseGroup(bunch.map(warpPart), POSE.realistic), ...omitFromSilhouette(looseStalk)];
 }

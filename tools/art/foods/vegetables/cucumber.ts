@@ -1,13 +1,14 @@
 import {addWarts, createGourdBody} from '../../builders/gourd';
 import {bendAxis} from '../../geometry/axisBend';
 import {blendColors} from '../../geometry/color';
-import {TAU, evaluateGaussian, evaluateSmoothstep, createVector} from '../../geometry/math';
+import {TAU, createRadialDirection, evaluateGaussian, evaluateSmoothstep} from '../../geometry/math';
 import {type Mesh, findNearestPosition} from '../../geometry/mesh';
 import {poseAccessory, poseOnSupports} from '../../geometry/pose';
 import {sampleSectors} from '../../geometry/sectors';
 import {transformGroup, transformMesh} from '../../geometry/transform';
 import {createCrosswiseHalf, createSlice, createWhole} from '../../parts/body';
 import type {Flesh} from '../../parts/cutFace';
+import {getRindCoverage} from '../../parts/rind';
 import {createSeed} from '../../parts/seed';
 import {GREEN_STEM, createStem} from '../../parts/stem';
 import {addToyFace} from '../../parts/toyFace';
@@ -115,9 +116,7 @@ function createSeeds(style: Style, face: Mesh, sliceIndex: number): Mesh[] {
     return Array.from({length: LOCULE_COUNT * seedCount}, (_, index) => {
         const loculeOffset = 0.1 + (0.8 * ((index % seedCount) + 0.5 + 0.5 * getJitter())) / seedCount;
         const turns = (Math.floor(index / seedCount) + loculeOffset) / LOCULE_COUNT;
-        const site = createVector(Math.cos(turns * TAU), Math.sin(turns * TAU)).multiplyScalar(
-            0.235 + 0.045 * getJitter(),
-        );
+        const site = createRadialDirection(turns * TAU).multiplyScalar(0.235 + 0.045 * getJitter());
         return transformMesh(seed, {
             scale: 1 + 0.5 * getJitter(),
             rotation: [0, 0, turns * 360 + 90 + 24 * getJitter()],
@@ -142,7 +141,7 @@ function createFlesh(style: Style, sliceIndex: number): Flesh {
                     palette.flesh,
                     [palette.gel, 0.9 * gel + 0.22 * grain + 0.2 * patch],
                     [palette.rind, evaluateGaussian(depth, 0.075) * (1 + 0.3 * grain)],
-                    [palette.skin, evaluateSmoothstep(skinThickness + 0.012, skinThickness, depth)],
+                    [palette.skin, getRindCoverage(depth, skinThickness)],
                 ),
                 roughness: 0.2 - 0.12 * gel,
                 height: 0.0012 * grain + (0.005 * patch - 0.003) * gel,

@@ -39,7 +39,7 @@ const BEAN: Pod = {
     material: 'satin',
     roughness: 0.5,
     cap: {
-        radius: {realistic: 0.07, toy: 0.07},
+        radius: 0.07,
         length: 0.08,
         stemRadius: {realistic: 0.024, toy: 0.04},
         stemLength: 0.26,

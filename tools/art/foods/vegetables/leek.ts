@@ -2,7 +2,7 @@ import {type Sheath, createSheath} from '../../builders/sheath';
 import {type Stalk, createStalk} from '../../builders/stalk';
 import {drapeOnFloor} from '../../geometry/drape';
 import type {Mesh} from '../../geometry/mesh';
-import {poseGroup} from '../../geometry/pose';
+import {omitFromSilhouette, poseGroup} from '../../geometry/pose';
 import {mixSpines} from '../../geometry/spine';
 import {transformGroup} from '../../geometry/transform';
 import {createRootTuft} from '../../parts/rootTuft';
@@ -116,12 +116,9 @@ function createFan(style: Style): Mesh[] {
 
 export default function buildLeek(style: Style): Mesh[] {
     const parts = [createStalk(style, SHAFT, SHAFT_PATH), ...createFan(style), createRootTuft(style, ROOTS)];
-    if (!style.isToy) {
-        const lowerLeek = drapeOnFloor(transformGroup(parts, {rotation: [0, 0, 70]}), LOWER_LEEK_POSE).map(mesh => ({
-            ...mesh,
-            isAccessory: true,
-        }));
-        return [...drapeOnFloor(parts, POSE.realistic), ...lowerLeek];
+    if (style.isToy) {
+        return poseGroup(addToyFace(style, transformGroup(parts, {scale: TOY_SCALE}), FACE), POSE.toy);
     }
-    return poseGroup(addToyFace(style, transformGroup(parts, {scale: TOY_SCALE}), FACE), POSE.toy);
+    const lowerLeek = drapeOnFloor(transformGroup(parts, {rotation: [0, 0, 70]}), LOWER_LEEK_POSE);
+    return [...drapeOnFloor(parts, POSE.realistic), ...omitFromSilhouette(lowerLeek)];
 }

@@ -6,6 +6,7 @@ import {getStreakPosition} from '../../geometry/noise';
 import {type Arrangement, arrangePieces} from '../../parts/arrangement';
 import {type Body, createCrosswiseHalf} from '../../parts/body';
 import type {FaceVertex, Flesh} from '../../parts/cutFace';
+import {getRindCoverage} from '../../parts/rind';
 import {distortGroup} from '../../parts/variation';
 import type {Style} from '../../style';
 
@@ -119,7 +120,7 @@ function createFlesh(style: Style): Flesh {
                     ],
                     [palette.core, 0.8 * evaluateGaussian(v, 0.24)],
                     [palette.gap, 0.65 * gap],
-                    [palette.skin, evaluateSmoothstep(skinThickness + 0.012, skinThickness, depth)],
+                    [palette.skin, getRindCoverage(depth, skinThickness)],
                 ),
                 roughness: 0.15,
                 height: -0.006 * gap + 0.012 * ringLift + 0.001 * grain,

@@ -1,15 +1,16 @@
 import {blendColors} from '../../geometry/color';
 import {evaluateGaussian, evaluateSmoothstep} from '../../geometry/math';
 import type {Mesh, Shader} from '../../geometry/mesh';
-import {getStreakPosition, warpPosition} from '../../geometry/noise';
+import {getStreakPosition} from '../../geometry/noise';
 import {poseGroup} from '../../geometry/pose';
 import {sampleSectors} from '../../geometry/sectors';
-import {deformMesh, transformMesh} from '../../geometry/transform';
+import {transformGroup} from '../../geometry/transform';
 import {createWhole} from '../../parts/body';
 import {createCalyx} from '../../parts/calyx';
 import {createHairs} from '../../parts/hairs';
 import {GREEN_STEM, createStem} from '../../parts/stem';
 import {addToyFace} from '../../parts/toyFace';
+import {distortGroup} from '../../parts/variation';
 import type {Style} from '../../style';
 
 const PALETTE = {
@@ -43,6 +44,7 @@ const CALYX = {
     veinCount: 2,
     palette: {dark: 0x3c681a, light: 0x6c982c, vein: 0x7c9c3c},
 };
+const CALYX_DISTORTION = {frequency: 3.5, amplitude: 0.022};
 const CALYX_POSE = {position: [0, 0, 0.7]} as const;
 const STEM = {
     ...GREEN_STEM,
@@ -83,10 +85,9 @@ function createSkinShader({realism, resolveValues, sampleNoise, sampleSpots}: St
     };
 }
 
-function createSepals(style: Style): Mesh {
-    const wilt = {frequency: 3.5, amplitude: 0.022 * style.realism};
-    const calyx = deformMesh(createCalyx(style, style.resolveValues(CALYX)), point => warpPosition(point, wilt));
-    return transformMesh(calyx, CALYX_POSE);
+function createSepals(style: Style): Mesh[] {
+    const calyx = createCalyx(style, style.resolveValues(CALYX));
+    return transformGroup(distortGroup(style, [calyx], CALYX_DISTORTION), CALYX_POSE);
 }
 
 export default function buildTomato(style: Style): Mesh[] {
@@ -94,5 +95,5 @@ export default function buildTomato(style: Style): Mesh[] {
     const fruit = createWhole({profile: PROFILE, asymmetry, material: 'polished', shadeSkin: createSkinShader(style)});
     const stem = createStem(style, style.resolveValues(STEM));
     const fuzz = style.isToy ? [] : [createHairs(stem, STEM_FUZZ)];
-    return addToyFace(style, poseGroup([fruit, createSepals(style), stem, ...fuzz], style.selectValue(POSE)), FACE);
+    return addToyFace(style, poseGroup([fruit, ...createSepals(style), stem, ...fuzz], style.selectValue(POSE)), FACE);
 }
