@@ -11,6 +11,7 @@ import {createQuestions} from '../../src/factories/createQuestions';
 import {areFoodsConfusable} from '../../src/rules/confusion';
 import {getEligibleFoods} from '../../src/rules/eligibility';
 import {canContrastGroups} from '../../src/rules/groups';
+import {isSoloMode} from '../../src/rules/modes';
 import {getCorrectOptionIds, getFoodIds, getTargetIds, hasOptions} from '../../src/rules/questions';
 import {createSeededRandom} from '../fakes/createSeededRandom';
 import {createPlan} from '../fixtures/createPlan';
@@ -73,6 +74,17 @@ it('has as many targets as requested, or every eligible food', () => {
     expect(counterexample).toBeUndefined();
 });
 
+// A finish can lower the cap, and Retry starts the same mode and category without Setup's check.
+it.each(MODES.filter(isSoloMode))('keeps every enabled choice of $id playable at the lowest cap', mode => {
+    const plans = LANGUAGES.flatMap(language => createEnabledPlans(mode, language));
+
+    const counterexample = plans.find(
+        plan => getEligibleFoods(FOODS, {...plan, difficultyCap: 1}).length < mode.minItems,
+    );
+
+    expect(counterexample).toBeUndefined();
+});
+
 it('never repeats a target', () => {
     expect(SESSIONS.find(({targetIds}) => new Set(targetIds).size < targetIds.length)).toBeUndefined();
 });
@@ -116,6 +128,18 @@ it('offers no wrong option that is confusable with the target or a correct optio
         const correctFoods = [question.targetId, ...getCorrectOptionIds(question)].map(getFood);
         const wrongFoods = getWrongOptionIds(question).map(getFood);
         return !wrongFoods.some(wrong => correctFoods.some(correct => areFoodsConfusable(wrong, correct, language)));
+    });
+
+    expect(counterexample).toBeUndefined();
+});
+
+it('puts no confusable targets on one board', () => {
+    const counterexample = findCounterexample((question, {language}) => {
+        const targets = getTargetIds(question).map(getFood);
+        return targets.every(
+            (target, targetIndex) =>
+                !targets.slice(0, targetIndex).some(other => areFoodsConfusable(target, other, language)),
+        );
     });
 
     expect(counterexample).toBeUndefined();
