@@ -7,11 +7,12 @@ export function isSameLevel(first: LevelKey, second: LevelKey): boolean {
 
 /** Returns one record per level. The first level of a track and each level after a cleared one are unlocked. */
 export function resolveLevelProgress(levels: LevelKey[], records: LevelProgress[]): LevelProgress[] {
+    const clearedLevels = levels.filter(level =>
+        records.some(record => isSameLevel(record, level) && record.clearedAt !== null),
+    );
     return levels.map(({track, number}) => {
         const record = records.find(candidate => isSameLevel(candidate, {track, number}));
-        const isReached = records.some(
-            other => other.track === track && other.number >= number - 1 && other.clearedAt !== null,
-        );
+        const isReached = clearedLevels.some(level => level.track === track && level.number >= number - 1);
         return {
             track,
             number,

@@ -117,6 +117,12 @@ describe('corrupt values', () => {
         expect(store.getState().foodStats).toMatchObject([{seen: 4, correct: 4}]);
     });
 
+    it('unlocks nothing for a cleared entry whose level number does not exist', async () => {
+        const {store} = await launchStore({levelProgress: [{...storedRecords.levelProgress[0], number: 99}]});
+
+        expect(selectTrackProgress(store.getState(), 'image').filter(record => record.unlocked)).toHaveLength(1);
+    });
+
     it('unlocks the level after a cleared one when its own entry is missing', async () => {
         const {store} = await launchStore({levelProgress: [storedRecords.levelProgress[0]]});
 
