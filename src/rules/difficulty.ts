@@ -15,7 +15,7 @@ const LOWERED_DIFFICULTY: Record<Difficulty, Difficulty> = {1: 1, 2: 1, 3: 2};
 // These modes can be solved without knowing the food.
 const UNRATED_MODE_IDS: ModeId[] = ['jigsaw', 'cardMatching'];
 
-export function isBeginner(profile: Profile): boolean {
+export function isBeginner(profile: Pick<Profile, 'finishedSessionCount'>): boolean {
     return profile.finishedSessionCount < BEGINNER_SESSION_COUNT;
 }
 

@@ -9,7 +9,14 @@ import {isSoloMode} from './modes';
 
 export const DUEL_QUESTION_COUNT = 10;
 
-export function getModeCriteria(mode: QuizMode, categoryId: CategoryId | null, profile: Profile): TargetCriteria {
+/** The profile fields that determine which foods are eligible. */
+export type CriteriaProfile = Pick<Profile, 'targetLanguage' | 'finishedSessionCount' | 'freePlayDifficultyMax'>;
+
+export function getModeCriteria(
+    mode: QuizMode,
+    categoryId: CategoryId | null,
+    profile: CriteriaProfile,
+): TargetCriteria {
     return {
         modeIds: [mode.id],
         categoryId,

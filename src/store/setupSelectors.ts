@@ -7,15 +7,29 @@ import type {ModeId} from '../entities/QuizMode';
 import type {SessionConfig} from '../entities/SessionConfig';
 import type {SessionPlan} from '../entities/SessionPlan';
 import {getEligibleFoods} from '../rules/eligibility';
-import {getModeCriteria, planLevelSession, planModeSession} from '../rules/sessionPlan';
+import {getModeCriteria, planLevelSession, planModeSession, type CriteriaProfile} from '../rules/sessionPlan';
 import type {RootState} from './createStore';
-import {selectProfile} from './profileSelectors';
+import {selectTargetLanguage} from './profileSelectors';
 
 type ModeAvailability = {isPlayable: boolean; eligibleCount: number};
 
+// Setup stays mounted during play, and an answer changes the profile but none of these fields.
+const selectCriteriaProfile = createSelector(
+    [
+        selectTargetLanguage,
+        (state: RootState) => state.profile.finishedSessionCount,
+        (state: RootState) => state.profile.freePlayDifficultyMax,
+    ],
+    (targetLanguage, finishedSessionCount, freePlayDifficultyMax): CriteriaProfile => ({
+        targetLanguage,
+        finishedSessionCount,
+        freePlayDifficultyMax,
+    }),
+);
+
 export const selectModeAvailability = createSelector(
     [
-        selectProfile,
+        selectCriteriaProfile,
         (_state: RootState, modeId: ModeId) => modeId,
         (_state: RootState, _modeId: ModeId, categoryId: CategoryId | null) => categoryId,
     ],

@@ -1,5 +1,5 @@
 import {selectModeAvailability} from '../../src/store/setupSelectors';
-import {launchStore} from './storeHelpers';
+import {answerFirstTarget, launchSession, launchStore, QUIZ_CONFIG} from './storeHelpers';
 
 jest.mock('../../src/data/foods', () => require('../fixtures/syntheticCatalog'));
 
@@ -19,3 +19,12 @@ it.each([
         expect(selectModeAvailability(store.getState(), modeId, categoryId)).toEqual(expectedAvailability);
     },
 );
+
+it('returns the same availability object after an answer', async () => {
+    const {store} = await launchSession(QUIZ_CONFIG);
+    const initialAvailability = selectModeAvailability(store.getState(), 'whatIsThis', null);
+
+    answerFirstTarget(store, true);
+
+    expect(selectModeAvailability(store.getState(), 'whatIsThis', null)).toBe(initialAvailability);
+});
