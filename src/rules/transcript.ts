@@ -32,11 +32,11 @@ function createAlternation(phrases: string[]): string {
 
 /** Matches a whole normalised transcript that names `food` once or twice, with only the affixes of `language`. */
 export function createNamePattern(food: Food, language: Language): RegExp {
-    const {openings, determiners, endings} = TRANSCRIPT_AFFIXES[language];
-    const prefix = createAlternation([...openings, ...determiners]);
+    const {prefixes, determiners, suffixes} = TRANSCRIPT_AFFIXES[language];
+    const prefix = createAlternation([...prefixes, ...determiners]);
     const name = createAlternation([food.names[language], ...food.acceptedSpoken[language]]);
-    const suffix = createAlternation(endings);
-    // The repeat includes the endings: 파파야 (papaya) must not match as 파 (green onion) twice plus the ending 야.
+    const suffix = createAlternation(suffixes);
+    // The repeat includes the suffixes: 파파야 (papaya) must not match as 파 (green onion) twice plus the suffix 야.
     return new RegExp(`^${prefix}*(${name}${suffix}*)(?:${prefix}*\\1)?$`);
 }
 

@@ -2,17 +2,17 @@ import type {Language} from '../entities/Language';
 
 type TranscriptAffixes = {
     /** Hesitations and sentence openings, as in "um, it's". */
-    openings: string[];
+    prefixes: string[];
     /** Articles, numerals and measure words. */
     determiners: string[];
     /** Copulas, sentence-final particles and polite words. */
-    endings: string[];
+    suffixes: string[];
 };
 
 /** The words that a child may say around a food name. Any number of them may precede and follow it. */
 export const TRANSCRIPT_AFFIXES: Record<Language, TranscriptAffixes> = {
     en: {
-        openings: [
+        prefixes: [
             'um',
             'uh',
             'oh',
@@ -33,10 +33,10 @@ export const TRANSCRIPT_AFFIXES: Record<Language, TranscriptAffixes> = {
             'the answer is',
         ],
         determiners: ['a', 'an', 'the', 'some', 'one', 'two', 'three', '1', '2', '3'],
-        endings: ['please', 'I think', 'right'],
+        suffixes: ['please', 'I think', 'right'],
     },
     ja: {
-        openings: [
+        prefixes: [
             'えっと',
             'えーと',
             'えーっと',
@@ -52,7 +52,7 @@ export const TRANSCRIPT_AFFIXES: Record<Language, TranscriptAffixes> = {
             '多分',
         ],
         determiners: [],
-        endings: [
+        suffixes: [
             'です',
             'でーす',
             'じゃん',
@@ -71,7 +71,7 @@ export const TRANSCRIPT_AFFIXES: Record<Language, TranscriptAffixes> = {
         ],
     },
     ko: {
-        openings: [
+        prefixes: [
             '음',
             '어',
             '아',
@@ -87,7 +87,7 @@ export const TRANSCRIPT_AFFIXES: Record<Language, TranscriptAffixes> = {
             '정답은',
         ],
         determiners: [],
-        endings: [
+        suffixes: [
             '이에요',
             '이예요',
             '예요',
@@ -112,7 +112,7 @@ export const TRANSCRIPT_AFFIXES: Record<Language, TranscriptAffixes> = {
         ],
     },
     zh: {
-        openings: [
+        prefixes: [
             '嗯',
             '呃',
             '啊',
@@ -164,10 +164,10 @@ export const TRANSCRIPT_AFFIXES: Record<Language, TranscriptAffixes> = {
             '塊',
             '片',
         ],
-        endings: ['儿', '兒', '吧', '啊', '呀', '啦', '哦', '吗', '嗎', '呢'],
+        suffixes: ['儿', '兒', '吧', '啊', '呀', '啦', '哦', '吗', '嗎', '呢'],
     },
     es: {
-        openings: [
+        prefixes: [
             'eh',
             'em',
             'mmm',
@@ -187,10 +187,10 @@ export const TRANSCRIPT_AFFIXES: Record<Language, TranscriptAffixes> = {
             'esas son',
         ],
         determiners: ['el', 'la', 'los', 'las', 'un', 'una', 'unos', 'unas', 'dos', 'tres', '1', '2', '3'],
-        endings: ['por favor', 'creo', 'verdad'],
+        suffixes: ['por favor', 'creo', 'verdad'],
     },
     fr: {
-        openings: [
+        prefixes: [
             'euh',
             'bah',
             'ben',
@@ -219,6 +219,6 @@ export const TRANSCRIPT_AFFIXES: Record<Language, TranscriptAffixes> = {
             '2',
             '3',
         ],
-        endings: ["s'il te plaît", "s'il vous plaît", 'je crois', 'je pense'],
+        suffixes: ["s'il te plaît", "s'il vous plaît", 'je crois', 'je pense'],
     },
 };
