@@ -13,7 +13,7 @@ describe('across random play, kills, corrupt values and rejected reads', () => {
                 expect(balances.filter(balance => balance < 0)).toEqual([]);
             }
         });
-        await fc.assert(property, {seed: 1, numRuns: 8});
+        await fc.assert(property, {seed: 1, numRuns: 12});
     });
 
     it('credits each finish and debits each hint exactly once', async () => {
