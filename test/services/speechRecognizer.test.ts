@@ -68,7 +68,7 @@ describe.each([
     it.each([
         ['sweet', 'sweet potato'],
         ['grape', 'grapefruit'],
-    ])('case 10: resolves with only the last of the partial results "%s" and "%s"', async (first, last) => {
+    ])('resolves with only the last of the partial results "%s" and "%s"', async (first, last) => {
         const onResult = await startListening();
 
         await emitResult([first], {isFinal: false});

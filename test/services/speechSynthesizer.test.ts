@@ -124,7 +124,7 @@ describe.each(['android', 'ios'] as const)('speech synthesizer on %s', platform 
         expect(ttsModule.setDefaultLanguage).toHaveBeenCalledWith('es-MX');
     });
 
-    it('case 11: stays silent in a language without a voice after speaking another', async () => {
+    it('stays silent in a language without a voice after speaking another', async () => {
         await speakText({text: '苹果', language: 'zh'});
 
         await speakText({text: 'りんご', language: 'ja'});
@@ -169,7 +169,7 @@ describe('Android speech engine', () => {
         expect(getSpokenTexts()).toEqual(['pear']);
     });
 
-    it('case 12: speaks nothing when stopped before it has initialised', async () => {
+    it('speaks nothing when stopped before it has initialised', async () => {
         delayInitialization(1000);
         await speakText();
 

@@ -1,6 +1,7 @@
 import {findNextLevel, LEVELS} from '../../src/data/levels';
 import type {AppStore} from '../../src/store/createStore';
 import {selectClearedLevelCount, selectContinueLevel, selectTrackProgress} from '../../src/store/progressSelectors';
+import {createClearedLevels} from '../fixtures/createClearedLevels';
 import {createLevelConfig, launchSession, launchStore, playSession} from './storeHelpers';
 
 jest.mock('../../src/data/foods', () => require('../fixtures/syntheticCatalog'));
@@ -28,13 +29,7 @@ it.each([
 });
 
 it('keeps a level cleared, with its best stars, after a failed replay', async () => {
-    const clearedLevel = {
-        track: 'image',
-        number: 1,
-        unlocked: true,
-        bestStars: 3,
-        clearedAt: '2027-01-01T00:00:00.000Z',
-    };
+    const [clearedLevel] = createClearedLevels('image', [3]);
     const {store} = await launchStore({levelProgress: [clearedLevel]});
 
     playSession(store, IMAGE_LEVEL_1, 5);
