@@ -19,8 +19,11 @@ export type Launch = {
 
 export type Scenario = {initialCoinCount: number; launches: Launch[]};
 
+// Only 1:1 and Quiz Master write `duelResults` and `masterTeams`, so they get extra weight.
+const modeIdArbitrary = fc.constantFrom(...MODE_IDS, 'duelFindPhoto', 'quizMaster', 'quizMaster');
+
 const startArbitrary = fc.oneof(
-    {weight: 3, arbitrary: fc.record({type: fc.constant('startMode'), modeId: fc.constantFrom(...MODE_IDS)})},
+    {weight: 3, arbitrary: fc.record({type: fc.constant('startMode'), modeId: modeIdArbitrary})},
     {weight: 1, arbitrary: fc.record({type: fc.constant('startCurrentLevel'), track: fc.constantFrom(...TRACKS)})},
 );
 

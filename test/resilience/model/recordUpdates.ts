@@ -44,13 +44,14 @@ export function addModeResult({modeBests}: ExpectedRecords, modeId: ModeId, star
 }
 
 export function addLevelResult({levelProgress}: ExpectedRecords, {track, number}: LevelKey, starCount: number) {
-    const [level, nextLevel] = levelProgress.filter(record => record.track === track && record.number >= number);
+    const trackLevels = levelProgress.filter(record => record.track === track);
+    const level = trackLevels[number - 1];
     level.bestStars = Math.max(level.bestStars, starCount);
     // Two stars and a clear both need 70%.
     if (starCount >= 2) {
         level.clearedAt ??= new Date().toISOString();
-        if (nextLevel) {
-            nextLevel.unlocked = true;
+        for (const reachedLevel of trackLevels.slice(0, number + 1)) {
+            reachedLevel.unlocked = true;
         }
     }
 }
