@@ -1,12 +1,14 @@
 import {blendColors} from '../geometry/color';
 import type {LatheOptions} from '../geometry/lathe';
 import {type Tuple2, type Tuple3, evaluateGaussian, evaluateSmoothstep, createVector} from '../geometry/math';
-import type {Shader} from '../geometry/mesh';
+import type {Mesh, Shader} from '../geometry/mesh';
 import {type SpotOptions, getStreakPosition, sampleSpots} from '../geometry/noise';
+import {type Transform, transformMesh} from '../geometry/transform';
 import type {MaterialName} from '../materials';
-import type {Body} from '../parts/body';
+import {type Body, createLengthwiseHalf} from '../parts/body';
 import type {Flesh} from '../parts/cutFace';
 import {getRindCoverage} from '../parts/rind';
+import {createSeed} from '../parts/seed';
 import type {Style, Styled} from '../style';
 
 type PomeColorName = 'ground' | 'patch' | 'blush' | 'lenticel' | 'russet';
@@ -30,9 +32,14 @@ export interface PomeSection {
     coreRadii: Tuple2;
 }
 
+export interface ToyPomeHalf extends PomeSection {
+    seedPoses: readonly Transform[];
+}
+
 const SKIN_THICKNESS = {realistic: 0.012, toy: 0.085};
 const BLEMISH_COLOR = 0x4e3014;
 const BLUSH_RADIUS = 0.8;
+const TOY_SEED = {radii: [0.07, 0.13, 0.05], color: 0x6c3014} as const;
 
 function createSkinShader(style: Style, pome: Pome): Shader {
     const {realism, sampleNoise} = style;
@@ -95,4 +102,9 @@ export function createPomeFlesh(style: Style, section: PomeSection): Flesh {
             };
         },
     };
+}
+
+export function createToyPomeHalf(style: Style, pome: Pome, half: ToyPomeHalf): Mesh[] {
+    const seeds = half.seedPoses.map(pose => transformMesh(createSeed(TOY_SEED), pose));
+    return [...createLengthwiseHalf(style, createPomeBody(style, pome), createPomeFlesh(style, half)), ...seeds];
 }

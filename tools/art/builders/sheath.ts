@@ -11,9 +11,9 @@ import type {Style, Styled} from '../style';
 /** A species of parallel-veined leaf: a husk, a bract or a strap. */
 export interface Sheath {
     /** From the base to the tip. */
-    colors: Styled<ColorStops>;
+    colors: ColorStops | Styled<ColorStops>;
     streakColor: number;
-    marginColor: Styled<number>;
+    marginColor: number | Styled<number>;
     /** [fraction of the length, fraction of the width] keyframes. */
     outline: readonly Tuple2[];
     /** 0 gives a single sheet. */

@@ -13,20 +13,25 @@ import {getStreakPosition} from '../geometry/noise';
 import {createPathCurve, createSweep} from '../geometry/sweep';
 import type {Style, Styled} from '../style';
 
+interface Ribs {
+    count: number;
+    /** As a fraction of the radius. */
+    height: number;
+}
+
 /** A species of fleshy, fibrous stalk. */
 export interface Stalk {
     /** From the base to the tip. */
-    colors: Styled<ColorStops>;
+    colors: ColorStops | Styled<ColorStops>;
     streakColor: number;
-    radius: Styled<number>;
+    radius: number | Styled<number>;
     /** [v, fraction of the radius] keyframes. */
     taper: readonly Tuple2[];
     /** Vertex counts around and along the stalk. */
     resolution: Tuple2;
     /** Color of both end faces. */
     cutColor?: number | Styled<number>;
-    /** `height` is a fraction of the radius. */
-    ribs?: Styled<{count: number; height: number}>;
+    ribs?: Ribs | Styled<Ribs>;
     /** A channel along the stalk, at the angle `u`. `depth` is a fraction of the radius. */
     groove?: {u: number; depth: number};
     /** Opacity of short dashes in `streakColor`. */
@@ -38,8 +43,7 @@ const CUT_CAP_LENGTH = 0.008;
 const NO_RIBS = {count: 0, height: 0};
 
 function createStalkShader(style: Style, stalk: Stalk, capLength: number, seed: number): Shader {
-    const {colors, radius, cutColor, flecking = 0} = style.resolveValues(stalk);
-    const ribs = stalk.ribs ? style.selectValue(stalk.ribs) : NO_RIBS;
+    const {colors, radius, cutColor, flecking = 0, ribs = NO_RIBS} = style.resolveValues(stalk);
     return ({position, u, v}) => {
         const streakPosition = getStreakPosition(u, v + seed, {axialScale: 0.8});
         const streak = style.sampleNoise(streakPosition, {frequency: 2, octaves: 4});
@@ -61,7 +65,7 @@ function createStalkShader(style: Style, stalk: Stalk, capLength: number, seed: 
 
 export function createStalk(style: Style, stalk: Stalk, path: readonly Tuple3[], seed = 0): Mesh {
     const {resolution, groove = {u: 0, depth: 0}} = stalk;
-    const radius = style.selectValue(stalk.radius);
+    const {radius} = style.resolveValues(stalk);
     const capLength = style.isToy ? (0.6 * radius) / createPathCurve(path).getLength() : CUT_CAP_LENGTH;
     const getTaper = createRamp(stalk.taper);
     const getSectionScale = (u: number, v: number): number =>

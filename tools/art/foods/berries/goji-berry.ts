@@ -6,7 +6,7 @@ import {createVector} from '../../geometry/math';
 import {type Mesh, shadeMesh} from '../../geometry/mesh';
 import {sampleNoise} from '../../geometry/noise';
 import {type PilePose, createPile} from '../../geometry/pile';
-import {transformMesh} from '../../geometry/transform';
+import {transformGroup, transformMesh} from '../../geometry/transform';
 import {createCalyx} from '../../parts/calyx';
 import {createTwig} from '../../parts/stem';
 import {createStemLeaves} from '../../parts/stemLeaves';
@@ -26,8 +26,8 @@ const BERRY: Berry = {
         [0, 1.9],
     ],
     resolution: [170, 170],
-    material: 'peel',
-    roughness: 0.32,
+    material: 'berry',
+    roughness: 0.26,
     palette: {skin: {realistic: 0xe2340c, toy: 0xf8481c}, light: 0xf46414, dark: 0xcc200c, scar: 0x7c2c10},
     scarLength: 0.012,
 };
@@ -57,37 +57,64 @@ const STRING = {
     path: TWIG.path,
     sites: {
         realistic: [
-            [-0.35, -0.45, 1.2, 0.34],
-            [-1.55, -0.2, 1.72, 0.3],
-            [-0.95, 0.2, 1.3, 0.31],
-            [0.02, 0.4, 1.5, 0.27],
-            [0.45, -0.3, 0.68, 0.33],
-            [1.1, -0.4, 1.1, 0.29],
-            [1.52, 0.25, 0.55, 0.27],
+            [-0.4, -0.5, 1.55, 0.29],
+            [-1.5, -0.2, 1.9, 0.25],
+            [-0.98, -0.15, 1.65, 0.28],
+            [-0.6, 0.35, 1.5, 0.24],
+            [0.08, 0.1, 1.45, 0.26],
+            [0.35, -0.5, 1.1, 0.29],
+            [0.7, 0.2, 1.2, 0.24],
+            [1.02, -0.35, 1.05, 0.27],
+            [1.55, 0, 0.85, 0.24],
         ],
         toy: [
             [-0.3, -0.3, 1.25, 0.5],
             [-1.55, 0, 1.95, 0.22],
             [-1.08, 0.1, 1.7, 0.24],
-            [0.42, 0, 1.55, 0.23],
-            [0.92, -0.1, 1.3, 0.24],
-            [1.42, 0, 1.15, 0.21],
+            [0.48, -0.36, 1.72, 0.17],
+            [0.9, -0.36, 1.52, 0.17],
+            [1.36, -0.36, 1.2, 0.19],
         ],
     },
     pedicelOffset: 0.07,
     pedicel: {realistic: {radius: 0.017, color: 0x7c9c3c}, toy: {radius: 0.034, color: 0x54bc3c}},
 } as const;
-const LEAF = {length: {realistic: 1.1, toy: 0.95}, width: {realistic: 0.3, toy: 0.28}, roundness: 0.4, veinCount: 5};
-const LEAF_SITES = [
-    [0.12, 110],
-    [0.2, 48],
-    [0.42, 78],
-    [0.55, 26],
-    [0.74, 58],
-    [0.92, 36],
-] as const;
-const DISTORTION = {frequency: 0.9, octaves: 2, amplitude: 0.055};
-const DRIED_PALETTE = {ridge: {realistic: 0xc83814, toy: 0xec4420}, furrow: {realistic: 0x7c160a, toy: 0xa81c10}};
+const LEAF = {
+    length: {realistic: 1.05, toy: 1.15},
+    width: {realistic: 0.36, toy: 0.42},
+    roundness: 0.4,
+    veinCount: 4,
+    palette: {dark: 0x4c7834, light: 0x80a450, vein: 0x98b468},
+};
+const LEAF_SITES = {
+    realistic: [
+        [0.1, 108],
+        [0.12, 40],
+        [0.36, 70],
+        [0.38, 18],
+        [0.62, 44],
+        [0.8, 26],
+        [0.99, -8],
+        [0.68, -84],
+        [0.2, -58],
+        [0.5, -120],
+        [0.56, -52],
+    ],
+    toy: [
+        [0.12, 125],
+        [0.2, 48],
+        [0.42, 56],
+        [0.55, 26],
+        [0.8, 30],
+        [0.56, -76],
+        [0.66, -76],
+        [0.76, -76],
+        [0.86, -74],
+    ],
+} as const;
+const SPRIG_POSE = {realistic: {rotation: [-38, -8, 0], position: [0.2, -0.55, -0.42]}, toy: {}} as const;
+const DISTORTION = {frequency: 0.9, octaves: 2, amplitude: 0.04};
+const DRIED_PALETTE = {ridge: {realistic: 0xdc4820, toy: 0xec4420}, furrow: {realistic: 0x981c0c, toy: 0xa81c10}};
 const DRIED_WRINKLE = {frequency: 1.5, octaves: {realistic: 3, toy: 1}};
 /** [x, y, azimuth] of each dried berry. It rests on the floor or on the berries that precede it. */
 const DRIED_SITES = [
@@ -132,10 +159,10 @@ export default function buildGojiBerry(style: Style): Mesh[] {
     const berry = [...createBerry(style, BERRY), transformMesh(createCalyx(style, CALYX), CALYX_POSE)];
     const sprig = [
         ...createBerryString({...style.resolveValues(STRING), berry}),
-        ...createStemLeaves(style, TWIG.path, LEAF_SITES, style.resolveValues(LEAF)),
+        ...createStemLeaves(style, TWIG.path, style.selectValue(LEAF_SITES), style.resolveValues(LEAF)),
         createTwig(style, style.resolveValues(TWIG)),
     ];
     // One warp of the whole sprig bends the pedicels and gives each berry its own shape.
-    const warpedSprig = distortGroup(style, sprig, DISTORTION);
+    const warpedSprig = transformGroup(distortGroup(style, sprig, DISTORTION), style.selectValue(SPRIG_POSE));
     return [...addToyFace(style, warpedSprig, FACE), ...createDriedPile(style)];
 }

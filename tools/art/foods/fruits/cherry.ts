@@ -44,8 +44,11 @@ const FRUITS = [
         stemBow: -0.2,
     },
     {
-        pose: {scale: 0.96, rotation: [10, 6, 110], position: [1.02, 0.25, 0]},
-        stemBase: [1.1, 0.22, 1.4],
+        pose: {
+            realistic: {scale: 0.96, rotation: [10, 6, 110], position: [1.02, 0.25, 0]},
+            toy: {scale: 0.9, rotation: [-40, 0, 180], position: [0.85, 0.25, 0]},
+        },
+        stemBase: {realistic: [1.1, 0.22, 1.4], toy: [0.85, -0.14, 1.2]},
         stemBow: 0.22,
     },
 ] as const;
@@ -80,7 +83,7 @@ function createSpur(style: Style): Mesh[] {
 
 export default function buildCherry(style: Style): Mesh[] {
     const fruit = createWhole(createStoneFruitBody(style, CHERRY));
-    const cherries = FRUITS.flatMap(({pose, stemBase, stemBow}) => [
+    const cherries = FRUITS.map(style.resolveValues).flatMap(({pose, stemBase, stemBow}) => [
         ...poseGroup([fruit], pose),
         createPedicel(style, stemBase, stemBow),
     ]);

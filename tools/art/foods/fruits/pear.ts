@@ -1,6 +1,6 @@
-import {type Pome, createPomeBody} from '../../builders/pome';
+import {type Pome, type ToyPomeHalf, createPomeBody, createToyPomeHalf} from '../../builders/pome';
 import type {Mesh} from '../../geometry/mesh';
-import {poseGroup} from '../../geometry/pose';
+import {poseAccessory, poseGroup} from '../../geometry/pose';
 import {deformMesh, transformMesh} from '../../geometry/transform';
 import {createWhole} from '../../parts/body';
 import {createLeaf} from '../../parts/leaf';
@@ -38,6 +38,15 @@ const PEAR: Pome = {
     russetCoverage: 0.18,
     lumpHeight: 0.018,
 };
+const TOY_HALF: ToyPomeHalf = {
+    palette: {flesh: 0xf4ecb4, lightFlesh: 0xfcf6d8, core: 0xe0d088, skin: 0x7cb420},
+    coreRadii: [0.36, 0.42],
+    seedPoses: [
+        {scale: 1.5, rotation: [0, 0, -14], position: [-0.16, -0.04, 0.08]},
+        {scale: 1.5, rotation: [0, 0, 14], position: [0.16, -0.04, 0.08]},
+    ],
+};
+const TOY_HALF_POSE = {scale: 0.52, rotation: [68, 8, 0], position: [1.12, -1.2, 0]} as const;
 const NECK_CURVATURE = -0.045;
 const STEM = {
     path: [
@@ -60,5 +69,6 @@ export default function buildPear(style: Style): Mesh[] {
     const fruit = createWhole(createPomeBody(style, PEAR));
     const stem = createStem(style, style.resolveValues(STEM));
     const leaf = transformMesh(createLeaf(style, style.resolveValues(LEAF)), LEAF_POSE);
-    return addToyFace(style, poseGroup([fruit, stem, leaf].map(bendNeck), style.selectValue(POSE)), FACE);
+    const whole = addToyFace(style, poseGroup([fruit, stem, leaf].map(bendNeck), style.selectValue(POSE)), FACE);
+    return style.isToy ? [...whole, ...poseAccessory(createToyPomeHalf(style, PEAR, TOY_HALF), TOY_HALF_POSE)] : whole;
 }

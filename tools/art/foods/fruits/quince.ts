@@ -1,12 +1,11 @@
-import {type Pome, type PomeSection, createPomeBody, createPomeFlesh} from '../../builders/pome';
+import {type Pome, type ToyPomeHalf, createPomeBody, createToyPomeHalf} from '../../builders/pome';
 import {TAU, evaluateGaussian, evaluateSmoothstep} from '../../geometry/math';
 import type {Mesh} from '../../geometry/mesh';
 import {poseAccessory, poseGroup} from '../../geometry/pose';
 import {transformMesh} from '../../geometry/transform';
-import {createLengthwiseHalf, createWhole} from '../../parts/body';
+import {createWhole} from '../../parts/body';
 import {createHairs} from '../../parts/hairs';
 import {createLeaf} from '../../parts/leaf';
-import {createSeed} from '../../parts/seed';
 import {createStem} from '../../parts/stem';
 import {addToyFace} from '../../parts/toyFace';
 import type {Style} from '../../style';
@@ -62,12 +61,14 @@ const TOY_QUINCE: Pome = {
         Math.cos(7 * (u - 0.75) * TAU) * (0.13 - 0.115 * evaluateGaussian(v - 0.46, 0.2)) +
         0.035 * Math.sin(3 * u * TAU + 12 * v),
 };
-const TOY_SECTION: PomeSection = {
+const TOY_HALF: ToyPomeHalf = {
     palette: {flesh: 0xf8e4a0, lightFlesh: 0xfcf0c4, core: 0xe0b458, skin: 0xf6cc20},
     coreRadii: [0.42, 0.5],
+    seedPoses: [-0.19, 0, 0.19].flatMap(y => [
+        {rotation: [0, 0, -65], position: [-0.17, y, 0.08]},
+        {rotation: [0, 0, 65], position: [0.17, y, 0.08]},
+    ]),
 };
-const TOY_SEED = {radii: [0.07, 0.13, 0.05], color: 0x6c3014} as const;
-const TOY_SEED_OFFSETS = [-0.19, 0, 0.19];
 const TOY_HALF_POSE = {scale: 0.6, rotation: [64, 0, 8], position: [1.12, -1.15, 0]} as const;
 const FUZZ = {count: 42000, length: 0.04, radius: 0.0013, color: 0xf4ead8, spread: 3};
 const STEM = {
@@ -103,20 +104,13 @@ function createFuzz({sampleNoise}: Style, fruit: Mesh): Mesh {
     });
 }
 
-function createToyHalf(style: Style): Mesh[] {
-    const half = createLengthwiseHalf(style, createPomeBody(style, TOY_QUINCE), createPomeFlesh(style, TOY_SECTION));
-    const seed = createSeed(TOY_SEED);
-    const seeds = TOY_SEED_OFFSETS.flatMap(y =>
-        [-1, 1].map(side => transformMesh(seed, {rotation: [0, 0, 65 * side], position: [0.17 * side, y, 0.08]})),
-    );
-    return poseAccessory([...half, ...seeds], TOY_HALF_POSE);
-}
-
 export default function buildQuince(style: Style): Mesh[] {
     const fruit = createWhole(createPomeBody(style, style.isToy ? TOY_QUINCE : QUINCE));
     const fuzz = style.isToy ? [] : [createFuzz(style, fruit)];
     const stem = createStem(style, style.resolveValues(STEM));
     const leaf = transformMesh(createLeaf(style, style.resolveValues(LEAF)), LEAF_POSE);
     const whole = addToyFace(style, poseGroup([fruit, ...fuzz, stem, leaf], style.selectValue(POSE)), FACE);
-    return style.isToy ? [...whole, ...createToyHalf(style)] : whole;
+    return style.isToy
+        ? [...whole, ...poseAccessory(createToyPomeHalf(style, TOY_QUINCE, TOY_HALF), TOY_HALF_POSE)]
+        : whole;
 }

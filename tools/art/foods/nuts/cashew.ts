@@ -1,6 +1,6 @@
 import {blendColors} from '../../geometry/color';
 import {TAU, evaluateGaussian, evaluateSmoothstep} from '../../geometry/math';
-import {type Mesh, type Shader, shadeMesh} from '../../geometry/mesh';
+import {type Mesh, shadeMesh} from '../../geometry/mesh';
 import {getStreakPosition} from '../../geometry/noise';
 import {type SweepOptions, createSweep} from '../../geometry/sweep';
 import {type Arrangement, arrangePieces} from '../../parts/arrangement';
@@ -11,6 +11,12 @@ const PALETTE = {
     ivory: 0xf0dcb4,
     toasted: {realistic: 0xcc9450, toy: 0xe8ac5c},
     skin: {realistic: 0x8c5628, toy: 0xd09448},
+};
+/** Darker than the main kernel, so that an accessory in front of it keeps its outline. */
+const ACCESSORY_PALETTE = {
+    ...PALETTE,
+    cream: {realistic: 0xe0b478, toy: 0xe0a050},
+    toasted: {realistic: 0xc08440, toy: 0xd08c3c},
 };
 const SHAPE: SweepOptions = {
     path: [
@@ -36,20 +42,20 @@ const ARRANGEMENT: Arrangement = {
     mainPose: {realistic: {rotation: [-20, 38, 0]}, toy: {rotation: [-10, 10, 0]}},
     accessoryPoses: {
         realistic: [
-            {scale: 0.68, rotation: [44, 170, 0], position: [-0.85, -2.3, 0]},
-            {scale: 0.68, rotation: [-52, -14, 30], position: [1.15, -2.1, 0]},
+            {scale: 0.6, rotation: [44, 170, 0], position: [-1.3, -1.6, 0]},
+            {scale: 0.56, rotation: [-26, -16, 0], position: [0.3, -1.45, 0]},
         ],
         toy: [
             {scale: 0.42, rotation: [30, 170, 0], position: [-0.9, -2, 0]},
-            {scale: 0.44, rotation: [-34, -30, 0], position: [1.05, -1.4, 0]},
+            {scale: 0.4, rotation: [-12, -44, 0], position: [0.85, -0.7, 0]},
         ],
     },
     face: {expression: 'wink', size: 0.8, offset: [-0.06, -0.46], roll: -8},
 };
 
-function createKernelShader(style: Style): Shader {
-    const palette = style.resolveValues(PALETTE);
-    return ({position, u, v}) => {
+function createKernel(style: Style, styledPalette: typeof PALETTE): Mesh {
+    const palette = style.resolveValues(styledPalette);
+    return shadeMesh(createSweep(SHAPE), 'satin', ({position, u, v}) => {
         const patch = style.sampleNoise(position, {frequency: 1.2, octaves: 4});
         const grain = style.sampleNoise(position, {frequency: 20, octaves: 3});
         const streak = style.sampleNoise(getStreakPosition(u, v, {axialScale: 1.1}), {frequency: 2.6, octaves: 4});
@@ -71,9 +77,9 @@ function createKernelShader(style: Style): Shader {
             roughness: 0.46 + 0.2 * scuff,
             height: 0.028 * dent + 0.008 * streak * endFade + 0.001 * grain - 0.003 * scuff - 0.025 * seam,
         };
-    };
+    });
 }
 
 export default function buildCashew(style: Style): Mesh[] {
-    return arrangePieces(style, ARRANGEMENT, [shadeMesh(createSweep(SHAPE), 'satin', createKernelShader(style))]);
+    return arrangePieces(style, ARRANGEMENT, [createKernel(style, PALETTE)], [createKernel(style, ACCESSORY_PALETTE)]);
 }

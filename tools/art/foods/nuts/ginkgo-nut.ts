@@ -5,6 +5,7 @@ import {createGrid} from '../../geometry/grid';
 import {createOvalProfile} from '../../geometry/lathe';
 import {TAU, evaluateGaussian, mixValues, evaluateSmoothstep, createVector} from '../../geometry/math';
 import {type Mesh, shadeMesh} from '../../geometry/mesh';
+import {poseAccessory} from '../../geometry/pose';
 import {flipNormals, transformGroup, transformMesh} from '../../geometry/transform';
 import {type Arrangement, arrangePieces} from '../../parts/arrangement';
 import {createTube} from '../../parts/stem';
@@ -25,9 +26,9 @@ const WHOLE_NUT: Nut = {
     // A keel runs along both edges of the shell.
     getSectionScale: u => 1 + 0.1 * Math.exp(-7 * Math.abs(Math.sin(u * TAU))),
     palette: {base: {realistic: 0xead4ac, toy: 0xe6c894}, light: 0xf0e4c8, dark: {realistic: 0xb08c5c, toy: 0xe6c894}},
-    material: 'matte',
-    roughness: 0.5,
-    grooves: {frequency: {realistic: 2, toy: 0}, axialScale: 0.9, depth: 0.001, opacity: 0.12},
+    material: 'waxy',
+    roughness: 0.45,
+    grooves: {frequency: {realistic: 5, toy: 0}, axialScale: 0.9, depth: 0.001, opacity: 0.12},
 };
 const CRACKED_SHELL = {
     radii: [0.8, 0.74, 1],
@@ -42,30 +43,38 @@ const KERNEL: Nut = {
     thicknessRatio: 0.92,
     palette: {base: {realistic: 0xa4ac3c, toy: 0xa4d034}, light: 0xc8c840, dark: {realistic: 0x6c8828, toy: 0xa4d034}},
     material: 'satin',
-    roughness: 0.5,
-    grooves: {frequency: {realistic: 1.2, toy: 0}, axialScale: 0.6, depth: 0.003, opacity: 0.2},
+    roughness: 0.3,
+    grooves: {frequency: {realistic: 0.4, toy: 0}, axialScale: 0.6, depth: 0.003, opacity: 0.2},
 };
-const PELLICLE_PALETTE = {light: 0xc89058, dark: 0x7c4420};
+const PELLICLE_PALETTE = {light: 0xd8b080, dark: 0x9c6438};
 const LEAF_DISTORTION = {frequency: 0.75, octaves: 2, amplitude: 0.06};
+const LOOSE_KERNEL_POSE = {scale: 0.68, rotation: [0, 84, -24], position: [1.65, -3.3, 0]} as const;
 const KERNEL_POSE = {position: [0, 0, 0.04]} as const;
 const LEAF_PALETTE = {
-    yellow: {realistic: 0xf4c41c, toy: 0xffc81c},
+    yellow: {realistic: 0xf4cc38, toy: 0xffc81c},
     base: 0xb8b42c,
     vein: {realistic: 0xb88410, toy: 0xeca410},
     margin: 0x9c6418,
 };
-const LEAF = {length: 2, spreadRadians: 2.3, notchDepth: 0.32, veinCount: {realistic: 64, toy: 12}, toyThickness: 0.09};
+const LEAF = {length: 2, spreadRadians: 2.3, notchDepth: 0.32, veinCount: {realistic: 80, toy: 12}, toyThickness: 0.09};
 const PETIOLE = {
-    path: [
-        [0, 0.15, 0],
-        [0.02, -0.4, 0],
-        [0.15, -0.95, 0],
-    ],
-    radius: 0.045,
+    path: {
+        realistic: [
+            [0, 0.15, 0],
+            [-0.08, -0.3, 0.12],
+            [-0.42, -0.85, 0.62],
+        ],
+        toy: [
+            [0, 0.15, 0],
+            [0.02, -0.4, 0],
+            [0.15, -0.95, 0],
+        ],
+    },
+    radius: {realistic: 0.026, toy: 0.045},
     color: 0xb8ac30,
 } as const;
 const LEAF_POSE = {
-    realistic: {scale: 1.12, rotation: [34, 16, -14], position: [1.5, 0.1, -0.17]},
+    realistic: {scale: 1.3, rotation: [40, 6, -12], position: [1.95, 0.5, -0.62]},
     toy: {rotation: [66, 22, 0], position: [0.5, 1.1, -0.1]},
 } as const;
 const CRACKED_NUT_POSE = {realistic: {rotation: [0, -66, 24]}, toy: {}} as const;
@@ -73,8 +82,9 @@ const ARRANGEMENT: Arrangement = {
     mainPose: {realistic: {}, toy: {scale: 1.1, rotation: [0, -5, 0]}},
     accessoryPoses: {
         realistic: [
-            {scale: 0.8, rotation: [-84, 20, -52], position: [2.55, -2.1, 0]},
-            {scale: [0.8, 0.8, 0.88], rotation: [88, -38, 72], position: [0.55, -2.9, 0]},
+            {scale: [0.74, 0.74, 0.82], rotation: [84, -60, 60], position: [3.35, -0.45, 0]},
+            {scale: [0.7, 0.7, 0.78], rotation: [84, -70, 104], position: [2.4, -1.75, 0]},
+            {scale: [0.72, 0.72, 0.8], rotation: [88, -48, 72], position: [0.3, -2.5, 0]},
         ],
         toy: [
             {scale: 0.7, rotation: [0, 28, 24], position: [1.5, -0.5, 0]},
@@ -94,7 +104,9 @@ function createFanSheet(style: Style): Mesh {
         const radius = LEAF.length * lengthRatio * (1 - notch + scallop - 0.5 * (v - 0.5) ** 2);
         const angle = (0.5 - v) * LEAF.spreadRadians * mixValues(0.55, 1, radius / LEAF.length);
         const position = createVector(radius * Math.sin(angle), radius * Math.cos(angle));
-        return position.setZ(0.085 * radius * style.sampleNoise(createVector(angle, 0.2 * radius), {frequency: 1.8}));
+        return position.setZ(
+            0.11 * radius * style.sampleNoise(createVector(angle, 0.2 * radius), {frequency: 1.6, octaves: 2}),
+        );
     });
 }
 
@@ -105,13 +117,13 @@ function createFanLeaf(style: Style): Mesh[] {
     const blade = (style.isToy ? [sheet, flipNormals(sheet)] : [sheet]).map(side =>
         shadeMesh(side, 'leaf', ({position, u, v}) => {
             const patch = style.sampleNoise(position, {frequency: 1.6, octaves: 4});
-            const vein = evaluateGaussian(Math.sin(v * veinCount * Math.PI + 2 * patch), 0.45);
+            const vein = evaluateGaussian(Math.sin(v * veinCount * Math.PI + 0.6 * patch), 0.45);
             const speck = style.sampleSpots(position, {frequency: 6, radius: 0.16, density: 0.3});
             return {
                 color: blendColors(
                     palette.yellow,
-                    [palette.base, evaluateSmoothstep(0.45, 0, u) + 0.7 * patch],
-                    [palette.vein, (0.4 - 0.18 * style.realism) * vein - 0.3 * patch],
+                    [palette.base, evaluateSmoothstep(0.45, 0, u) + 0.35 * patch],
+                    [palette.vein, 0.4 * vein - 0.3 * patch],
                     [
                         palette.margin,
                         0.5 * speck + 0.5 * style.realism * evaluateSmoothstep(0.85, 1.05, u + 0.1 * patch),
@@ -120,12 +132,12 @@ function createFanLeaf(style: Style): Mesh[] {
                 roughness: 0.55,
                 height: style.isToy
                     ? LEAF.toyThickness * Math.sqrt(Math.sin(u * Math.PI) * Math.sin(v * Math.PI))
-                    : 0.0015 * vein + 0.008 * patch,
+                    : 0.003 * vein + 0.008 * patch,
             };
         }),
     );
     return transformGroup(
-        distortGroup(style, [...blade, createTube(PETIOLE)], LEAF_DISTORTION),
+        distortGroup(style, [...blade, createTube(style.resolveValues(PETIOLE))], LEAF_DISTORTION),
         style.selectValue(LEAF_POSE),
     );
 }
@@ -155,5 +167,11 @@ export default function buildGinkgoNut(style: Style): Mesh[] {
     });
     const pellicle = style.isToy ? [] : [createPellicle(style, kernel)];
     const crackedNut = transformGroup([kernel, ...shell, ...pellicle], style.selectValue(CRACKED_NUT_POSE));
-    return arrangePieces(style, ARRANGEMENT, [...crackedNut, ...createFanLeaf(style)], [createNut(style, WHOLE_NUT)]);
+    const pieces = arrangePieces(
+        style,
+        ARRANGEMENT,
+        [...crackedNut, ...createFanLeaf(style)],
+        [createNut(style, WHOLE_NUT)],
+    );
+    return style.isToy ? pieces : [...pieces, ...poseAccessory([kernel], LOOSE_KERNEL_POSE)];
 }

@@ -1,13 +1,15 @@
 import {blendColors} from '../../geometry/color';
 import {createLathe, createOvalProfile} from '../../geometry/lathe';
 import {TAU, evaluateSmoothstep, createVector} from '../../geometry/math';
-import {type Mesh, shadeMesh} from '../../geometry/mesh';
+import {type Mesh, type Shader, shadeMesh} from '../../geometry/mesh';
 import {createPile} from '../../geometry/pile';
-import {deformMesh, transformMesh} from '../../geometry/transform';
+import {type Transform, deformMesh, transformMesh} from '../../geometry/transform';
 import {type Arrangement, arrangePieces} from '../../parts/arrangement';
 import {createAxialStem} from '../../parts/axialStem';
+import {type Body, createLengthwiseHalf, createWhole} from '../../parts/body';
 import {getReliefWeight} from '../../parts/faceArea';
 import {createLeaf} from '../../parts/leaf';
+import {getRindCoverage} from '../../parts/rind';
 import type {Style} from '../../style';
 
 const POD_PALETTE = {
@@ -38,6 +40,13 @@ const BEAN_POSES = [
     {rotation: [90, 0, -60], position: [-0.72, -0.58, 0]},
     {rotation: [90, 0, 80], position: [0, -0.17, 0]},
 ] as const;
+const TOY_SECTION_PALETTE = {pulp: 0xfff4dc, husk: 0xffc850};
+const TOY_SECTION_BEAN_POSES = [-0.9, -0.5, -0.1, 0.3, 0.7].flatMap(y =>
+    [-1, 1].map((side): Transform => {
+        const scale = 0.92 - 0.36 * (y + 0.1) ** 2;
+        return {scale, rotation: [90, 0, 78 * side], position: [0.35 * scale * side, y, 0.08]};
+    }),
+);
 const STEM = {baseZ: 1.56, length: 0.5, radius: 0.085, lean: 0.3};
 const LEAF = {length: {realistic: 1.9, toy: 1.1}, width: {realistic: 0.72, toy: 0.55}, veinCount: 9, widestAt: 0.55};
 const LEAF_POSE = {
@@ -49,16 +58,15 @@ const ARRANGEMENT: Arrangement = {
     mainPose: {realistic: {rotation: [0, 60, 20]}, toy: {scale: [1.1, 1.05, 0.85], rotation: [0, 14, 0]}},
     accessoryPoses: {
         realistic: [{scale: 1.15, position: [0.7, -1.2, 0]}],
-        toy: [{scale: 1.05, position: [0.85, -0.8, 0]}],
+        toy: [{scale: [0.76, 0.62, 0.6], rotation: [66, 12, 0], position: [1.35, -0.9, 0]}],
     },
     face: {expression: 'wink', offset: [0, 0.06], size: 1.12, roll: -14, blushColor: 0xff5444},
 };
 
-function createPod(style: Style): Mesh {
+function createBody(style: Style): Body {
     const {realism, sampleNoise, sampleSpots} = style;
     const palette = style.resolveValues(POD_PALETTE);
-    const surface = createLathe({profile: PROFILE, resolution: [640, 520], asymmetry: 0.05 * realism});
-    return shadeMesh(surface, 'waxy', ({position, u, v}) => {
+    const shadeSkin: Shader = ({position, u, v}) => {
         const wart = sampleNoise(position.clone().multiply(createVector(1, 1, 0.55)), {frequency: 6, octaves: 2});
         const patch = sampleNoise(position, {frequency: 0.9, octaves: 4});
         const grain = sampleNoise(position, {frequency: 17, octaves: 3});
@@ -75,7 +83,8 @@ function createPod(style: Style): Mesh {
             roughness: 0.4 + 0.3 * scar,
             height: (0.022 * wart - FURROWS.depth * furrow) * Math.sin(v * Math.PI) ** 0.7 + 0.0015 * grain,
         };
-    });
+    };
+    return {profile: PROFILE, resolution: [640, 520], asymmetry: 0.05 * realism, material: 'waxy', shadeSkin};
 }
 
 function createBean(style: Style, seed: number): Mesh {
@@ -94,8 +103,25 @@ function createBean(style: Style, seed: number): Mesh {
     });
 }
 
+function createToyHalf(style: Style, body: Body): Mesh[] {
+    const {pulp, husk} = TOY_SECTION_PALETTE;
+    return createLengthwiseHalf(style, body, {
+        createDetails: () => TOY_SECTION_BEAN_POSES.map(pose => transformMesh(createBean(style, 0), pose)),
+        shadeFace: ({depth}) => ({
+            color: blendColors(
+                pulp,
+                [husk, getRindCoverage(depth, 0.22)],
+                [POD_PALETTE.orange.toy, getRindCoverage(depth, 0.09)],
+            ),
+        }),
+    });
+}
+
 export default function buildCacao(style: Style): Mesh[] {
     const leaf = transformMesh(createLeaf(style, style.resolveValues(LEAF)), style.selectValue(LEAF_POSE));
-    const beans = createPile(BEAN_POSES, (_pose, index) => [createBean(style, index)]);
-    return arrangePieces(style, ARRANGEMENT, [createPod(style), createAxialStem(style, STEM), leaf], beans);
+    const body = createBody(style);
+    const accessory = style.isToy
+        ? createToyHalf(style, body)
+        : createPile(BEAN_POSES, (_pose, index) => [createBean(style, index)]);
+    return arrangePieces(style, ARRANGEMENT, [createWhole(body), createAxialStem(style, STEM), leaf], accessory);
 }

@@ -13,6 +13,7 @@ import type {Flesh} from '../../parts/cutFace';
 import {getReliefWeight} from '../../parts/faceArea';
 import {fractureRim, getRindCoverage} from '../../parts/rind';
 import {createTubercleSampler} from '../../parts/tubercles';
+import {distortGroup} from '../../parts/variation';
 import type {Style} from '../../style';
 
 interface Chamber {
@@ -24,19 +25,19 @@ interface Chamber {
 }
 
 const PALETTE = {
-    green: {realistic: 0x84943a, toy: 0x84b82c},
-    ochre: {realistic: 0xbca858, toy: 0xc8d444},
-    tip: 0x7a4e20,
+    green: {realistic: 0x8c9040, toy: 0x84b82c},
+    ochre: {realistic: 0xc4ac68, toy: 0xc8d444},
+    tip: 0x80582c,
     pith: {realistic: 0xeee4c6, toy: 0xfff6dc},
     pithShadow: 0xc8ac6c,
-    pulp: {realistic: 0xeac23e, toy: 0xffcc1c},
+    pulp: {realistic: 0xe8c450, toy: 0xffcc1c},
     lightPulp: 0xf2dc84,
 };
 const OVAL = {radius: 1, halfHeight: {realistic: 1.2, toy: 1.08}};
 const SPIKES = {
-    count: {realistic: 470, toy: 105},
+    count: {realistic: 580, toy: 105},
     range: {realistic: 0.3, toy: 0.6},
-    height: {realistic: 0.24, toy: 0.26},
+    height: {realistic: 0.205, toy: 0.26},
 };
 const TOY_SPIKE_RADIUS = 0.115;
 const CHAMBERS: Chamber[] = [
@@ -44,6 +45,7 @@ const CHAMBERS: Chamber[] = [
     {side: 1, radii: [0.34, 0.86, 0.32], creaseY: -0.16},
 ];
 const CHAMBER_DEPTH = {realistic: 0.24, toy: 0.1};
+const DISTORTION = {frequency: 0.6, octaves: 2, amplitude: 0.07};
 const STEM = {baseZ: 1, length: 0.8, radius: 0.1, lean: -0.2};
 const FACE_AREA = {radii: [0.78, 0.5], centerZ: 0.2} as const;
 const ARRANGEMENT: Arrangement = {
@@ -75,13 +77,20 @@ function createBody(style: Style): Body {
             const {elevation, offset, id, center} = sampleSpike(position);
             const patch = style.sampleNoise(position, {frequency: 1.1, octaves: 3});
             const grain = style.sampleNoise(position, {frequency: 34, octaves: 2});
+            const streak = style.sampleNoise(
+                offset
+                    .clone()
+                    .normalize()
+                    .setZ(40 * id),
+                {frequency: 2.4},
+            );
             // A spike on a pole would split along the cut.
             const toyWeight =
                 Math.round(getReliefWeight(style, center, FACE_AREA)) *
                 evaluateSmoothstep(0.01, 0.09, Math.min(v, 1 - v));
             const spike = style.isToy
                 ? evaluateGaussian(offset.length(), TOY_SPIKE_RADIUS) * toyWeight
-                : elevation ** 1.3 * (0.7 + 0.6 * id + 0.25 * patch);
+                : elevation ** 1.05 * (0.7 + 0.6 * id + 0.25 * patch);
             return {
                 color: blendColors(
                     palette.green,
@@ -89,11 +98,13 @@ function createBody(style: Style): Body {
                     [
                         palette.tip,
                         style.realism *
-                            (evaluateSmoothstep(0.45, 0.95, elevation) + 0.4 * evaluateSmoothstep(0.06, 0, elevation)),
+                            (evaluateSmoothstep(0.45, 0.95, elevation) +
+                                0.7 * evaluateSmoothstep(0.08, 0, elevation) +
+                                0.3 * (streak + grain + patch)),
                     ],
                 ),
                 roughness: 0.55,
-                height: spikes.height * spike + 0.002 * grain,
+                height: spikes.height * spike + 0.003 * grain + 0.004 * streak,
             };
         },
     };
@@ -114,7 +125,7 @@ function createPulp(style: Style, chamber: Chamber): Mesh {
     const crescent = deformMesh(createEllipsoid({radii: chamber.radii, segmentCount: 300}), point =>
         point.setX(point.x + getChamberX(chamber, point.y)),
     );
-    return shadeMesh(crescent, 'peel', ({position}) => {
+    return shadeMesh(crescent, 'berry', ({position}) => {
         const {x, y, z} = position;
         const lump = style.sampleNoise(position, {frequency: 1.9, octaves: 2});
         const wrinkle = style.sampleNoise(createVector(x + 0.06 * lump, 0.22 * y, z), {frequency: 11, octaves: 3});
@@ -122,8 +133,8 @@ function createPulp(style: Style, chamber: Chamber): Mesh {
         const crease = Math.exp(-Math.abs(creaseY - chamber.creaseY) / 0.06);
         return {
             color: blendColors(palette.pulp, [palette.lightPulp, 0.4 + 0.4 * lump + 0.25 * wrinkle - 0.6 * crease]),
-            roughness: 0.42,
-            height: 0.02 + 0.024 * lump + 0.008 * Math.abs(wrinkle) - 0.11 * crease,
+            roughness: 0.36,
+            height: 0.02 + 0.04 * lump + 0.005 * Math.abs(wrinkle) - 0.11 * crease,
         };
     });
 }
@@ -152,6 +163,7 @@ function createFlesh(style: Style): Flesh {
                     [palette.pithShadow, 0.3 * fiber + style.realism * evaluateSmoothstep(0.16, 0.02, depth)],
                     [palette.pithShadow, 0.4 * stain + core * (0.4 + 0.6 * coreFiber)],
                     [palette.green, getRindCoverage(depth + 0.02 * fiber, 0.04)],
+                    [palette.tip, style.realism * evaluateGaussian(depth - 0.04, 0.05) * (0.35 + 0.5 * fiber)],
                 ),
                 roughness: 0.7,
                 height: 0.012 * fiber * v + 0.012 * core * coreFiber - style.selectValue(CHAMBER_DEPTH) * cavity,
@@ -164,5 +176,10 @@ export default function buildDurian(style: Style): Mesh[] {
     const body = createBody(style);
     const whole = [createWhole(body), createAxialStem(style, STEM)];
     const piece = fractureRim(style, createLengthwiseHalf(style, body, createFlesh(style)), {amplitude: 0.025});
-    return arrangePieces(style, ARRANGEMENT, whole, piece);
+    return arrangePieces(
+        style,
+        ARRANGEMENT,
+        distortGroup(style, whole, DISTORTION),
+        distortGroup(style, piece, DISTORTION, 1),
+    );
 }

@@ -12,7 +12,7 @@ import {type Body, createLengthwiseHalf, createWhole} from '../../parts/body';
 import type {Flesh} from '../../parts/cutFace';
 import {getReliefWeight} from '../../parts/faceArea';
 import {createLeaf} from '../../parts/leaf';
-import {getRindCoverage} from '../../parts/rind';
+import {fractureRim, getRindCoverage} from '../../parts/rind';
 import {createSeed} from '../../parts/seed';
 import {createSeedLayer} from '../../parts/seedLayer';
 import {createTubercleSampler} from '../../parts/tubercles';
@@ -20,10 +20,10 @@ import {distortGroup} from '../../parts/variation';
 import type {Style} from '../../style';
 
 const PALETTE = {
-    green: {realistic: 0x90ac54, toy: 0x64b444},
-    bloom: {realistic: 0xb4c698, toy: 0x90cc5c},
+    green: {realistic: 0x9cb060, toy: 0x64b444},
+    bloom: {realistic: 0xbcc89c, toy: 0x90cc5c},
     groove: {realistic: 0xdcd898, toy: 0xd8f0a0},
-    bruise: 0x3c3420,
+    bruise: 0x503818,
     pulp: {realistic: 0xece2c4, toy: 0xfffae8},
     pulpCrease: 0xd0bc88,
 };
@@ -37,15 +37,15 @@ const PROFILE = [
     [0, 0.8],
 ] as const;
 const KNOBS = {
-    count: {realistic: 92, toy: 64},
+    count: {realistic: 104, toy: 64},
     range: 0.7,
     height: 0.19,
-    radius: {realistic: 0.36, toy: 0.3},
-    edgeSlope: {realistic: 22, toy: 26},
+    radius: {realistic: 0.27, toy: 0.3},
+    edgeSlope: {realistic: 42, toy: 26},
 };
 const DISTORTION = {frequency: 1, octaves: 2, amplitude: 0.035};
 const SEED = {radii: {realistic: [0.085, 0.19, 0.065], toy: [0.075, 0.16, 0.05]}, color: 0x24140c} as const;
-const SEED_POSE = {realistic: {position: [0, 0, -0.004]}, toy: {}} as const;
+const SEED_POSE = {realistic: {position: [0, 0, -0.015], rotation: [12, 0, 0]}, toy: {}} as const;
 const SEED_SECTOR_INDICES = [0, 2, 3, 5, 7, 8, 10, 11];
 const SECTOR_COUNT = 13;
 const STEM = {baseZ: 0.78, length: 0.62, radius: 0.07, lean: -0.2};
@@ -76,6 +76,7 @@ function createBody(style: Style): Body {
             );
             const grain = style.sampleNoise(position, {frequency: 24, octaves: 3});
             const patch = style.sampleNoise(position, {frequency: 2.2, octaves: 3});
+            const speck = style.sampleSpots(position, {frequency: 30, radius: 0.3, density: 0.5});
             const dome =
                 (1 - Math.exp(-edgeDistance * knobs.edgeSlope)) *
                 evaluateGaussian(Math.hypot(offset.x, offset.y + 0.05), knobs.radius);
@@ -87,15 +88,16 @@ function createBody(style: Style): Body {
             return {
                 color: blendColors(
                     palette.green,
-                    [palette.bloom, evaluateSmoothstep(0.45, 0, groove) * (0.7 + 0.4 * patch) + 0.2 * grain],
+                    [palette.bloom, evaluateSmoothstep(0.45, 0, groove) * (0.7 + 0.4 * patch) + 0.4 * grain],
                     [palette.groove, evaluateSmoothstep(0.62, 0.95, groove)],
                     [
                         palette.bruise,
-                        bruiseWeight * evaluateSmoothstep(1, 1.55, dome + 0.35 * (patch + grain) + 0.2 * id),
+                        bruiseWeight * (speck + evaluateSmoothstep(1.1, 1.3, dome + 0.4 * (patch + grain) + 0.2 * id)),
                     ],
                 ),
                 roughness: 0.72,
-                height: knobs.height * poleFade * (1 - groove) * (1 + 0.6 * style.realism * (id - 0.5)) + 0.002 * grain,
+                height:
+                    knobs.height * poleFade * (1 - groove) * (1 + 0.6 * style.realism * (id - 0.5)) + 0.0035 * grain,
             };
         },
     };
@@ -108,7 +110,7 @@ function createFlesh(style: Style): Flesh {
             const getJitter = style.createJitter(4);
             const sites = SEED_SECTOR_INDICES.map(index => {
                 const angle = ((index + 0.5) / SECTOR_COUNT) * TAU;
-                const radius = 0.48 + 0.09 * getJitter();
+                const radius = 0.48 + 0.14 * getJitter();
                 return {
                     position: findNearestPosition(face, createRadialDirection(angle).multiplyScalar(radius)),
                 };
@@ -137,9 +139,10 @@ function createFlesh(style: Style): Flesh {
                     palette.pulp,
                     [palette.pulpCrease, 0.6 * crease + 0.2 * grain + 0.7 * evaluateSmoothstep(0.16, 0.03, depth)],
                     [palette.green, getRindCoverage(depth + 0.02 * grain, 0.03)],
+                    [palette.bruise, style.realism * evaluateGaussian(depth - 0.04, 0.05) * (0.2 + 0.3 * grain)],
                 ),
                 roughness: 0.17,
-                height: 0.005 * grain - 0.04 * crease + 0.02 * swelling,
+                height: 0.005 * grain - 0.04 * crease + 0.035 * swelling,
             };
         },
     };
@@ -149,7 +152,7 @@ export default function buildSugarApple(style: Style): Mesh[] {
     const body = createBody(style);
     const leaf = transformMesh(createLeaf(style, style.resolveValues(LEAF)), LEAF_POSE);
     const whole = [createWhole(body), createAxialStem(style, STEM), leaf];
-    const half = createLengthwiseHalf(style, body, createFlesh(style));
+    const half = fractureRim(style, createLengthwiseHalf(style, body, createFlesh(style)), {amplitude: 0.06});
     return arrangePieces(
         style,
         ARRANGEMENT,

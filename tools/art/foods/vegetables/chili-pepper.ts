@@ -52,7 +52,10 @@ const BACK_PATH = [
 const ARRANGEMENT: Arrangement = {
     mainPose: {realistic: {rotation: [-50, 6, 0]}, toy: {rotation: [-10, 0, 0]}},
     accessoryPoses: {
-        realistic: [{scale: 0.92, rotation: [-90, 0, 105], position: [1.5, 1.5, 0]}],
+        realistic: [
+            {scale: 0.7, rotation: [-48, -2, 0], position: [0.06, 0.34, 0]},
+            {rotation: [-58, 0, 0], position: [0.05, 0.8, 0]},
+        ],
         toy: [{scale: 0.85, rotation: [-10, -24, 0], position: [0.05, 1.2, 0]}],
     },
     face: {expression: 'wink', size: 0.6, offset: [0.8, 0.48], roll: -12, blushColor: 0xffa090},

@@ -40,7 +40,7 @@ const ROOT = {
             {color: 0xa8c85c, range: [0.2, 1.7]},
             {color: 0x84a040, range: [1.85, 2.25]},
         ],
-        toy: [{color: 0x98d450, range: [0.8, 1.8]}],
+        toy: [{color: 0x98d450, range: [1.35, 2.1]}],
     },
     palette: {groove: 0xb8a884, lenticel: 0xe8dcc0},
     rings: {frequency: 5, strength: 0.7},
@@ -64,7 +64,7 @@ const FOLIAGE = {
     crown: {z: 2.1, radius: 0.16},
     petiole: {
         realistic: {length: 2.7, radius: 0.07, tipRadius: 0.01, bladeStart: 0.55, baseColor: 0xc0d488, color: 0xa0c460},
-        toy: {length: 0.9, radius: 0.1, tipRadius: 0.05, bladeStart: 0.3, baseColor: 0x88d048, color: 0x48b43c},
+        toy: {length: 0.9, radius: 0.1, tipRadius: 0.05, bladeStart: 0.05, baseColor: 0x88d048, color: 0x48b43c},
     },
     curl: 0.9,
     leaves: {
@@ -78,6 +78,9 @@ const FOLIAGE = {
             {lean: 11, azimuth: -25, scale: 0.68},
         ],
         toy: [
+            {lean: 56, azimuth: 150, scale: 0.85},
+            {lean: 50, azimuth: 85, scale: 0.9},
+            {lean: 50, azimuth: 20, scale: 0.8},
             {lean: 22, azimuth: 185, scale: 0.9},
             {lean: 12, azimuth: 135, scale: 1.02},
             {lean: 11, azimuth: 40, scale: 1.05},

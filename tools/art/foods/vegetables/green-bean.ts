@@ -6,15 +6,17 @@ import {type PilePose, createPile} from '../../geometry/pile';
 import {poseAccessory} from '../../geometry/pose';
 import {createSeed} from '../../parts/seed';
 import {addToyFace} from '../../parts/toyFace';
+import {distortGroup} from '../../parts/variation';
 import type {Style, Styled} from '../../style';
 
 const BEAN: Pod = {
     colors: {
         realistic: [
-            [0, 0x78a83c],
-            [0.2, 0x78ac40],
-            [0.9, 0x7cb040],
-            [1, 0x88ac40],
+            [0, 0xb0c060],
+            [0.2, 0x90b448],
+            [0.85, 0x84ac44],
+            [0.96, 0xa0b450],
+            [1, 0x70542c],
         ],
         toy: [
             [0, 0x48b83c],
@@ -36,8 +38,8 @@ const BEAN: Pod = {
     seeds: {count: 6, range: [0.05, 0.9], constriction: 0.13},
     sutureColor: 0x44802c,
     unevenness: 0.08,
-    material: 'satin',
-    roughness: 0.5,
+    material: 'berry',
+    roughness: 0.42,
     cap: {
         radius: 0.07,
         length: 0.08,
@@ -46,6 +48,7 @@ const BEAN: Pod = {
     },
 };
 const POD_LENGTH = 3.5;
+const DISTORTION = {frequency: 0.35, amplitude: 0.07};
 /** `bend` is the sideways offset of a pod's ends. The first pod carries the toy's face. */
 const PODS: Styled<(PilePose & {bend: number})[]> = {
     realistic: [
@@ -79,7 +82,9 @@ function getPodPath(bend: number): Tuple3[] {
 }
 
 export default function buildGreenBean(style: Style): Mesh[] {
-    const pods = createPile(style.selectValue(PODS), ({bend}, seed) => createPod(style, BEAN, getPodPath(bend), seed));
+    const pods = createPile(style.selectValue(PODS), ({bend}, seed) =>
+        distortGroup(style, createPod(style, BEAN, getPodPath(bend), seed), DISTORTION, seed),
+    );
     const openPod = createOpenPod(style, BEAN, {
         path: getPodPath(0.25),
         bean: createSeed(style.resolveValues(SEED)),

@@ -103,11 +103,13 @@ const NODES: Styled<LeafNode[]> = {
         {azimuth: -34, latitude: 0, height: 0.6},
     ],
     toy: [
-        {azimuth: -92, latitude: 10, height: 0.95, blade: {}},
-        {azimuth: 92, latitude: 14, height: 1, blade: {}},
-        {azimuth: -122, latitude: 52, height: 0.85, blade: {}},
-        {azimuth: 120, latitude: 54, height: 0.85, blade: {}},
-        {azimuth: 180, latitude: 56, height: 1.05, blade: {}},
+        {azimuth: -92, latitude: 10, height: 0.85, blade: {}},
+        {azimuth: 92, latitude: 14, height: 0.85, blade: {}},
+        {azimuth: -150, latitude: 28, height: 0.25, blade: {scale: 1.4}},
+        {azimuth: 150, latitude: 28, height: 0.25, blade: {scale: 1.4}},
+        {azimuth: 180, latitude: 40, height: 0.3, blade: {scale: 1.7}},
+        {azimuth: -56, latitude: 64, height: 0.5},
+        {azimuth: 56, latitude: 64, height: 0.5},
     ],
 };
 const GLOBE_HALF_HEIGHT = 0.86;

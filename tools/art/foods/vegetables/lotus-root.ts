@@ -83,7 +83,10 @@ const ARRANGEMENT: Arrangement = {
     },
     accessoryPoses: {
         realistic: [{scale: 1.2, rotation: [58, 0, -4], position: [1.1, -1.25, 0]}],
-        toy: [{scale: 1.12, rotation: [68, 0, 0], position: [1, -1.1, 0]}],
+        toy: [
+            {scale: 0.98, rotation: [68, 0, 0], position: [-0.55, -1.45, 0]},
+            {scale: 0.92, rotation: [68, 0, -12], position: [1, -0.9, 0]},
+        ],
     },
     face: {expression: 'laugh', offset: [0.52, 0.92], size: 0.92, roll: -14},
 };

@@ -1,8 +1,12 @@
 import {createCrinkledBlade} from '../../builders/crinkledBlade';
 import {createFoliage} from '../../builders/rootFoliage';
-import {createTaproot} from '../../builders/taproot';
+import {createTaproot, createTaprootBody} from '../../builders/taproot';
+import {blendColors} from '../../geometry/color';
 import type {Mesh} from '../../geometry/mesh';
-import {poseGroup} from '../../geometry/pose';
+import {poseAccessory, poseGroup} from '../../geometry/pose';
+import {transformGroup} from '../../geometry/transform';
+import {createLengthwiseHalf} from '../../parts/body';
+import {getRindCoverage} from '../../parts/rind';
 import {addToyFace} from '../../parts/toyFace';
 import {distortGroup} from '../../parts/variation';
 import type {Style} from '../../style';
@@ -95,18 +99,27 @@ const SIDE_POSES = {
         {scale: 0.88, rotation: [0, -6, 0], position: [1.3, 0.75, 0]},
     ],
 } as const;
+const TOY_FLESH_COLOR = 0xfcf4ec;
+const TOY_HALF_POSE = {scale: 0.62, rotation: [-16, 12, 0], position: [1.15, -1.25, 0]} as const;
 const FACE = {expression: 'laugh', offset: [0, 0.34], size: 1.05, blushColor: 0xffa8b4} as const;
+
+/** Returns an upright lengthwise half that faces the camera. */
+function createToyHalf(style: Style): Mesh[] {
+    const half = createLengthwiseHalf(style, createTaprootBody(style, style.resolveValues(ROOT)), {
+        shadeFace: ({depth}) => ({color: blendColors(TOY_FLESH_COLOR, [ROOT.color.toy, getRindCoverage(depth, 0.1)])}),
+    });
+    return transformGroup(half, {rotation: [90, 0, 0]});
+}
 
 export default function buildRadish(style: Style): Mesh[] {
     const blade = createCrinkledBlade(style, style.resolveValues(BLADE));
-    const plant = [
-        ...createTaproot(style, style.resolveValues(ROOT)),
-        ...createFoliage(style, style.resolveValues(FOLIAGE), blade),
-    ];
+    const foliage = createFoliage(style, style.resolveValues(FOLIAGE), blade);
+    const plant = [...createTaproot(style, style.resolveValues(ROOT)), ...foliage];
     return [
         ...addToyFace(style, poseGroup(plant, style.selectValue(FRONT_POSE)), FACE),
         ...style
             .selectValue(SIDE_POSES)
             .flatMap((pose, index) => poseGroup(distortGroup(style, plant, DISTORTION, index), pose)),
+        ...(style.isToy ? poseAccessory([...createToyHalf(style), ...foliage], TOY_HALF_POSE) : []),
     ];
 }
