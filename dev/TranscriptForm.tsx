@@ -1,11 +1,13 @@
-import {useSyncExternalStore, type ReactElement} from 'react';
+import {useDeferredValue, useSyncExternalStore, type ReactElement} from 'react';
 import type {TypedSpeechRecognizer} from './services/TypedSpeechRecognizer';
 
 type Props = {speechRecognizer: TypedSpeechRecognizer};
 
 /** Takes a typed transcript while the app listens. */
 export function TranscriptForm({speechRecognizer}: Props): ReactElement | null {
-    const isListening = useSyncExternalStore(speechRecognizer.addListener, speechRecognizer.isListening);
+    const isListening = useDeferredValue(
+        useSyncExternalStore(speechRecognizer.addListener, speechRecognizer.isListening),
+    );
     if (!isListening) {
         return null;
     }

@@ -1,5 +1,6 @@
 import {createRoot} from 'react-dom/client';
 import {initializeApp} from '../src/app/initializeApp';
+import {enablePressOnRelease} from './enablePressOnRelease';
 import {Preview} from './Preview';
 import {createPreviewServices} from './services/createPreviewServices';
 
@@ -7,6 +8,8 @@ const container = document.getElementById('root');
 if (!container) {
     throw new Error('index.html has no element with id "root"');
 }
+
+enablePressOnRelease();
 
 const services = createPreviewServices();
 const app = await initializeApp(services);

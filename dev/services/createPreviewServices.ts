@@ -3,7 +3,7 @@ import type {Accessibility} from '../../src/services/Accessibility';
 import type {LifecycleState} from '../../src/services/AppLifecycle';
 import type {KeyValueStorage} from '../../src/services/KeyValueStorage';
 import type {Services} from '../../src/services/Services';
-import {SOUND_ASSETS} from '../../src/services/soundAssets';
+import {createBrowserSoundPlayer} from './createBrowserSoundPlayer';
 import {createBrowserSpeechSynthesizer} from './createBrowserSpeechSynthesizer';
 import {createEmitter, type Emitter} from './Emitter';
 import {createPreviewPermissions, type PreviewPermissions} from './PreviewPermissions';
@@ -38,7 +38,7 @@ function createAccessibility(): Accessibility {
             reduceMotionQuery.addEventListener('change', listener);
             return () => reduceMotionQuery.removeEventListener('change', listener);
         },
-        announceText: text => console.debug(`Screen reader: ${text}`),
+        announceText: () => {},
     };
 }
 
@@ -47,8 +47,7 @@ export function createPreviewServices(): PreviewServices {
         storage: createStorage(),
         speechRecognizer: createTypedSpeechRecognizer(),
         speechSynthesizer: createBrowserSpeechSynthesizer(),
-        // Vite resolves an asset import to a URL, where Metro resolves it to a number.
-        soundPlayer: {playSound: soundId => new Audio(String(SOUND_ASSETS[soundId])).play()},
+        soundPlayer: createBrowserSoundPlayer(),
         permissions: createPreviewPermissions(),
         appLifecycle: createAppLifecycle(),
         locale: {getLanguageTags: () => [...navigator.languages]},
