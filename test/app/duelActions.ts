@@ -34,4 +34,5 @@ export async function tapDuelOptions(services: FakeServices, ...taps: {side: Due
     });
     await advanceTime(0);
     await act(async () => gestures.forEach(gesture => fireGestureHandler(gesture)));
+    await advanceTime(0);
 }

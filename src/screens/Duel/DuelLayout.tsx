@@ -1,4 +1,4 @@
-import {type ReactElement, type ReactNode, useDeferredValue} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {PauseButton} from '../../components/play/PauseButton';
 import {SessionProgress} from '../../components/play/SessionProgress';
@@ -22,7 +22,7 @@ type Props = {
 
 export function DuelLayout({renderOptions, children}: Props): ReactElement {
     const {gap, width} = useScreenSize();
-    const scores = useDeferredValue(useAppSelector(selectDuelScores));
+    const scores = useAppSelector(selectDuelScores);
 
     function renderSide(side: DuelSide): ReactElement {
         return (

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {FoodName} from '../../components/FoodName';
 import {MultiTouchCard} from '../../components/MultiTouchCard';
@@ -21,7 +21,7 @@ type Props = {
     onTap: (foodId: string) => void;
 };
 
-export function DuelOption({foodId, optionIndex, imageStyle, state, isPaused, onTap}: Props): ReactElement {
+export const DuelOption = memo(({foodId, optionIndex, imageStyle, state, isPaused, onTap}: Props): ReactElement => {
     const {sizeClass} = useScreenSize();
     const label = useOptionLabel({foodId, optionIndex, state, isNameHidden: imageStyle !== null});
     const outcome = getOptionOutcome(state);
@@ -46,7 +46,7 @@ export function DuelOption({foodId, optionIndex, imageStyle, state, isPaused, on
             {!imageStyle && outcome && <OutcomeBadge outcome={outcome} size={26} style={styles.cornerBadge} />}
         </OptionMotion>
     );
-}
+});
 
 const styles = StyleSheet.create({
     filled: {flexGrow: 1},

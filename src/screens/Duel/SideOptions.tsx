@@ -17,25 +17,27 @@ type Props = {
     side: DuelSide;
     question: DuelQuestion;
     imageStyle: ImageStyle;
-    /** The side that took this question's point, or null while it is open. */
-    scorer: DuelSide | null;
+    hasScored: boolean;
+    /** True once either side has scored. */
+    isClosed: boolean;
     isPaused: boolean;
     onCorrectTap: (isFirstTap: boolean) => void;
 };
 
-export function SideOptions({side, question, imageStyle, scorer, isPaused, onCorrectTap}: Props): ReactElement {
+export function SideOptions(props: Props): ReactElement {
+    const {side, question, imageStyle, hasScored, isClosed, isPaused, onCorrectTap} = props;
     const {kind, targetId, optionIds} = question;
     const {lockingOptionId, tapOption} = useSideTaps({targetId, isPaused, onCorrectTap});
-    // Deferring the other seven options lets the scoring one paint first.
-    const isClosed = useDeferredValue(scorer !== null);
-    const isLocked = lockingOptionId !== null && !isClosed;
+    const hasWrongTap = lockingOptionId !== null;
+    // The lock appears after the wrong option has painted, and disappears without delay.
+    const isLocked = useDeferredValue(hasWrongTap) && hasWrongTap && !isClosed;
     const optionIndexes = side === 'right' && kind === 'photo' ? MIRRORED_OPTION_ORDER : OPTION_ORDER;
 
     function getOptionState(foodId: string): OptionState {
         if (foodId === lockingOptionId) {
             return 'wrong';
         }
-        if (foodId === targetId && scorer === side) {
+        if (foodId === targetId && hasScored) {
             return 'correct';
         }
         if (foodId === targetId && isClosed) {

@@ -1,5 +1,6 @@
-import {useEffect, useEffectEvent, useReducer} from 'react';
+import {useReducer} from 'react';
 import type {Question} from '../../../entities/Question';
+import {useReportAfterPaint} from '../../../hooks/useReportAfterPaint';
 import type {PuzzleAnswer} from '../../../rules/puzzles/PuzzleAnswer';
 import type {BoardProps} from './BoardProps';
 
@@ -13,19 +14,12 @@ export function useBoardReducer<BoardQuestion extends Question, State extends {a
         (currentState: State, action: Action) => reduceBoard(currentState, action, question),
         initialState,
     );
-    const reportAnswers = useEffectEvent(() =>
-        state.answers.forEach(answer => onAnswer(answer.foodId, answer.isCorrect)),
-    );
 
-    // The timeout lets the tapped item paint before the store, the storage write and the banner do their work.
-    // The session ignores a repeated answer, so reporting all of them again on resume is safe, and loses none to a pause.
-    useEffect(() => {
-        if (isPaused) {
-            return undefined;
-        }
-        const timeoutId = setTimeout(() => reportAnswers(), 0);
-        return () => clearTimeout(timeoutId);
-    }, [state.answers, isPaused]);
+    function reportAnswers(answers: PuzzleAnswer[]): void {
+        answers.forEach(answer => onAnswer(answer.foodId, answer.isCorrect));
+    }
+
+    useReportAfterPaint(state.answers, reportAnswers, isPaused);
 
     function dispatchUnlessPaused(action: Action): void {
         if (!isPaused) {
