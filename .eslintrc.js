@@ -36,7 +36,7 @@ const layerZones = LAYERS.slice(1).map((layer, layerIndex) => ({
     from: LAYERS.slice(0, layerIndex + 1).map(higherLayer => `./src/${higherLayer}`),
 }));
 
-const hermesRules = {
+const phoneRuntimeRules = {
     'no-restricted-globals': ['error', {name: 'structuredClone', message: HERMES_MESSAGE}],
     'no-restricted-properties': [
         'error',
@@ -52,6 +52,10 @@ const hermesRules = {
                 `MemberExpression[property.name=/^(${ITERATOR_HELPERS})$/]` +
                 '[object.callee.property.name=/^(keys|values|entries)$/][object.arguments.length=0]',
             message: 'Hermes does not implement iterator helpers; spread the iterator into an array first.',
+        },
+        {
+            selector: ":matches(JSXElement, JSXFragment) > JSXExpressionContainer > Literal[value=' ']",
+            message: 'React Native rejects a string outside a Text; within one, use a template literal.',
         },
     ],
 };
@@ -82,7 +86,7 @@ module.exports = {
         {
             files: ['src/**'],
             rules: {
-                ...hermesRules,
+                ...phoneRuntimeRules,
                 'import/no-cycle': ['error', {ignoreExternal: true}],
                 'import/no-restricted-paths': [
                     'error',

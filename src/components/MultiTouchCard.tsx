@@ -60,5 +60,5 @@ export function MultiTouchCard(props: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    card: {flexGrow: 1},
+    card: {flexGrow: 1, pointerEvents: 'none'},
 });

@@ -45,5 +45,5 @@ export function PressableCard(props: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    card: {flexGrow: 1, flexShrink: 1},
+    card: {flexGrow: 1, flexShrink: 1, pointerEvents: 'none'},
 });

@@ -1,7 +1,7 @@
 import {useEffect, useRef} from 'react';
 import {Animated, Easing, type EasingFunction, useAnimatedValue} from 'react-native';
 
-const EASE_OUT = Easing.out(Easing.cubic);
+export const EASE_OUT = Easing.out(Easing.cubic);
 
 type Options = {
     durationMs: number;

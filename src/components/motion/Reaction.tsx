@@ -9,10 +9,10 @@ const KEYFRAMES = [0, 0.2, 0.4, 0.6, 0.8, 1];
 const BOUNCE_SCALES = [1, 1.07, 0.97, 1.03, 0.99, 1];
 const SHAKE_OFFSETS = [0, -10, 9, -6, 4, 0];
 
-type Props = {outcome: Outcome | null; style?: StyleProp<ViewStyle>; children: ReactNode};
+type Props = {outcome: Outcome | null; hasSparkles?: boolean; style?: StyleProp<ViewStyle>; children: ReactNode};
 
 /** Bounces and sparkles when `outcome` turns 'correct', and shakes when it turns 'wrong'. */
-export function Reaction({outcome, style, children}: Props): ReactElement {
+export function Reaction({outcome, hasSparkles = true, style, children}: Props): ReactElement {
     // Deferring the motion lets the outcome's colour paint first.
     const animatedOutcome = useDeferredValue(useIsReduceMotionEnabled() ? null : outcome);
     const bounceProgress = useAnimatedValue(0);
@@ -33,7 +33,7 @@ export function Reaction({outcome, style, children}: Props): ReactElement {
     return (
         <Animated.View style={[style, {transform: [{scale}, {translateX}]}]}>
             {children}
-            {animatedOutcome === 'correct' && <Sparkles />}
+            {hasSparkles && animatedOutcome === 'correct' && <Sparkles />}
         </Animated.View>
     );
 }

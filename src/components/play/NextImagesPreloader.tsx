@@ -1,9 +1,16 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useDeferredValue} from 'react';
 import {Platform, StyleSheet, View} from 'react-native';
+import type {Question} from '../../entities/Question';
 import {getFoodIds} from '../../rules/questions';
+import type {RootState} from '../../store/createStore';
 import {useAppSelector} from '../../store/hooks';
 import {selectLiveSession} from '../../store/sessionSelectors';
 import {FoodImage} from '../FoodImage';
+
+function selectNextQuestion(state: RootState): Question | undefined {
+    const {questions, questionIndex} = selectLiveSession(state);
+    return questions.at(questionIndex + 1);
+}
 
 /**
  * Mounts the next question's images invisibly, which fills Android's image cache. iOS caches no bundled WebP, so there
@@ -11,10 +18,7 @@ import {FoodImage} from '../FoodImage';
  */
 export function NextImagesPreloader(): ReactElement | null {
     const imageStyle = useAppSelector(state => selectLiveSession(state).imageStyle);
-    const nextQuestion = useAppSelector(state => {
-        const {questions, questionIndex} = selectLiveSession(state);
-        return questions.at(questionIndex + 1);
-    });
+    const nextQuestion = useDeferredValue(useAppSelector(selectNextQuestion));
     const foodIds = nextQuestion ? getFoodIds(nextQuestion) : [];
 
     if (Platform.OS === 'ios') {

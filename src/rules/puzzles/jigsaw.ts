@@ -27,6 +27,14 @@ export const INITIAL_JIGSAW_STATE: JigsawState = {
     wrongSlotIndex: null,
 };
 
+function selectPiece(state: JigsawState, pieceIndex: number): JigsawState {
+    const isUnchanged = state.selectedIndex === pieceIndex && state.wrongSlotIndex === null;
+    if (isUnchanged || state.placedIndexes.includes(pieceIndex)) {
+        return state;
+    }
+    return {...state, selectedIndex: pieceIndex, wrongSlotIndex: null};
+}
+
 function placePiece(state: JigsawState, pieceIndex: number, question: JigsawQuestion): JigsawState {
     if (state.placedIndexes.includes(pieceIndex)) {
         return state;
@@ -53,9 +61,7 @@ export function reduceJigsaw(state: JigsawState, action: JigsawAction, question:
     }
     switch (action.type) {
         case 'selectPiece':
-            return state.placedIndexes.includes(action.pieceIndex)
-                ? state
-                : {...state, selectedIndex: action.pieceIndex, wrongSlotIndex: null};
+            return selectPiece(state, action.pieceIndex);
         case 'dropPiece':
             return action.distanceToSlot <= SNAP_DISTANCE ? placePiece(state, action.pieceIndex, question) : state;
         case 'tapSlot':

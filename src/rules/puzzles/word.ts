@@ -15,7 +15,7 @@ export type WordAction = {type: 'placeTile' | 'removeTile'; tileIndex: number} |
 
 export const INITIAL_WORD_STATE: WordState = {answers: [], placements: []};
 
-export function isTilePlaced({placements}: WordState, tileIndex: number): boolean {
+function isTilePlaced({placements}: WordState, tileIndex: number): boolean {
     return placements.some(placement => placement.tileIndex === tileIndex);
 }
 

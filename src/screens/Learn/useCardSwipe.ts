@@ -1,10 +1,11 @@
 import {useEffect} from 'react';
-import {Animated, Easing, useAnimatedValue} from 'react-native';
+import {Animated, useAnimatedValue} from 'react-native';
 import {Gesture, type PanGesture} from 'react-native-gesture-handler';
+import {EASE_OUT} from '../../hooks/useTimedValue';
 import {getSwipeTargetIndex, type Pager} from '../../rules/cardSwipe';
 
 const ACTIVATION_DISTANCE = 12;
-const SNAP_DURATION_MS = 260;
+const SNAP_TIMING = {duration: 260, easing: EASE_OUT, useNativeDriver: true};
 /** How far the first and the last card follow a drag past the end, as a fraction of a page. */
 const MAX_OVERSCROLL = 0.12;
 
@@ -15,8 +16,7 @@ type CardSwipe = {
 };
 
 function snapToIndex(position: Animated.Value, index: number): void {
-    const easing = Easing.out(Easing.cubic);
-    Animated.timing(position, {toValue: index, duration: SNAP_DURATION_MS, easing, useNativeDriver: true}).start();
+    Animated.timing(position, {...SNAP_TIMING, toValue: index}).start();
 }
 
 export function useCardSwipe(pager: Pager, onIndexChange: (index: number) => void): CardSwipe {

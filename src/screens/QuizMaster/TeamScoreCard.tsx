@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
@@ -25,7 +25,7 @@ type Props = {
     isStacked: boolean;
 };
 
-export function TeamScoreCard({teamIndex, name, score, isStacked}: Props): ReactElement {
+export const TeamScoreCard = memo(({teamIndex, name, score, isStacked}: Props): ReactElement => {
     const {t} = useTranslation();
     const dispatch = useAppDispatch();
     const playSound = useSound();
@@ -77,7 +77,7 @@ export function TeamScoreCard({teamIndex, name, score, isStacked}: Props): React
             </View>
         </View>
     );
-}
+});
 
 const styles = StyleSheet.create({
     card: {flexGrow: 1, justifyContent: 'center', borderRadius: RADII.card},

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useDeferredValue} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {FoodName} from '../../../../components/FoodName';
@@ -25,13 +25,17 @@ export function CardsBoard(props: BoardProps<CardsQuestion>): ReactElement {
     const {t} = useTranslation();
     const {gap} = useScreenSize();
     const [state, dispatch] = useBoardReducer(props, reduceCards, INITIAL_CARDS_STATE);
-    const lastMatchedId = state.answers.at(-1)?.foodId;
+    const lastMatchedId = useDeferredValue(state.answers.at(-1)?.foodId);
 
     usePausableTimeout(
         () => dispatch({type: 'clearMismatch'}),
         hasMismatch(state) ? MISMATCH_DURATION_MS : null,
         isPaused,
     );
+
+    function flipCard(cardIndex: number): void {
+        dispatch({type: 'flipCard', cardIndex});
+    }
 
     function renderCards(cardRects: Rect[]): ReactElement[] {
         return cardFoodIds.map((foodId, cardIndex) => (
@@ -43,7 +47,7 @@ export function CardsBoard(props: BoardProps<CardsQuestion>): ReactElement {
                 rect={cardRects[cardIndex]}
                 isFlipped={state.faceUpIndexes.includes(cardIndex)}
                 isMatched={findAnswer(state.answers, foodId) !== undefined}
-                onFlip={() => dispatch({type: 'flipCard', cardIndex})}
+                onFlip={flipCard}
             />
         ));
     }

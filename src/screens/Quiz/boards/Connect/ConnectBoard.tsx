@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useDeferredValue} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ConnectQuestion} from '../../../../entities/Question';
 import {useScreenSize} from '../../../../hooks/useScreenSize';
@@ -19,6 +19,7 @@ export function ConnectBoard(props: BoardProps<ConnectQuestion>): ReactElement {
     const {t} = useTranslation();
     const {gap} = useScreenSize();
     const [state, dispatch] = useBoardReducer(props, reduceConnect, INITIAL_CONNECT_STATE);
+    const deferredState = useDeferredValue(state);
     const {selectedItem, wrongConnection} = state;
 
     useMistakeTimeout(dispatch, wrongConnection !== null, isPaused);
@@ -27,7 +28,7 @@ export function ConnectBoard(props: BoardProps<ConnectQuestion>): ReactElement {
     function renderPuzzle(layouts: ItemLayout[]): ReactElement {
         return (
             <>
-                <Connections layouts={layouts} state={state} />
+                <Connections layouts={layouts} state={deferredState} />
                 {layouts.map((layout, layoutIndex) => (
                     <ConnectItemView
                         key={layoutIndex}
@@ -35,7 +36,7 @@ export function ConnectBoard(props: BoardProps<ConnectQuestion>): ReactElement {
                         boardLayouts={layouts}
                         imageStyle={imageStyle}
                         state={getItemState(state, layout.item)}
-                        isEnabled={!isPaused && isItemAvailable(state, layout.item)}
+                        isEnabled={!isPaused && isItemAvailable(deferredState, layout.item)}
                         dispatch={dispatch}
                     />
                 ))}

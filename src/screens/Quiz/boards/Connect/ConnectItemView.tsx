@@ -1,4 +1,4 @@
-import type {Dispatch, ReactElement} from 'react';
+import {type Dispatch, memo, type ReactElement} from 'react';
 import type {ImageStyle} from '../../../../entities/ImageStyle';
 import type {ConnectAction} from '../../../../rules/puzzles/connect';
 import type {Point} from '../../../../styles/metrics';
@@ -18,28 +18,30 @@ type Props = {
 };
 
 /** A name or a picture that can be tapped, or dragged from. */
-export function ConnectItemView({layout, boardLayouts, imageStyle, state, isEnabled, dispatch}: Props): ReactElement {
-    const {item} = layout;
+export const ConnectItemView = memo(
+    ({layout, boardLayouts, imageStyle, state, isEnabled, dispatch}: Props): ReactElement => {
+        const {item} = layout;
 
-    function dropLine(releasePoint: Point): void {
-        const target = findDropTarget(boardLayouts, releasePoint);
-        if (target) {
-            dispatch({type: 'connectItems', source: item, target});
+        function dropLine(releasePoint: Point): void {
+            const target = findDropTarget(boardLayouts, releasePoint);
+            if (target) {
+                dispatch({type: 'connectItems', source: item, target});
+            }
         }
-    }
 
-    return (
-        <LineSource
-            layout={layout}
-            isEnabled={isEnabled}
-            onStart={() => dispatch({type: 'selectItem', item})}
-            onDrop={dropLine}>
-            <ConnectCard
+        return (
+            <LineSource
                 layout={layout}
-                imageStyle={imageStyle}
-                state={state}
-                onPress={() => dispatch({type: 'tapItem', item})}
-            />
-        </LineSource>
-    );
-}
+                isEnabled={isEnabled}
+                onStart={() => dispatch({type: 'selectItem', item})}
+                onDrop={dropLine}>
+                <ConnectCard
+                    layout={layout}
+                    imageStyle={imageStyle}
+                    state={state}
+                    onPress={() => dispatch({type: 'tapItem', item})}
+                />
+            </LineSource>
+        );
+    },
+);

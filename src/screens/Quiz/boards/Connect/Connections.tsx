@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import type {Connection, ConnectState} from '../../../../rules/puzzles/connect';
 import {COLORS, HUES} from '../../../../styles/colors';
 import {getAnsweredState, ITEM_HUES, type ItemState} from '../Puzzle/itemState';
@@ -13,7 +13,7 @@ function getStateColor(itemState: ItemState): string {
 }
 
 /** The finished lines, and the dot on each card where lines attach. */
-export function Connections({layouts, state}: Props): ReactElement {
+export const Connections = memo(({layouts, state}: Props): ReactElement => {
     function renderLine(connection: Connection, itemState: ItemState): ReactElement {
         const [name, picture] = layouts.filter(({item}) => connection[item.column] === item.foodId);
         return (
@@ -28,10 +28,10 @@ export function Connections({layouts, state}: Props): ReactElement {
                     renderLine({name: answer.foodId, picture: answer.foodId}, getAnsweredState(answer)),
                 )}
                 {state.wrongConnection && renderLine(state.wrongConnection, 'wrong')}
-            </LineLayer>{' '}
+            </LineLayer>
             {layouts.map(({item, anchor}, layoutIndex) => (
                 <Dot key={layoutIndex} center={anchor} color={getStateColor(getItemState(state, item))} />
             ))}
         </>
     );
-}
+});

@@ -53,15 +53,14 @@ export function JigsawBoard(props: BoardProps<JigsawQuestion>): ReactElement {
         return {layout, picture: {foodId: targetId, imageStyle, size: layout.pictureRect.width}};
     }
 
+    function tapSlot(slotIndex: number): void {
+        dispatch({type: 'tapSlot', slotIndex});
+    }
+
     function renderPuzzle({layout, picture}: Scene): ReactElement {
         return (
             <>
-                <SlotGrid
-                    picture={picture}
-                    layout={layout}
-                    state={state}
-                    onTapSlot={slotIndex => dispatch({type: 'tapSlot', slotIndex})}
-                />
+                <SlotGrid picture={picture} layout={layout} state={state} onTapSlot={tapSlot} />
                 <Tray rect={layout.trayRect} foodId={targetId} isEmpty={phase === 'feedback'} />
                 {trayPieceIndexes.map(pieceIndex => (
                     <Piece
@@ -70,7 +69,7 @@ export function JigsawBoard(props: BoardProps<JigsawQuestion>): ReactElement {
                         picture={picture}
                         layout={layout.pieces[pieceIndex]}
                         state={getPieceState(state, pieceIndex)}
-                        isLastPlaced={state.placedIndexes.at(-1) === pieceIndex}
+                        placementIndex={state.placedIndexes.indexOf(pieceIndex)}
                         isPaused={isPaused}
                         dispatch={dispatch}
                     />

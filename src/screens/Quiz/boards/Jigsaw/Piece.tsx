@@ -1,4 +1,4 @@
-import type {Dispatch, ReactElement} from 'react';
+import {type Dispatch, memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Animated, Pressable, StyleSheet, View} from 'react-native';
 import {Reaction} from '../../../../components/motion/Reaction';
@@ -24,8 +24,8 @@ type Props = {
     picture: Picture;
     layout: PieceLayout;
     state: ItemState;
-    /** Keeps the piece's bounce and sparkles above its placed neighbours. */
-    isLastPlaced: boolean;
+    /** The number of pieces placed before this one, which it covers while it bounces. -1 if the child has not placed it. */
+    placementIndex: number;
     isPaused: boolean;
     dispatch: Dispatch<JigsawAction>;
 };
@@ -34,8 +34,8 @@ type Props = {
  * Two sibling views: a touch target that stays in the tray, and an image that moves and takes no touches. Fabric
  * applies a zIndex change by re-inserting views, which must not happen to the view that holds the touch.
  */
-export function Piece(props: Props): ReactElement {
-    const {pieceIndex, picture, layout, state, isLastPlaced, isPaused, dispatch} = props;
+export const Piece = memo((props: Props): ReactElement => {
+    const {pieceIndex, picture, layout, state, placementIndex, isPaused, dispatch} = props;
     const {cropRect, slotRect, cellRect, trayScale} = layout;
     const {t} = useTranslation();
     const isPlaced = state === 'correct' || state === 'revealed';
@@ -86,7 +86,7 @@ export function Piece(props: Props): ReactElement {
                 style={[
                     getRectStyle(slotRect),
                     styles.image,
-                    (!isPlaced || isLastPlaced) && styles.raised,
+                    isPlaced && {zIndex: placementIndex + 1},
                     isDragging && styles.dragged,
                     {transform: [...offset.getTranslateTransform(), {scale}, {rotate}]},
                 ]}>
@@ -101,12 +101,11 @@ export function Piece(props: Props): ReactElement {
             </Animated.View>
         </>
     );
-}
+});
 
 const styles = StyleSheet.create({
     filled: {flex: 1},
     rounded: {borderRadius: RADII.card},
-    image: {zIndex: 1, pointerEvents: 'none'},
-    raised: {zIndex: 2},
-    dragged: {zIndex: 3, borderRadius: RADII.card, boxShadow: '0 8px 18px rgba(59, 42, 36, 0.3)'},
+    image: {zIndex: 10, pointerEvents: 'none'},
+    dragged: {zIndex: 11, borderRadius: RADII.card, boxShadow: '0 8px 18px rgba(59, 42, 36, 0.3)'},
 });

@@ -1,40 +1,32 @@
-import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
-import {Pressable, StyleSheet, View} from 'react-native';
+import {type ReactElement, useDeferredValue} from 'react';
+import {StyleSheet, View} from 'react-native';
 import type {JigsawState} from '../../../../rules/puzzles/jigsaw';
-import {COLORS, HUES} from '../../../../styles/colors';
+import {COLORS} from '../../../../styles/colors';
 import {RADII} from '../../../../styles/metrics';
 import {getRectStyle} from '../Puzzle/geometry';
 import type {JigsawLayout} from './getJigsawLayout';
-import {getOuterCornerStyle, type Picture, PictureCrop} from './PictureCrop';
-
-const TINT_ALPHA_HEX = '33';
+import {type Picture, PictureCrop} from './PictureCrop';
+import {Slot} from './Slot';
 
 type Props = {picture: Picture; layout: JigsawLayout; state: JigsawState; onTapSlot: (slotIndex: number) => void};
 
 /** The outlined slots over a faint copy of the picture. */
 export function SlotGrid({picture, layout, state, onTapSlot}: Props): ReactElement {
-    const {t} = useTranslation();
+    const hasSelection = useDeferredValue(state.selectedIndex !== null);
 
     return (
         <View style={[getRectStyle(layout.pictureRect), styles.grid]}>
             <PictureCrop picture={picture} cropRect={{...layout.pictureRect, left: 0, top: 0}} style={styles.guide} />
             {layout.pieces.map(({cropRect}, slotIndex) => (
-                <Pressable
+                <Slot
                     key={slotIndex}
-                    testID={`slot-${slotIndex}`}
-                    role="button"
-                    aria-label={t('puzzle.jigsaw.slot', {number: slotIndex + 1})}
-                    disabled={state.placedIndexes.includes(slotIndex)}
-                    onPress={() => onTapSlot(slotIndex)}
-                    style={({pressed}) => [
-                        getRectStyle(cropRect),
-                        getOuterCornerStyle(cropRect, picture.size),
-                        styles.slot,
-                        state.selectedIndex !== null && styles.available,
-                        pressed && styles.pressed,
-                        state.wrongSlotIndex === slotIndex && styles.wrong,
-                    ]}
+                    slotIndex={slotIndex}
+                    rect={cropRect}
+                    pictureSize={picture.size}
+                    isFilled={state.placedIndexes.includes(slotIndex)}
+                    isHighlighted={hasSelection}
+                    isWrong={state.wrongSlotIndex === slotIndex}
+                    onTap={onTapSlot}
                 />
             ))}
         </View>
@@ -44,8 +36,4 @@ export function SlotGrid({picture, layout, state, onTapSlot}: Props): ReactEleme
 const styles = StyleSheet.create({
     grid: {borderRadius: RADII.card, backgroundColor: COLORS.emptySlot},
     guide: {borderRadius: RADII.card, opacity: 0.22},
-    slot: {borderWidth: 1, borderStyle: 'dashed', borderColor: COLORS.disabledIcon},
-    available: {borderColor: HUES.blue.fill},
-    pressed: {backgroundColor: HUES.blue.fill + TINT_ALPHA_HEX},
-    wrong: {borderColor: HUES.red.fill, backgroundColor: HUES.red.fill + TINT_ALPHA_HEX},
 });

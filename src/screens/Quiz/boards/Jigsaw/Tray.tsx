@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {FoodName} from '../../../../components/FoodName';
 import {PopIn} from '../../../../components/motion/PopIn';
@@ -11,7 +11,7 @@ import {getRectStyle, type Rect} from '../Puzzle/geometry';
 type Props = {rect: Rect; foodId: string; isEmpty: boolean};
 
 /** The surface under the loose pieces. Once they have all left it, it shows the food's name. */
-export function Tray({rect, foodId, isEmpty}: Props): ReactElement {
+export const Tray = memo(({rect, foodId, isEmpty}: Props): ReactElement => {
     const getFoodLabels = useFoodLabels();
     const nameVariant = rect.width > rect.height ? getHeadlineVariant(getFoodLabels(foodId).name.text) : 'option';
 
@@ -24,7 +24,7 @@ export function Tray({rect, foodId, isEmpty}: Props): ReactElement {
             )}
         </Panel>
     );
-}
+});
 
 const styles = StyleSheet.create({
     tray: {justifyContent: 'center', padding: SPACING.small},

@@ -1,6 +1,7 @@
 import {useEffect, useState} from 'react';
-import {Animated, Easing} from 'react-native';
+import {Animated} from 'react-native';
 import {useIsReduceMotionEnabled} from '../../../../hooks/useAccessibility';
+import {EASE_OUT} from '../../../../hooks/useTimedValue';
 import type {DragHandlers} from '../Puzzle/DragSource';
 import {getCenter, getOffsetFromCenter, type Rect} from '../Puzzle/geometry';
 
@@ -28,8 +29,8 @@ export function usePieceDrag({slotRect, restRect, onStart, onDrop}: Options): Pi
     // The run on mount moves `offset` to the native driver, where `setValue` bypasses React.
     useEffect(() => {
         if (!drag.isActive) {
-            const easing = Easing.out(Easing.cubic);
-            Animated.timing(offset, {toValue: {x: restX, y: restY}, duration, easing, useNativeDriver: true}).start();
+            const toValue = {x: restX, y: restY};
+            Animated.timing(offset, {toValue, duration, easing: EASE_OUT, useNativeDriver: true}).start();
         }
     }, [drag, offset, restX, restY, duration]);
 

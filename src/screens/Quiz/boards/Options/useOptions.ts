@@ -5,7 +5,7 @@ import {getCorrectOptionIds} from '../../../../rules/questions';
 import type {BoardProps} from '../BoardProps';
 import {useBoardReducer} from '../useBoardReducer';
 
-export type Option = {foodId: string; optionIndex: number; state: OptionState; onSelect: () => void};
+export type Option = {foodId: string; optionIndex: number; state: OptionState; onSelect: (foodId: string) => void};
 
 export function useOptions(props: BoardProps<OptionQuestion>): Option[] {
     const {question, phase, removedOptionIds} = props;
@@ -22,10 +22,14 @@ export function useOptions(props: BoardProps<OptionQuestion>): Option[] {
         return removedOptionIds.includes(foodId) ? 'dimmed' : 'idle';
     }
 
+    function selectOption(foodId: string): void {
+        dispatch({type: 'selectOption', foodId});
+    }
+
     return question.optionIds.map((foodId, optionIndex) => ({
         foodId,
         optionIndex,
         state: getOptionState(foodId),
-        onSelect: () => dispatch({type: 'selectOption', foodId}),
+        onSelect: selectOption,
     }));
 }

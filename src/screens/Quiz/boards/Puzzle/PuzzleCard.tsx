@@ -10,6 +10,7 @@ type Props = {
     name: string;
     state: ItemState;
     radius?: number;
+    hasSparkles?: boolean;
     testID: string;
     /** Called only while the card is idle or selected. */
     onPress?: () => void;
@@ -17,12 +18,12 @@ type Props = {
 };
 
 /** A tile, name or picture in the colour of its state, which bounces or shakes on its outcome. Fills its parent. */
-export function PuzzleCard({name, state, radius, testID, onPress, children}: Props): ReactElement {
+export function PuzzleCard({name, state, radius, hasSparkles, testID, onPress, children}: Props): ReactElement {
     const outcome = getItemOutcome(state);
     const label = useOutcomeLabel(name, outcome);
 
     return (
-        <Reaction outcome={outcome} style={styles.filled}>
+        <Reaction outcome={outcome} hasSparkles={hasSparkles} style={styles.filled}>
             <PressableCard
                 testID={testID}
                 label={label}

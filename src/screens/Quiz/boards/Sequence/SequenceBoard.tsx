@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useDeferredValue} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {PillButton} from '../../../../components/PillButton';
@@ -30,6 +30,7 @@ export function SequenceBoard(props: BoardProps<SequenceQuestion>): ReactElement
     const [state, dispatch] = useBoardReducer(props, reduceSequence, INITIAL_SEQUENCE_STATE);
     const {answers, previewIndex, wrongFoodId} = state;
     const isRecalling = isPreviewFinished(state, question);
+    const currentIndex = useDeferredValue(isRecalling ? answers.length : previewIndex);
     const tip = t(isRecalling ? 'puzzle.sequence.recallTip' : 'puzzle.sequence.previewTip');
 
     useMistakeTimeout(dispatch, wrongFoodId !== null, isPaused);
@@ -39,10 +40,14 @@ export function SequenceBoard(props: BoardProps<SequenceQuestion>): ReactElement
         dispatch({type: 'finishPreviewStep', previewIndex});
     }
 
+    function tapPicture(foodId: string): void {
+        dispatch({type: 'tapPicture', foodId});
+    }
+
     function renderPuzzle(layout: SequenceLayout): ReactElement {
         return (
             <>
-                <NumberedSlots rects={layout.slotRects} currentIndex={isRecalling ? answers.length : previewIndex} />
+                <NumberedSlots rects={layout.slotRects} currentIndex={currentIndex} />
                 {isRecalling ? (
                     <>
                         <View style={[getRectStyle(layout.panelRect), styles.tray]}>
@@ -53,7 +58,7 @@ export function SequenceBoard(props: BoardProps<SequenceQuestion>): ReactElement
                             imageStyle={imageStyle}
                             layout={layout}
                             state={state}
-                            onTap={foodId => dispatch({type: 'tapPicture', foodId})}
+                            onTap={tapPicture}
                         />
                     </>
                 ) : (

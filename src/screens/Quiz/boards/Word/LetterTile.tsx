@@ -10,7 +10,7 @@ type Props = {text: string; rect: Rect; state: ItemState; testID: string; onPres
 /** Fills a parent that is laid out in `rect`. */
 export function LetterTile({text, rect, ...cardProps}: Props): ReactElement {
     return (
-        <PuzzleCard name={text} radius={getTileRadius(rect)} {...cardProps}>
+        <PuzzleCard name={text} radius={getTileRadius(rect)} hasSparkles={false} {...cardProps}>
             <Letter text={text} fontSize={Math.min(rect.width * 0.74, rect.height * 0.52)} />
         </PuzzleCard>
     );

@@ -1,6 +1,5 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useDeferredValue} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {PillButton} from '../../../../components/PillButton';
 import type {WordQuestion} from '../../../../entities/Question';
 import {useScreenSize} from '../../../../hooks/useScreenSize';
@@ -12,14 +11,12 @@ import {
     reduceWord,
 } from '../../../../rules/puzzles/word';
 import type {BoardProps} from '../BoardProps';
-import {getRectStyle} from '../Puzzle/geometry';
 import type {ItemState} from '../Puzzle/itemState';
 import {PuzzleFrame} from '../Puzzle/PuzzleFrame';
 import {useBoardReducer} from '../useBoardReducer';
 import {getWordLayout, type WordLayout} from './getWordLayout';
 import {SlotRow} from './SlotRow';
-import {SolutionRow} from './SolutionRow';
-import {TileTray} from './TileTray';
+import {TrayArea} from './TrayArea';
 import {WordPicture} from './WordPicture';
 import {WordTile} from './WordTile';
 
@@ -31,38 +28,41 @@ export function WordBoard(props: BoardProps<WordQuestion>): ReactElement {
     const {t} = useTranslation();
     const {sizeClass, gap} = useScreenSize();
     const [state, dispatch] = useBoardReducer(props, reduceWord, INITIAL_WORD_STATE);
-    const answer = state.answers.at(0);
+    const nextSlotIndex = useDeferredValue(getEmptySlotIndexes(state, question).at(0));
+    const canUndo = useDeferredValue(state.placements.length > 0);
+    const finalOutcome = state.answers.at(0)?.isCorrect ? 'correct' : 'wrong';
+    const outcome = phase === 'feedback' ? finalOutcome : null;
 
     function getPlacedTileState(placement: Placement): ItemState {
-        if (answer?.isCorrect) {
+        if (outcome === 'correct') {
             return 'correct';
         }
-        return answer && !isPlacementCorrect(placement, question) ? 'wrong' : 'selected';
+        return outcome === 'wrong' && !isPlacementCorrect(placement, question) ? 'wrong' : 'selected';
     }
 
-    function renderPuzzle({pictureRect, slotRects, tileRects, solutionRects}: WordLayout): ReactElement {
+    function renderTiles({slotRects, tileRects}: WordLayout): ReactElement[] {
+        return tiles.map((text, tileIndex) => {
+            const placement = state.placements.find(candidate => candidate.tileIndex === tileIndex);
+            return (
+                <WordTile
+                    key={tileIndex}
+                    tileIndex={tileIndex}
+                    text={text}
+                    rect={placement ? slotRects[placement.slotIndex] : tileRects[tileIndex]}
+                    state={placement ? getPlacedTileState(placement) : 'idle'}
+                    dispatch={dispatch}
+                />
+            );
+        });
+    }
+
+    function renderPuzzle(layout: WordLayout): ReactElement {
         return (
             <>
-                <View style={getRectStyle(pictureRect)}>
-                    <WordPicture foodId={targetId} imageStyle={imageStyle} />
-                </View>
-                <SlotRow slots={slots} rects={slotRects} highlightedIndex={getEmptySlotIndexes(state, question)[0]} />
-                {answer && !answer.isCorrect ? (
-                    <SolutionRow slots={slots} rects={solutionRects} />
-                ) : (
-                    <TileTray tiles={tiles} rects={tileRects} state={state} dispatch={dispatch} />
-                )}
-                {state.placements.map(({tileIndex, slotIndex}) => (
-                    <WordTile
-                        key={tileIndex}
-                        tileIndex={tileIndex}
-                        text={tiles[tileIndex]}
-                        trayRect={tileRects[tileIndex]}
-                        slotRect={slotRects[slotIndex]}
-                        state={getPlacedTileState({tileIndex, slotIndex})}
-                        dispatch={dispatch}
-                    />
-                ))}
+                <WordPicture foodId={targetId} imageStyle={imageStyle} rect={layout.pictureRect} outcome={outcome} />
+                <SlotRow slots={slots} rects={layout.slotRects} highlightedIndex={nextSlotIndex} />
+                <TrayArea slots={slots} layout={layout} outcome={outcome} />
+                {renderTiles(layout)}
             </>
         );
     }
@@ -71,7 +71,7 @@ export function WordBoard(props: BoardProps<WordQuestion>): ReactElement {
         <PillButton
             text={t('puzzle.word.undo')}
             icon="delete-left"
-            isDisabled={state.placements.length === 0}
+            isDisabled={!canUndo}
             onPress={() => dispatch({type: 'undoPlacement'})}
         />
     );

@@ -1,46 +1,36 @@
-import type {Dispatch, ReactElement} from 'react';
+import {type Dispatch, memo, type ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 import {PopIn} from '../../../../components/motion/PopIn';
 import type {WordAction} from '../../../../rules/puzzles/word';
-import {getRectStyle, type Rect} from '../Puzzle/geometry';
+import type {Rect} from '../Puzzle/geometry';
 import type {ItemState} from '../Puzzle/itemState';
-import {MoveIn} from '../Puzzle/MoveIn';
+import {MovingView} from '../Puzzle/MovingView';
 import {LetterTile} from './LetterTile';
 
 type Props = {
     tileIndex: number;
     text: string;
-    trayRect: Rect;
-    /** Undefined while the tile is in the tray. */
-    slotRect?: Rect;
+    rect: Rect;
+    /** 'idle' while the tile is in the tray. */
     state: ItemState;
     dispatch: Dispatch<WordAction>;
 };
 
-/** A tile in the tray, or in the slot that it moved to. */
-export function WordTile({tileIndex, text, trayRect, slotRect, state, dispatch}: Props): ReactElement {
-    if (slotRect) {
-        return (
-            <MoveIn sourceRect={trayRect} rect={slotRect}>
-                <LetterTile
-                    testID="placed-tile"
-                    text={text}
-                    rect={slotRect}
-                    state={state}
-                    onPress={() => dispatch({type: 'removeTile', tileIndex})}
-                />
-            </MoveIn>
-        );
-    }
+/** A tile that a tap moves from the tray to a slot, or back. */
+export const WordTile = memo(({tileIndex, text, rect, state, dispatch}: Props): ReactElement => {
+    const isInTray = state === 'idle';
 
     return (
-        <PopIn style={getRectStyle(trayRect)}>
-            <LetterTile
-                testID="tray-tile"
-                text={text}
-                rect={trayRect}
-                state={state}
-                onPress={() => dispatch({type: 'placeTile', tileIndex})}
-            />
-        </PopIn>
+        <MovingView rect={rect}>
+            <PopIn style={StyleSheet.absoluteFill}>
+                <LetterTile
+                    testID={isInTray ? 'tray-tile' : 'placed-tile'}
+                    text={text}
+                    rect={rect}
+                    state={state}
+                    onPress={() => dispatch({type: isInTray ? 'placeTile' : 'removeTile', tileIndex})}
+                />
+            </PopIn>
+        </MovingView>
     );
-}
+});

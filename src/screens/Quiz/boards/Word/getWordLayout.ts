@@ -18,6 +18,7 @@ const SLOT_GAP_FRACTION = 0.1;
 export type WordLayout = {
     pictureRect: Rect;
     slotRects: Rect[];
+    trayRect: Rect;
     tileRects: Rect[];
     /** The slots of the right spelling, which replaces the tray after a wrong one. */
     solutionRects: Rect[];
@@ -53,6 +54,7 @@ export function getWordLayout({slots, tiles}: WordQuestion, area: Rect, tileSize
     return {
         pictureRect: {...area, height: slotTop - 1.5 * gap},
         slotRects: slotRow.map(rect => ({...rect, top: slotTop})),
+        trayRect,
         tileRects: getGridRects(trayRect, {cellCount: tiles.length, gap: tileGap, aspectRatio: TILE_ASPECT_RATIO}),
         solutionRects: slotRow.map(rect => ({...rect, top: trayRect.top + (trayHeight - rect.height) / 2})),
     };
