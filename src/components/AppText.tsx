@@ -6,11 +6,15 @@ import {useAppSelector} from '../store/hooks';
 import {selectUiLanguage} from '../store/profileSelectors';
 import {COLORS} from '../styles/colors';
 import {FONT_FAMILIES} from '../styles/fonts';
+import {getFittingFontSize} from '../styles/getFittingFontSize';
 import {getMaxFontScale, TEXT_VARIANTS, type TextVariant} from '../styles/typography';
 
 const SYSTEM_FONT_WEIGHTS = {medium: '500', semibold: '700'} as const;
 /** The Japanese font's glyphs fill more of their em square than the other fonts' do. */
 const JAPANESE_SCALE = 0.9;
+/** White on a fill has enough contrast only as WCAG's large text. */
+const MIN_FONT_SIZE_ON_FILL = 19;
+const MIN_FITTED_FONT_SIZE = 17;
 
 type Props = TextProps & {
     variant: TextVariant;
@@ -21,6 +25,8 @@ type Props = TextProps & {
      */
     language?: Language | 'system';
     isCentered?: boolean;
+    /** A string shrinks until it fits one line of this width, and wraps only below MIN_FITTED_FONT_SIZE. */
+    fitWidth?: number;
 };
 
 export function AppText({
@@ -28,6 +34,7 @@ export function AppText({
     color = COLORS.text,
     language,
     isCentered,
+    fitWidth,
     style,
     ...textProps
 }: Props): ReactElement {
@@ -35,6 +42,11 @@ export function AppText({
     const {scale} = useScreenSize();
     const {fontSize, weight} = TEXT_VARIANTS[variant];
     const languageScale = (language ?? uiLanguage) === 'ja' ? JAPANESE_SCALE : 1;
+    const minFontSize = color === COLORS.textOnFill ? MIN_FONT_SIZE_ON_FILL : 0;
+    const maxFontSize =
+        fitWidth === undefined
+            ? Infinity
+            : Math.max(MIN_FITTED_FONT_SIZE, getFittingFontSize(String(textProps.children), fitWidth));
     const font =
         language === 'system'
             ? {fontWeight: SYSTEM_FONT_WEIGHTS[weight]}
@@ -47,7 +59,7 @@ export function AppText({
             style={[
                 styles.text,
                 font,
-                {color, fontSize: fontSize * scale * languageScale},
+                {color, fontSize: Math.min(Math.max(fontSize * scale * languageScale, minFontSize), maxFontSize)},
                 isCentered && styles.centered,
                 style,
             ]}

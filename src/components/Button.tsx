@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         justifyContent: 'center',
         gap: SPACING.small,
-        paddingHorizontal: SPACING.tiny,
+        paddingHorizontal: SPACING.small,
         paddingVertical: SPACING.tiny,
     },
 });

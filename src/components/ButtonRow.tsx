@@ -2,13 +2,16 @@ import {Children, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useScreenSize} from '../hooks/useScreenSize';
 
-/** Buttons side by side. They stack when long labels or a large system font leave no room. */
-export function ButtonRow({children}: {children: ReactNode}): ReactElement {
+/** Buttons side by side. They also stack when long labels or a large system font leave no room. */
+export function ButtonRow({isStacked, children}: {isStacked?: boolean; children: ReactNode}): ReactElement {
     const {gap} = useScreenSize();
 
     return (
         <View style={[styles.row, {gap}]}>
-            {Children.map(children, button => button && <View style={styles.cell}>{button}</View>)}
+            {Children.map(
+                children,
+                button => button && <View style={[styles.cell, isStacked && styles.fullWidth]}>{button}</View>,
+            )}
         </View>
     );
 }
@@ -16,4 +19,5 @@ export function ButtonRow({children}: {children: ReactNode}): ReactElement {
 const styles = StyleSheet.create({
     row: {flexDirection: 'row', flexWrap: 'wrap'},
     cell: {flexGrow: 1, minWidth: '45%', maxWidth: '100%'},
+    fullWidth: {minWidth: '100%'},
 });

@@ -4,10 +4,17 @@ import {useScreenSize} from '../hooks/useScreenSize';
 import {MIN_TOUCH_SIZE, SPACING} from '../styles/metrics';
 import {PressableCard} from './PressableCard';
 
-type Props = {label: string; isSelected: boolean; onSelect: () => void; children: ReactNode};
+type Props = {
+    label: string;
+    isSelected: boolean;
+    /** Puts the children side by side. */
+    isInline?: boolean;
+    onSelect: () => void;
+    children: ReactNode;
+};
 
 /** One choice of a radio group. */
-export function ChoiceCard({label, isSelected, onSelect, children}: Props): ReactElement {
+export function ChoiceCard({label, isSelected, isInline, onSelect, children}: Props): ReactElement {
     const {gap} = useScreenSize();
 
     return (
@@ -18,7 +25,7 @@ export function ChoiceCard({label, isSelected, onSelect, children}: Props): Reac
             variant={isSelected ? 'outlined' : 'plain'}
             onPress={onSelect}
             style={styles.card}
-            faceStyle={[styles.face, {paddingVertical: gap / 2}]}>
+            faceStyle={[styles.face, {paddingVertical: gap / 2}, isInline && styles.inline]}>
             {children}
         </PressableCard>
     );
@@ -27,4 +34,5 @@ export function ChoiceCard({label, isSelected, onSelect, children}: Props): Reac
 const styles = StyleSheet.create({
     card: {flexGrow: 1, minHeight: MIN_TOUCH_SIZE},
     face: {alignItems: 'center', justifyContent: 'center', paddingHorizontal: SPACING.tiny},
+    inline: {flexDirection: 'row', gap: SPACING.tiny},
 });

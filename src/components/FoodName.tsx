@@ -6,16 +6,21 @@ import type {TextVariant} from '../styles/typography';
 import {AppText} from './AppText';
 import {Romanization} from './Romanization';
 
-type Props = {foodId: string; variant: TextVariant; hasTranslation?: boolean; isCentered?: boolean};
+type Props = {foodId: string; variant: TextVariant; hasTranslation?: boolean; isCentered?: boolean; fitWidth?: number};
 
 /** A food's target-language name followed by its romanisation and, optionally, its UI-language name. */
-export function FoodName({foodId, variant, hasTranslation, isCentered}: Props): ReactElement {
+export function FoodName({foodId, variant, hasTranslation, isCentered, fitWidth}: Props): ReactElement {
     const getFoodLabels = useFoodLabels();
     const {name, romanization, translation} = getFoodLabels(foodId);
 
     return (
         <View style={[styles.row, isCentered && styles.centered]}>
-            <AppText variant={variant} language={name.language} isCentered={isCentered} numberOfLines={2}>
+            <AppText
+                variant={variant}
+                language={name.language}
+                isCentered={isCentered}
+                fitWidth={fitWidth}
+                numberOfLines={2}>
                 {name.text}
             </AppText>
             <Romanization text={romanization} />

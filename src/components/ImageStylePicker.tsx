@@ -7,9 +7,14 @@ import {FoodImage} from './FoodImage';
 import {Grid} from './Grid';
 import {MASCOT_FOOD_ID} from './Mascot';
 
-type Props = {selectedStyle: ImageStyle; imageSize: number; onSelect: (imageStyle: ImageStyle) => void};
+type Props = {
+    selectedStyle: ImageStyle;
+    imageSize: number;
+    isInline?: boolean;
+    onSelect: (imageStyle: ImageStyle) => void;
+};
 
-export function ImageStylePicker({selectedStyle, imageSize, onSelect}: Props): ReactElement {
+export function ImageStylePicker({selectedStyle, imageSize, isInline, onSelect}: Props): ReactElement {
     const {t} = useTranslation();
 
     return (
@@ -19,6 +24,7 @@ export function ImageStylePicker({selectedStyle, imageSize, onSelect}: Props): R
                     key={imageStyle}
                     label={t(`imageStyle.${imageStyle}`)}
                     isSelected={imageStyle === selectedStyle}
+                    isInline={isInline}
                     onSelect={() => onSelect(imageStyle)}>
                     <FoodImage foodId={MASCOT_FOOD_ID} variant={imageStyle} size={imageSize} />
                     <AppText variant="label" isCentered>

@@ -10,10 +10,10 @@ type Props = {text: string; hue: Hue};
 
 /** One line that explains a limit. */
 export function Notice({text, hue}: Props): ReactElement {
-    const {scale} = useScreenSize();
+    const {scale, gap} = useScreenSize();
 
     return (
-        <View style={[styles.notice, {backgroundColor: HUES[hue].tint}]}>
+        <View style={[styles.notice, {paddingVertical: gap * 0.75, backgroundColor: HUES[hue].tint}]}>
             <Icon name="circle-info" size={18 * scale} color={HUES[hue].text} />
             <AppText variant="label" color={HUES[hue].text}>
                 {text}
@@ -29,7 +29,6 @@ const styles = StyleSheet.create({
         justifyContent: 'center',
         gap: SPACING.small,
         paddingHorizontal: SPACING.medium,
-        paddingVertical: 10,
         borderRadius: RADII.small,
     },
 });

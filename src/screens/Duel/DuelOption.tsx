@@ -8,8 +8,11 @@ import {getOptionOutcome, OPTION_APPEARANCES, type OptionState} from '../../comp
 import {OutcomeBadge} from '../../components/play/OutcomeBadge';
 import {useOptionLabel} from '../../components/play/useOptionLabel';
 import type {ImageStyle} from '../../entities/ImageStyle';
+import {useContentWidth} from '../../hooks/useContentWidth';
 import {useScreenSize} from '../../hooks/useScreenSize';
 import {SPACING} from '../../styles/metrics';
+
+const NAME_WIDTH_FRACTION = 0.28;
 
 type Props = {
     foodId: string;
@@ -23,6 +26,7 @@ type Props = {
 
 export const DuelOption = memo(({foodId, optionIndex, imageStyle, state, isPaused, onTap}: Props): ReactElement => {
     const {sizeClass} = useScreenSize();
+    const contentWidth = useContentWidth();
     const label = useOptionLabel({foodId, optionIndex, state, isNameHidden: imageStyle !== null});
     const outcome = getOptionOutcome(state);
 
@@ -40,7 +44,12 @@ export const DuelOption = memo(({foodId, optionIndex, imageStyle, state, isPause
                 {imageStyle ? (
                     <OptionPicture foodId={foodId} imageStyle={imageStyle} state={state} />
                 ) : (
-                    <FoodName foodId={foodId} variant={sizeClass === 'compact' ? 'section' : 'option'} isCentered />
+                    <FoodName
+                        foodId={foodId}
+                        variant={sizeClass === 'compact' ? 'section' : 'option'}
+                        fitWidth={contentWidth * NAME_WIDTH_FRACTION}
+                        isCentered
+                    />
                 )}
             </MultiTouchCard>
             {!imageStyle && outcome && <OutcomeBadge outcome={outcome} size={26} style={styles.cornerBadge} />}

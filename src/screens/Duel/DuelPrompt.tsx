@@ -7,22 +7,22 @@ import {FoodName} from '../../components/FoodName';
 import {PicturePanel} from '../../components/PicturePanel';
 import {SpeakerButton} from '../../components/SpeakerButton';
 import type {ImageStyle} from '../../entities/ImageStyle';
+import {useContentWidth} from '../../hooks/useContentWidth';
 import {useFoodLabels} from '../../hooks/useFoodLabels';
 import {useInstruction} from '../../hooks/useInstruction';
-import {useScreenSize} from '../../hooks/useScreenSize';
 import {COLORS} from '../../styles/colors';
-import {getHeadlineVariant} from '../../styles/getHeadlineVariant';
 import type {DuelQuestion} from './duelQuestion';
+
+const NAME_WIDTH_FRACTION = 0.26;
 
 type Props = {question: DuelQuestion; imageStyle: ImageStyle};
 
 export function DuelPrompt({question, imageStyle}: Props): ReactElement {
     const {t} = useTranslation();
-    const {sizeClass} = useScreenSize();
+    const contentWidth = useContentWidth();
     const instruction = useInstruction(question);
     const getFoodLabels = useFoodLabels();
     const {name} = getFoodLabels(question.targetId);
-    const nameVariants = {compact: 'option', regular: 'title', tablet: getHeadlineVariant(name.text)} as const;
 
     return (
         <>
@@ -35,7 +35,12 @@ export function DuelPrompt({question, imageStyle}: Props): ReactElement {
                 </PicturePanel>
             ) : (
                 <>
-                    <FoodName foodId={question.targetId} variant={nameVariants[sizeClass]} isCentered />
+                    <FoodName
+                        foodId={question.targetId}
+                        variant="display"
+                        fitWidth={contentWidth * NAME_WIDTH_FRACTION}
+                        isCentered
+                    />
                     <SpeakerButton phrase={name} />
                 </>
             )}

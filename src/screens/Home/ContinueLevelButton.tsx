@@ -25,17 +25,13 @@ export function ContinueLevelButton(): ReactElement {
             hue="green"
             radius={RADII.button * scale}
             onPress={() => startSession({kind: 'level', track, number})}
-            faceStyle={[styles.face, {padding: gap}]}>
+            faceStyle={[styles.face, {padding: gap}, sizeClass === 'tablet' && styles.centered]}>
             <IconBadge icon="play" hue="green" variant="tint" size={56 * scale} style={styles.badge} />
             <View style={styles.texts}>
                 <AppText variant="title" color={COLORS.textOnFill} numberOfLines={1}>
                     {t('home.continueLevel')}
                 </AppText>
-                <AppText
-                    variant="section"
-                    color={COLORS.textOnFill}
-                    numberOfLines={1}
-                    style={sizeClass !== 'tablet' && styles.levelName}>
+                <AppText variant="section" color={COLORS.textOnFill} numberOfLines={1}>
                     {levelName}
                 </AppText>
             </View>
@@ -46,7 +42,6 @@ export function ContinueLevelButton(): ReactElement {
 const styles = StyleSheet.create({
     face: {flexDirection: 'row', alignItems: 'center', gap: SPACING.medium},
     badge: {backgroundColor: COLORS.surface},
-    texts: {flex: 1},
-    // White on a fill needs at least 19 pt, which the compact scale would undercut.
-    levelName: {fontSize: 19},
+    centered: {justifyContent: 'center', gap: SPACING.screen},
+    texts: {flexShrink: 1},
 });

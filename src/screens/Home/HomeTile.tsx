@@ -6,6 +6,9 @@ import {PressableCard} from '../../components/PressableCard';
 import {useScreenSize} from '../../hooks/useScreenSize';
 import {COLORS, type Hue} from '../../styles/colors';
 
+/** How much taller the art is than the space below the texts. */
+const ART_OVERFLOWS = {compact: 10, regular: 16, tablet: 56};
+
 type Props = {
     title: string;
     caption: string;
@@ -15,7 +18,8 @@ type Props = {
 };
 
 export function HomeTile({title, caption, hue, renderArt, onPress}: Props): ReactElement {
-    const {gap} = useScreenSize();
+    const {sizeClass, gap} = useScreenSize();
+    const isTablet = sizeClass === 'tablet';
 
     return (
         <PressableCard
@@ -25,15 +29,17 @@ export function HomeTile({title, caption, hue, renderArt, onPress}: Props): Reac
             onPress={onPress}
             style={styles.tile}
             faceStyle={{padding: gap}}>
-            <AppText variant="section" numberOfLines={2}>
+            <AppText variant={isTablet ? 'option' : 'section'} numberOfLines={2}>
                 {title}
             </AppText>
-            <AppText variant="caption" color={COLORS.secondaryText} numberOfLines={1}>
-                {caption}
-            </AppText>
+            {sizeClass !== 'compact' && (
+                <AppText variant={isTablet ? 'body' : 'caption'} color={COLORS.secondaryText} numberOfLines={1}>
+                    {caption}
+                </AppText>
+            )}
             <MeasuredView>
                 {({height}) => {
-                    const size = height + 2 * gap;
+                    const size = height + ART_OVERFLOWS[sizeClass];
                     return (
                         <View style={[styles.art, {width: size, height: size, right: -gap / 2, bottom: -gap}]}>
                             {renderArt(size)}

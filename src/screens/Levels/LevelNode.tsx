@@ -43,13 +43,15 @@ export function LevelNode({progress, size, isCurrent}: Props): ReactElement {
                     onPress={() => startSession({kind: 'level', track, number})}
                     style={{width: diameter, height: diameter + EDGE_HEIGHT}}
                     faceStyle={styles.face}>
-                    <AppText
-                        variant="title"
-                        color={COLORS.textOnFill}
-                        allowFontScaling={false}
-                        style={{fontSize: diameter * 0.46}}>
-                        {number}
-                    </AppText>
+                    {unlocked && (
+                        <AppText
+                            variant="title"
+                            color={COLORS.textOnFill}
+                            allowFontScaling={false}
+                            style={{fontSize: diameter * 0.46}}>
+                            {number}
+                        </AppText>
+                    )}
                 </PressableCard>
                 <PadlockCover progress={progress} size={diameter} />
                 {bestStars > 0 && (

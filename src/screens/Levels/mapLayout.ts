@@ -13,7 +13,7 @@ export type MapLayout = Size & {
     waypoints: Waypoint[];
 };
 
-const ABOVE = {x: 0, y: -1.05};
+const ABOVE = {x: 0, y: -1.2};
 const LEFT = {x: -0.98, y: -0.55};
 const RIGHT = {x: 0.98, y: -0.55};
 

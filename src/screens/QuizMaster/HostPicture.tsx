@@ -7,23 +7,25 @@ import {PopIn} from '../../components/motion/PopIn';
 import {Panel} from '../../components/Panel';
 import {PicturePanel} from '../../components/PicturePanel';
 import {SpeakerButton} from '../../components/SpeakerButton';
+import {useContentWidth} from '../../hooks/useContentWidth';
 import {useFoodLabels} from '../../hooks/useFoodLabels';
 import {useScreenSize} from '../../hooks/useScreenSize';
 import {useAppSelector} from '../../store/hooks';
 import {selectCurrentTargetId, selectLiveSession} from '../../store/sessionSelectors';
-import {getHeadlineVariant} from '../../styles/getHeadlineVariant';
 import {RADII, SPACING} from '../../styles/metrics';
+
+const NAME_WIDTH_FRACTIONS = {portrait: 0.72, landscape: 0.35};
 
 /** The current food, with its name over the picture's bottom edge once it is revealed. */
 export function HostPicture(): ReactElement {
     const {t} = useTranslation();
-    const {sizeClass} = useScreenSize();
+    const {sizeClass, isLandscape} = useScreenSize();
+    const contentWidth = useContentWidth();
     const foodId = useAppSelector(selectCurrentTargetId);
     const imageStyle = useAppSelector(state => selectLiveSession(state).imageStyle);
     const isRevealed = useAppSelector(state => selectLiveSession(state).phase === 'feedback');
     const getFoodLabels = useFoodLabels();
     const {name} = getFoodLabels(foodId);
-    const nameVariants = {compact: 'title', regular: getHeadlineVariant(name.text), tablet: 'display'} as const;
 
     return (
         <View style={styles.frame}>
@@ -37,7 +39,13 @@ export function HostPicture(): ReactElement {
             {isRevealed && (
                 <PopIn style={styles.caption}>
                     <Panel style={styles.namePlate}>
-                        <FoodName foodId={foodId} variant={nameVariants[sizeClass]} hasTranslation isCentered />
+                        <FoodName
+                            foodId={foodId}
+                            variant={sizeClass === 'compact' ? 'title' : 'display'}
+                            fitWidth={contentWidth * NAME_WIDTH_FRACTIONS[isLandscape ? 'landscape' : 'portrait']}
+                            hasTranslation
+                            isCentered
+                        />
                         <SpeakerButton phrase={name} />
                     </Panel>
                 </PopIn>

@@ -5,6 +5,7 @@ import {ButtonRow} from '../../components/ButtonRow';
 import {Notice} from '../../components/Notice';
 import {CelebrationPanel} from '../../components/result/CelebrationPanel';
 import {Screen} from '../../components/Screen';
+import {useScreenSize} from '../../hooks/useScreenSize';
 import {useSelectorSnapshot} from '../../hooks/useSelectorSnapshot';
 import {useNavigator} from '../../navigation/useNavigator';
 import {getRanks} from '../../rules/teams';
@@ -20,6 +21,7 @@ export function MasterResultScreen(): ReactElement {
     const {t} = useTranslation();
     const dispatch = useAppDispatch();
     const navigator = useNavigator();
+    const {isLandscape} = useScreenSize();
     const teams = useSelectorSnapshot(selectTeams);
     const hasUnshownFoods = useSelectorSnapshot(selectHasUnshownFoods);
     const ranks = getRanks(teams.map(team => team.score));
@@ -49,7 +51,7 @@ export function MasterResultScreen(): ReactElement {
                 ) : (
                     <Notice hue="green" text={t('master.allFoodsShown')} />
                 )}
-                <ButtonRow>
+                <ButtonRow isStacked={isLandscape}>
                     <Button
                         label={t('result.retry')}
                         icon="rotate-left"

@@ -13,7 +13,7 @@ export function Podium({teams, ranks}: Props): ReactElement {
         .sort((left, right) => left.rank - right.rank || left.teamIndex - right.teamIndex);
 
     return (
-        <MeasuredView>
+        <MeasuredView style={styles.podium}>
             {({width, height}) => (
                 <View style={[styles.row, {width, height}]}>
                     {[second, first, ...others].map(standing => (
@@ -26,5 +26,6 @@ export function Podium({teams, ranks}: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+    podium: {marginBottom: SPACING.medium},
     row: {flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.tiny},
 });

@@ -7,6 +7,7 @@ import {PopIn} from '../../components/motion/PopIn';
 import {useScoreLabel} from '../../hooks/useScoreLabel';
 import {useScreenSize} from '../../hooks/useScreenSize';
 import {COLORS, HUES} from '../../styles/colors';
+import {getFittingFontSize} from '../../styles/getFittingFontSize';
 import {RADII, SPACING, type Size} from '../../styles/metrics';
 import {TEXT_VARIANTS} from '../../styles/typography';
 import {TEAM_STYLES} from './teamStyles';
@@ -14,8 +15,10 @@ import {TEAM_STYLES} from './teamStyles';
 /** A step's share of the podium's height, for ranks 1 to 4. */
 const HEIGHT_RATIOS = [0.56, 0.45, 0.36, 0.28];
 const ENTRANCE_INTERVAL_MS = 200;
-/** A name's font size as a fraction of the step's width, which fits a word of eight letters on one line. */
-const NAME_SIZE_RATIO = 0.165;
+const MIN_NAME_FONT_SIZE = 10;
+// Fractions of the step's width.
+const MAX_NAME_SIZE_RATIO = 0.165;
+const NAME_WIDTH_RATIO = 0.72;
 
 type Props = {
     teamIndex: number;
@@ -31,7 +34,11 @@ export function PodiumStep({teamIndex, name, score, rank, size}: Props): ReactEl
     const {scale} = useScreenSize();
     const {hue, toyFoodId} = TEAM_STYLES[teamIndex];
     const toySize = Math.min(size.width, size.height * 0.32);
-    const nameFontSize = Math.min(size.width * NAME_SIZE_RATIO, TEXT_VARIANTS.title.fontSize * scale);
+    const nameFontSize = Math.min(
+        size.width * MAX_NAME_SIZE_RATIO,
+        TEXT_VARIANTS.title.fontSize * scale,
+        ...name.split(' ').map(word => getFittingFontSize(word, size.width * NAME_WIDTH_RATIO)),
+    );
     const scoreFontSize = Math.min(size.width * 0.5, size.height * 0.14);
     const minHeight = size.height * HEIGHT_RATIOS[rank - 1];
 
@@ -53,7 +60,7 @@ export function PodiumStep({teamIndex, name, score, rank, size}: Props): ReactEl
                 <View style={styles.namePlate}>
                     <AppText
                         variant="title"
-                        style={{fontSize: nameFontSize}}
+                        style={{fontSize: Math.max(nameFontSize, MIN_NAME_FONT_SIZE)}}
                         language="system"
                         numberOfLines={2}
                         isCentered>
@@ -68,6 +75,14 @@ export function PodiumStep({teamIndex, name, score, rank, size}: Props): ReactEl
 const styles = StyleSheet.create({
     column: {flex: 1},
     toy: {alignItems: 'center', zIndex: 1},
-    step: {padding: SPACING.tiny, borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card},
-    namePlate: {padding: 2, borderRadius: 10, backgroundColor: COLORS.surface},
+    step: {padding: SPACING.tiny, borderRadius: RADII.card},
+    namePlate: {
+        alignSelf: 'center',
+        minWidth: '75%',
+        maxWidth: '100%',
+        paddingVertical: 2,
+        paddingHorizontal: SPACING.tiny,
+        borderRadius: 10,
+        backgroundColor: COLORS.surface,
+    },
 });

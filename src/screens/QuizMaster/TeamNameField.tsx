@@ -36,9 +36,16 @@ export function TeamNameField({teamIndex, name, error, onRename, onRemove}: Prop
 
     return (
         <View style={[styles.card, {padding: gap, backgroundColor: HUES[hue].tint}]}>
-            <AppText variant="label" color={HUES[hue].text} aria-hidden>
-                {label}
-            </AppText>
+            <View style={styles.labels}>
+                <AppText variant="label" color={HUES[hue].text} aria-hidden>
+                    {label}
+                </AppText>
+                {errorText !== null && (
+                    <AppText variant="label" color={HUES.red.text}>
+                        {errorText}
+                    </AppText>
+                )}
+            </View>
             <View style={styles.row}>
                 <FoodImage foodId={toyFoodId} variant="toy" size={minHeight} />
                 <Input
@@ -57,17 +64,14 @@ export function TeamNameField({teamIndex, name, error, onRename, onRemove}: Prop
                 />
                 {onRemove && <IconButton icon="xmark" label={t('teams.remove', {number})} onPress={onRemove} />}
             </View>
-            {errorText !== null && (
-                <AppText variant="label" color={HUES.red.text}>
-                    {errorText}
-                </AppText>
-            )}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
     card: {gap: SPACING.tiny, borderRadius: RADII.card},
+    // The error is above the field, where the keyboard cannot cover it.
+    labels: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.small},
     row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.small},
     inputFrame: {flex: 1, paddingHorizontal: 0},
     inputBox: {

@@ -65,6 +65,14 @@ describe("a level's Result", () => {
         expect(getStoredSession(services).levelRef).toBe('voice-2');
     });
 
+    it('does not congratulate a failed level that earned a star', async () => {
+        const services = await openVoiceMap([]);
+
+        await playCurrentLevel(services, {correctCount: 3, wrongCount: 2});
+
+        expect(getScreen().getByRole('heading', {name: 'Keep going!'})).toBeOnTheScreen();
+    });
+
     it('says how many correct answers a failed level needs', async () => {
         const services = await openVoiceMap([]);
 

@@ -36,3 +36,11 @@ it('counts Skip as a miss', async () => {
 
     expect(getOutcomes(services)).toEqual([false]);
 });
+
+it('presents the picture after Skip, without praise for a try', async () => {
+    await startQuizWithTarget('Jigsaw Puzzle', 'apple');
+
+    await pressControl('Skip');
+
+    expect(getScreen().getByText('Here it is!')).toBeOnTheScreen();
+});

@@ -19,6 +19,7 @@ const BANNER_HUES = {correct: HUES.green, wrong: HUES.yellow};
 const HEADLINE_KEYS = {
     correct: ['play.praise.first', 'play.praise.second', 'play.praise.third'],
     wrong: ['play.encouragement.first', 'play.encouragement.second'],
+    skipped: ['play.skipped'],
 } as const;
 
 type Props = {question: Question; questionIndex: number; correctCount: number; outcome: Outcome};
@@ -35,11 +36,12 @@ export function FeedbackBanner({question, questionIndex, correctCount, outcome}:
     const frame = {left: -paddingLeft, right: -paddingRight, bottom: -paddingBottom, minHeight};
     const padding = {paddingLeft, paddingRight, paddingBottom: paddingBottom / 3};
     const hue = BANNER_HUES[outcome];
-    const headlineKeys = HEADLINE_KEYS[outcome];
+    const isSkipped = question.kind === 'jigsaw' && outcome === 'wrong';
+    const headlineKeys = HEADLINE_KEYS[isSkipped ? 'skipped' : outcome];
 
     return (
         <Animated.View testID="feedback" style={[styles.banner, frame, padding, motion, {backgroundColor: hue.tint}]}>
-            <FoodImage foodId={MASCOT_FOOD_ID} variant="toy" size={minHeight * 0.85} />
+            <FoodImage foodId={MASCOT_FOOD_ID} variant="toy" size={minHeight - padding.paddingBottom} />
             <View style={styles.texts}>
                 <AppText variant="option" color={hue.text} numberOfLines={1}>
                     {t(headlineKeys[questionIndex % headlineKeys.length])}

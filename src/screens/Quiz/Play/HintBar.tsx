@@ -12,11 +12,14 @@ import {selectCanBuyHint} from '../../../store/sessionSelectors';
 import {buyHint} from '../../../store/sessionThunks';
 import {useFooterHeight} from '../boards/useFooterHeight';
 
-export function HintBar(): ReactElement {
+/** The feedback banner covers the bar, and its group line needs at least this height. */
+const GROUP_FOOTER_HEIGHT = 66;
+
+export function HintBar({hasGroupFeedback}: {hasGroupFeedback: boolean}): ReactElement {
     const {t} = useTranslation();
     const dispatch = useAppDispatch();
     const {scale} = useScreenSize();
-    const minHeight = useFooterHeight();
+    const minHeight = Math.max(useFooterHeight(), hasGroupFeedback ? GROUP_FOOTER_HEIGHT : 0);
     const canBuyHint = useAppSelector(selectCanBuyHint);
 
     return (

@@ -41,7 +41,7 @@ export function QuestionView({isPaused}: {isPaused: boolean}): ReactElement {
                 removedOptionIds={removedOptionIds}
                 onAnswer={handleAnswer}
             />
-            {hasOptions(question) && <HintBar />}
+            {hasOptions(question) && <HintBar hasGroupFeedback={'groupId' in question} />}
             {phase === 'feedback' && (
                 <FeedbackBanner
                     question={question}

@@ -23,7 +23,7 @@ import {useResultMessage} from './useResultMessage';
 
 const CONFETTI_MIN_STAR_COUNT = 2;
 /** The hero's share of the screen height for 0, 1, 2 and more list rows: it takes the space that they leave. */
-const HERO_HEIGHT_RATIOS = [0.48, 0.4, 0.33, 0.26];
+const HERO_HEIGHT_RATIOS = [0.52, 0.4, 0.33, 0.26];
 
 export function QuizResultScreen(): ReactElement {
     const {t} = useTranslation();
@@ -53,7 +53,7 @@ export function QuizResultScreen(): ReactElement {
                         <IconButton icon="xmark" label={t('common.close')} onPress={navigator.dismissModal} />
                     </View>
                 )}
-                <AppText variant="title" role="heading" isCentered>
+                <AppText variant={sizeClass === 'tablet' ? 'display' : 'title'} role="heading" isCentered>
                     {headline}
                 </AppText>
                 {detail !== undefined && (

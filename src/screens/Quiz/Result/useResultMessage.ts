@@ -17,7 +17,10 @@ export function useResultMessage(result: SessionResult, levelOutcome: LevelOutco
 
     switch (levelOutcome?.kind) {
         case 'failed':
-            return {headline, detail: t('levels.passHint', {passCount: levelOutcome.passCount})};
+            return {
+                headline: t('result.headline.levelFailed'),
+                detail: t('levels.passHint', {passCount: levelOutcome.passCount}),
+            };
         case 'cleared':
             return {headline: t('result.levelCleared', {number: levelOutcome.level.number})};
         case 'trackComplete':

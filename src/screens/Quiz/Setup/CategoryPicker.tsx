@@ -12,7 +12,7 @@ import {useAppSelector} from '../../../store/hooks';
 import {selectUiLanguage} from '../../../store/profileSelectors';
 import {countWords} from '../../../styles/countWords';
 
-const ICON_SIZES = {compact: 44, regular: 74, tablet: 140};
+const ICON_SIZES = {compact: 40, regular: 66, tablet: 128};
 const ALL_ICON_FOOD_IDS = ['broccoli', 'orange'];
 
 type Props = {selectedId: CategoryId | null; onSelect: (categoryId: CategoryId | null) => void};
@@ -41,9 +41,11 @@ export function CategoryPicker({selectedId, onSelect}: Props): ReactElement {
                             />
                         ))}
                     </View>
-                    <AppText variant="label" numberOfLines={countWords(name)} isCentered>
-                        {name}
-                    </AppText>
+                    <View style={styles.name}>
+                        <AppText variant="label" numberOfLines={countWords(name)} isCentered>
+                            {name}
+                        </AppText>
+                    </View>
                 </ChoiceCard>
             ))}
         </Grid>
@@ -52,4 +54,5 @@ export function CategoryPicker({selectedId, onSelect}: Props): ReactElement {
 
 const styles = StyleSheet.create({
     icons: {flexDirection: 'row'},
+    name: {flexGrow: 1, justifyContent: 'center'},
 });

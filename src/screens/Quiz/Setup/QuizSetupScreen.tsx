@@ -22,7 +22,7 @@ import {CategoryPicker} from './CategoryPicker';
 import {QuestionCountPicker} from './QuestionCountPicker';
 
 const DEFAULT_QUESTION_COUNT = 10;
-const STYLE_IMAGE_SIZES = {compact: 44, regular: 84, tablet: 150};
+const STYLE_IMAGE_SIZES = {compact: 36, regular: 80, tablet: 150};
 
 export function QuizSetupScreen({modeId, initialCategoryId}: ScreenProps<'Quiz/Setup'>): ReactElement {
     const {t} = useTranslation();
@@ -60,6 +60,7 @@ export function QuizSetupScreen({modeId, initialCategoryId}: ScreenProps<'Quiz/S
                     <ImageStylePicker
                         selectedStyle={imageStyle}
                         imageSize={STYLE_IMAGE_SIZES[sizeClass]}
+                        isInline={sizeClass === 'compact'}
                         onSelect={setImageStyle}
                     />
                 </Section>

@@ -47,7 +47,7 @@ export function VoiceRateRow(): ReactElement {
                         isDisabled={voiceRate <= MIN_VOICE_RATE}
                         onPress={() => changeRate(-RATE_STEP)}
                     />
-                    <AppText variant="label" isCentered style={{minWidth: 48 * scale}}>
+                    <AppText variant="label" isCentered style={{minWidth: 56 * scale}}>
                         {rateText}
                     </AppText>
                     <IconButton

@@ -2,20 +2,18 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../../components/AppText';
 import {Romanization} from '../../../../components/Romanization';
-import type {Language} from '../../../../entities/Language';
 import {useFoodLabels} from '../../../../hooks/useFoodLabels';
-import type {Phrase} from '../../../../hooks/useSpeech';
+import {getFittingFontSize} from '../../../../styles/getFittingFontSize';
 import {SPACING, type Size} from '../../../../styles/metrics';
 
 const MAX_FONT_SIZE = 36;
 const MAX_FONT_SIZE_TO_HEIGHT_RATIO = 0.29;
 const TEXT_WIDTH_FRACTION = 0.84;
-const CHARACTER_WIDTHS_EM: Record<Language, number> = {en: 0.58, ja: 1, ko: 1, zh: 1, es: 0.58, fr: 0.58};
 
 /** The largest size at which the name fits `lineCount` lines without a break inside a word. */
-function getFontSize({text, language}: Phrase, lineCount: number, {width, height}: Size): number {
+function getFontSize(text: string, lineCount: number, {width, height}: Size): number {
     const lineLength = Math.max(Math.ceil(text.length / lineCount), ...text.split(' ').map(word => word.length));
-    const fittingSize = (width * TEXT_WIDTH_FRACTION) / (lineLength * CHARACTER_WIDTHS_EM[language]);
+    const fittingSize = getFittingFontSize(text.slice(0, lineLength), width * TEXT_WIDTH_FRACTION);
     return Math.min(fittingSize, height * MAX_FONT_SIZE_TO_HEIGHT_RATIO, MAX_FONT_SIZE);
 }
 
@@ -24,7 +22,7 @@ export function NameFace({foodId, cardSize}: {foodId: string; cardSize: Size}): 
     const getFoodLabels = useFoodLabels();
     const {name, romanization} = getFoodLabels(foodId);
     const lineCount = romanization === undefined && name.text.includes(' ') ? 2 : 1;
-    const fontSize = getFontSize(name, lineCount, cardSize);
+    const fontSize = getFontSize(name.text, lineCount, cardSize);
 
     return (
         <View style={styles.face}>

@@ -6,7 +6,7 @@ import {useIsReduceMotionEnabled} from '../../../../hooks/useAccessibility';
 import {useTimedValue} from '../../../../hooks/useTimedValue';
 import type {JigsawAction} from '../../../../rules/puzzles/jigsaw';
 import {COLORS, HUES} from '../../../../styles/colors';
-import {RADII} from '../../../../styles/metrics';
+import {BORDER_WIDTH, RADII} from '../../../../styles/metrics';
 import {DragSource} from '../Puzzle/DragSource';
 import {getRectStyle} from '../Puzzle/geometry';
 import {getItemOutcome, type ItemState} from '../Puzzle/itemState';
@@ -15,7 +15,11 @@ import {getOuterCornerStyle, type Picture, PictureCrop} from './PictureCrop';
 import {usePieceDrag} from './usePieceDrag';
 
 const SCALE_DURATION_MS = 160;
-const OUTLINE_WIDTH = 4;
+const OUTLINES = {
+    idle: {width: BORDER_WIDTH, color: COLORS.border},
+    selected: {width: 4, color: HUES.blue.fill},
+    dragged: {width: 4, color: COLORS.surface},
+};
 /** At scale 0. A piece straightens as it grows to its full size. */
 const TILT_ANGLES = ['-6deg', '5deg', '7deg', '-4deg'];
 
@@ -57,10 +61,9 @@ export const Piece = memo((props: Props): ReactElement => {
         inputRange: [0, 1],
         outputRange: [TILT_ANGLES[pieceIndex % TILT_ANGLES.length], '0deg'],
     });
-    const outline = {
-        borderWidth: OUTLINE_WIDTH / targetScale,
-        borderColor: isDragging ? COLORS.surface : HUES.blue.fill,
-    };
+    const restingOutline = isSelected ? OUTLINES.selected : OUTLINES.idle;
+    const {width, color} = isDragging ? OUTLINES.dragged : restingOutline;
+    const outline = {borderWidth: width / targetScale, borderColor: color};
 
     return (
         <>
@@ -96,7 +99,7 @@ export const Piece = memo((props: Props): ReactElement => {
                         cropRect={cropRect}
                         style={isPlaced ? getOuterCornerStyle(cropRect, picture.size) : styles.rounded}
                     />
-                    {isSelected && <View style={[StyleSheet.absoluteFill, styles.rounded, outline]} />}
+                    {!isPlaced && <View style={[StyleSheet.absoluteFill, styles.rounded, outline]} />}
                 </Reaction>
             </Animated.View>
         </>

@@ -6,9 +6,7 @@ import {getGridRects} from '../Puzzle/getGridRects';
 const PICTURE_FRACTION = 0.62;
 /** A multiple of every row and column count, so that pieces have whole sizes and join without seams. */
 const PICTURE_SIZE_STEP = 6;
-const PIECE_TO_CELL_RATIO = 0.88;
-/** Tray cells widen to a square or by up to this factor, which spreads the pieces over a wide tray. */
-const MAX_CELL_STRETCH = 1.3;
+const PIECE_TO_CELL_RATIO = 0.9;
 
 export type PieceLayout = {
     /** The part of the picture that the piece shows, relative to the picture. */
@@ -38,16 +36,29 @@ function splitArea({width, height}: Rect, gap: number): {pictureRect: Rect; tray
     };
 }
 
+/** Widens a grid that is centred in `area` until its longest row fills it. */
+function spreadCells(cellRects: Rect[], area: Rect): Rect[] {
+    const gridLeft = cellRects[0].left;
+    const stretch = area.width / (area.width - 2 * (gridLeft - area.left));
+    return cellRects.map(rect => ({
+        ...rect,
+        left: area.left + (rect.left - gridLeft) * stretch,
+        width: rect.width * stretch,
+    }));
+}
+
 export function getJigsawLayout(question: JigsawQuestion, area: Rect, gap: number): JigsawLayout {
     const {rowCount, columnCount, trayPieceIndexes} = question;
     const {pictureRect, trayRect} = splitArea(area, gap);
     const width = pictureRect.width / columnCount;
     const height = pictureRect.height / rowCount;
-    const cellRects = getGridRects(insetRect(trayRect, gap / 2), {
+    const trayArea = insetRect(trayRect, gap / 2);
+    const gridRects = getGridRects(trayArea, {
         cellCount: trayPieceIndexes.length,
         gap: 0,
-        aspectRatio: {min: width / height, max: Math.max(1, (width / height) * MAX_CELL_STRETCH)},
+        aspectRatio: {min: width / height, max: Math.max(1, width / height)},
     });
+    const cellRects = spreadCells(gridRects, trayArea);
 
     const pieces = Array.from({length: trayPieceIndexes.length}, (_, pieceIndex) => {
         const left = (pieceIndex % columnCount) * width;

@@ -4,15 +4,18 @@ import {AppText} from '../../../../components/AppText';
 import {Romanization} from '../../../../components/Romanization';
 import {SpeakerButton} from '../../../../components/SpeakerButton';
 import type {PhotoQuestion} from '../../../../entities/Question';
+import {useContentWidth} from '../../../../hooks/useContentWidth';
 import {useFoodLabels} from '../../../../hooks/useFoodLabels';
 import {useInstruction} from '../../../../hooks/useInstruction';
+import {useTouchSize} from '../../../../hooks/useTouchSize';
 import {COLORS} from '../../../../styles/colors';
-import {getHeadlineVariant} from '../../../../styles/getHeadlineVariant';
 import {SPACING} from '../../../../styles/metrics';
 import type {BoardProps} from '../BoardProps';
 import {PictureOptionGrid} from './PictureOptionGrid';
 
 export function PhotoBoard(props: BoardProps<PhotoQuestion>): ReactElement {
+    const contentWidth = useContentWidth();
+    const speakerSize = useTouchSize();
     const instruction = useInstruction(props.question);
     const getFoodLabels = useFoodLabels();
     const {name, romanization} = getFoodLabels(props.question.targetId);
@@ -26,7 +29,8 @@ export function PhotoBoard(props: BoardProps<PhotoQuestion>): ReactElement {
                 <View style={styles.nameRow}>
                     <SpeakerButton phrase={name} />
                     <AppText
-                        variant={getHeadlineVariant(name.text)}
+                        variant="display"
+                        fitWidth={contentWidth - speakerSize - SPACING.large}
                         role="heading"
                         language={name.language}
                         numberOfLines={2}>

@@ -4,18 +4,21 @@ import {FoodName} from '../../../../components/FoodName';
 import {getOptionOutcome} from '../../../../components/play/optionState';
 import {OutcomeBadge} from '../../../../components/play/OutcomeBadge';
 import {SpeakerButton} from '../../../../components/SpeakerButton';
+import {useContentWidth} from '../../../../hooks/useContentWidth';
 import {useFoodLabels} from '../../../../hooks/useFoodLabels';
 import {useScreenSize} from '../../../../hooks/useScreenSize';
 import {useTouchSize} from '../../../../hooks/useTouchSize';
-import {EDGE_HEIGHT, SPACING} from '../../../../styles/metrics';
+import {BORDER_WIDTH, EDGE_HEIGHT, SPACING} from '../../../../styles/metrics';
 import {OptionCard} from './OptionCard';
 import type {Option} from './useOptions';
 
 const MIN_FACE_HEIGHTS = {compact: 48, regular: 64, tablet: 108};
+const SPEAKER_DISC_SIZES = {compact: 36, regular: 48, tablet: 62};
 
 export const TextOption = memo((option: Option): ReactElement => {
     const {foodId, state} = option;
     const {sizeClass, scale} = useScreenSize();
+    const contentWidth = useContentWidth();
     const accessoryWidth = useTouchSize() + SPACING.large;
     const getFoodLabels = useFoodLabels();
     const {name} = getFoodLabels(foodId);
@@ -31,14 +34,18 @@ export const TextOption = memo((option: Option): ReactElement => {
             {outcome ? (
                 <OutcomeBadge outcome={outcome} />
             ) : (
-                <SpeakerButton phrase={name} isDisabled={state !== 'idle'} />
+                <SpeakerButton phrase={name} discSize={SPEAKER_DISC_SIZES[sizeClass]} isDisabled={state !== 'idle'} />
             )}
         </View>
     );
 
     return (
         <OptionCard {...option} accessory={accessory} faceStyle={[styles.face, faceFrame]}>
-            <FoodName foodId={foodId} variant="option" />
+            <FoodName
+                foodId={foodId}
+                variant="option"
+                fitWidth={contentWidth - faceFrame.paddingLeft - accessoryWidth - 2 * BORDER_WIDTH}
+            />
         </OptionCard>
     );
 });

@@ -1,14 +1,12 @@
 import {type ReactElement, useDeferredValue} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {PillButton} from '../../../../components/PillButton';
 import type {SequenceQuestion} from '../../../../entities/Question';
 import {useIsScreenReaderEnabled} from '../../../../hooks/useAccessibility';
 import {useAnnouncement} from '../../../../hooks/useAnnouncement';
 import {useScreenSize} from '../../../../hooks/useScreenSize';
 import {INITIAL_SEQUENCE_STATE, isPreviewFinished, reduceSequence} from '../../../../rules/puzzles/sequence';
-import {HUES} from '../../../../styles/colors';
-import {RADII, SPACING} from '../../../../styles/metrics';
 import type {BoardProps} from '../BoardProps';
 import {getRectStyle} from '../Puzzle/geometry';
 import {PuzzleFrame} from '../Puzzle/PuzzleFrame';
@@ -19,7 +17,7 @@ import {getSequenceLayout, type SequenceLayout} from './getSequenceLayout';
 import {NumberedSlots} from './NumberedSlots';
 import {PreviewStep} from './PreviewStep';
 import {RecallPictures} from './RecallPictures';
-import {SequenceSummary} from './SequenceSummary';
+import {RecallTray} from './RecallTray';
 
 export function SequenceBoard(props: BoardProps<SequenceQuestion>): ReactElement {
     const {question, phase, isPaused, imageStyle} = props;
@@ -50,9 +48,12 @@ export function SequenceBoard(props: BoardProps<SequenceQuestion>): ReactElement
                 <NumberedSlots rects={layout.slotRects} currentIndex={currentIndex} />
                 {isRecalling ? (
                     <>
-                        <View style={[getRectStyle(layout.panelRect), styles.tray]}>
-                            {phase === 'feedback' && <SequenceSummary foodIds={targetIds} imageStyle={imageStyle} />}
-                        </View>
+                        <RecallTray
+                            layout={layout}
+                            foodIds={targetIds}
+                            imageStyle={imageStyle}
+                            isFinished={phase === 'feedback'}
+                        />
                         <RecallPictures
                             pictureIds={pictureIds}
                             imageStyle={imageStyle}
@@ -94,13 +95,3 @@ export function SequenceBoard(props: BoardProps<SequenceQuestion>): ReactElement
         </PuzzleFrame>
     );
 }
-
-const styles = StyleSheet.create({
-    tray: {
-        alignItems: 'center',
-        justifyContent: 'center',
-        padding: SPACING.medium,
-        borderRadius: RADII.panel,
-        backgroundColor: HUES.blue.tint,
-    },
-});

@@ -6,13 +6,13 @@ import {FoodName} from '../../../../components/FoodName';
 import {Icon} from '../../../../components/Icon';
 import {PopIn} from '../../../../components/motion/PopIn';
 import {LANGUAGE_NAMES} from '../../../../data/languages';
+import {useContentWidth} from '../../../../hooks/useContentWidth';
 import {useFoodLabels} from '../../../../hooks/useFoodLabels';
 import {useScreenSize} from '../../../../hooks/useScreenSize';
 import {MAX_ATTEMPT_COUNT, type AttemptStatus} from '../../../../rules/voiceAttempts';
 import {useAppSelector} from '../../../../store/hooks';
 import {selectUiLanguage} from '../../../../store/profileSelectors';
 import {COLORS, HUES} from '../../../../styles/colors';
-import {getHeadlineVariant} from '../../../../styles/getHeadlineVariant';
 import {SPACING} from '../../../../styles/metrics';
 import {useFooterHeight} from '../useFooterHeight';
 import {MicrophoneButton} from './MicrophoneButton';
@@ -27,6 +27,7 @@ type Props = {foodId: string; status: AttemptStatus; attemptNumber: number; onSp
 export function AttemptControls({foodId, status, attemptNumber, onSpeak}: Props): ReactElement {
     const {t} = useTranslation();
     const {height, scale} = useScreenSize();
+    const contentWidth = useContentWidth();
     const footerHeight = useFooterHeight();
     const getFoodLabels = useFoodLabels();
     const {name} = getFoodLabels(foodId);
@@ -37,7 +38,7 @@ export function AttemptControls({foodId, status, attemptNumber, onSpeak}: Props)
     if (status === 'correct' || status === 'revealed') {
         return (
             <PopIn style={[styles.area, {minHeight, paddingBottom: footerHeight}]}>
-                <FoodName foodId={foodId} variant={getHeadlineVariant(name.text)} isCentered />
+                <FoodName foodId={foodId} variant="display" fitWidth={contentWidth} isCentered />
             </PopIn>
         );
     }

@@ -33,7 +33,12 @@ export function TranscriptBubble({transcript, outcome}: Props): ReactElement {
                             <AppText variant="caption" color={COLORS.secondaryText}>
                                 {t('voice.heard')}
                             </AppText>
-                            <AppText variant="section" language="system" numberOfLines={2} adjustsFontSizeToFit={false}>
+                            <AppText
+                                testID="transcript"
+                                variant="section"
+                                language="system"
+                                numberOfLines={2}
+                                adjustsFontSizeToFit={false}>
                                 {transcript}
                             </AppText>
                         </View>

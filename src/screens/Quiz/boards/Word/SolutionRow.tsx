@@ -16,7 +16,7 @@ export function SolutionRow({slots, rects}: Props): ReactElement {
                 ({text, isPrefilled}, slotIndex) =>
                     !isPrefilled && (
                         <PopIn key={slotIndex} delayMs={slotIndex * STAGGER_MS} style={getRectStyle(rects[slotIndex])}>
-                            <LetterTile testID="solution-tile" text={text} rect={rects[slotIndex]} state="revealed" />
+                            <LetterTile testID="solution-tile" text={text} rect={rects[slotIndex]} state="correct" />
                         </PopIn>
                     ),
             )}
