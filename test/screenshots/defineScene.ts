@@ -1,7 +1,10 @@
+import {expect} from '@playwright/test';
 import {enlargeFonts} from '../browser/enlargeFonts';
 import {rotateToLandscape} from '../browser/playTogether';
 import {PreviewPage, type Records} from '../browser/PreviewPage';
 import {test} from '../browser/test';
+import {findViolations} from './audit/findViolations';
+import {readElements} from './audit/readElements';
 
 const DEVICES = [
     {name: 'small', width: 320, height: 568, portraitInsets: {top: 20}, landscapeInsets: {}},
@@ -26,7 +29,7 @@ const ENTRANCE_DURATION_MS = 600;
 type SceneOptions = {records?: Records & {profile?: object}};
 type SaveScreenshot = (stateName: string, delayMs?: number) => Promise<void>;
 
-/** Runs `playScene` on each device in each language; it saves build/screenshots/<device>-<language>/<state>.png. */
+/** Runs `playScene` on each device in each language. Each state is audited and saved in build/screenshots/. */
 export function defineScene(
     sceneName: string,
     {records}: SceneOptions,
@@ -43,6 +46,7 @@ export function defineScene(
                 }
                 const profile = {uiLanguage: language, targetLanguage: language, ...records?.profile};
                 const app = await PreviewPage.launchApp(page, {...records, profile});
+                const capturedStates = [];
 
                 async function rotateDevice() {
                     await rotateToLandscape(app);
@@ -51,13 +55,19 @@ export function defineScene(
 
                 async function saveScreenshot(stateName: string, delayMs = ENTRANCE_DURATION_MS) {
                     await page.waitForTimeout(delayMs);
-                    await page.screenshot({
+                    const elements = await page.evaluate(readElements);
+                    const screenshot = await page.screenshot({
                         path: `build/screenshots/${name}-${language}/${stateName}.png`,
                         style: '.controls, .transcript {opacity: 0}',
                     });
+                    capturedStates.push({stateName, elements, screenshot});
                 }
 
                 await playScene(app, saveScreenshot, rotateDevice);
+
+                for (const {stateName, elements, screenshot} of capturedStates) {
+                    expect.soft(await findViolations(elements, screenshot), stateName).toEqual([]);
+                }
             });
         }
     }

@@ -44,7 +44,7 @@ defineScene('level results', {records: createRecords(0, 0)}, async (app, saveScr
     await playVoiceLevel(app, 1);
     await saveScreenshot('level-cleared', 1500);
     await app.tapButton(app.t('common.close'));
-    await saveScreenshot('level-unlocking');
+    await saveScreenshot('level-unlocked', 2000);
 });
 
 defineScene('track result', {records: createRecords(0, 7)}, async (app, saveScreenshot) => {
