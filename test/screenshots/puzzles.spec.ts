@@ -55,6 +55,17 @@ defineScene('word', {records: createTargetRecords(['orange'])}, async (app, save
     await saveScreenshot('word-correct', FEEDBACK_DELAY_MS);
 });
 
+defineScene(
+    'word-short',
+    {records: createTargetRecords(['apple'], {targetLanguage: 'zh'})},
+    async (app, saveScreenshot) => {
+        await startWithConstantRandom(app, 'wordPuzzle');
+        await saveScreenshot('word-short');
+        await placeTiles(app, (await getTargetTiles(app)).reverse());
+        await saveScreenshot('word-short-wrong');
+    },
+);
+
 const LONG_WORD_RECORDS = {
     'word-10-tiles': createTargetRecords(['strawberry'], {targetLanguage: 'en'}),
     'word-spaces': createTargetRecords(

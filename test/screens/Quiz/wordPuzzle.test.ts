@@ -49,3 +49,11 @@ it('shows the right spelling, in upper case, after a wrong one', async () => {
     const solutionTiles = getScreen().getAllByTestId('solution-tile');
     expect(solutionTiles.map(tile => within(tile).getByText(/./).props.children).join('')).toBe('BANANA');
 });
+
+it('clears the unused tiles off the right spelling of a short word', async () => {
+    await startQuizWithTarget('Word Puzzle', 'fig');
+
+    await pressInOneFrame(['g', 'i', 'f'].map(letter => getTrayTiles(letter)[0]));
+
+    expect(getLabels('tray-tile')).toEqual([]);
+});

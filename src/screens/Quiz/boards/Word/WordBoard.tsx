@@ -40,9 +40,12 @@ export function WordBoard(props: BoardProps<WordQuestion>): ReactElement {
         return outcome === 'wrong' && !isPlacementCorrect(placement, question) ? 'wrong' : 'selected';
     }
 
-    function renderTiles({slotRects, tileRects}: WordLayout): ReactElement[] {
+    function renderTiles({slotRects, tileRects}: WordLayout): (ReactElement | null)[] {
         return tiles.map((text, tileIndex) => {
             const placement = state.placements.find(candidate => candidate.tileIndex === tileIndex);
+            if (outcome && !placement) {
+                return null;
+            }
             return (
                 <WordTile
                     key={tileIndex}
