@@ -38,10 +38,13 @@ export function Card(props: Props): ReactElement {
     const colors = getCardColors(variant, hue);
     const faceColors = {backgroundColor: colors.face, borderColor: colors.border};
 
+    // Fabric would otherwise flatten the face, and re-parent its children whenever a press adds the transform.
     return (
         <View style={[styles.card, style]}>
             <View style={[styles.edge, {backgroundColor: colors.edge, borderRadius: radius}]} />
-            <View style={[styles.face, faceColors, {borderRadius: radius}, faceStyle, isPressed && styles.pressed]}>
+            <View
+                collapsable={false}
+                style={[styles.face, faceColors, {borderRadius: radius}, faceStyle, isPressed && styles.pressed]}>
                 {children}
             </View>
         </View>

@@ -26,7 +26,7 @@ export function Screen({backdrop, dialog, isFullWidth, children}: Props): ReactE
                     {backdrop}
                 </View>
             )}
-            <View aria-hidden={Boolean(dialog)} style={[styles.safeArea, padding]}>
+            <View collapsable={false} aria-hidden={Boolean(dialog)} style={[styles.safeArea, padding]}>
                 <View style={[styles.content, {gap}, !isFullWidth && styles.limitedWidth]}>{children}</View>
             </View>
             {dialog}

@@ -11,7 +11,10 @@ export function OptionMotion({optionIndex, state, children}: Props): ReactElemen
     return (
         <PopIn delayMs={(optionIndex + 1) * STAGGER_MS} style={styles.filled}>
             <Reaction outcome={state === 'revealed' ? null : getOptionOutcome(state)} style={styles.filled}>
-                <View needsOffscreenAlphaCompositing style={[styles.filled, state === 'dimmed' && styles.dimmed]}>
+                <View
+                    collapsable={false}
+                    needsOffscreenAlphaCompositing
+                    style={[styles.filled, state === 'dimmed' && styles.dimmed]}>
                     {children}
                 </View>
             </Reaction>
