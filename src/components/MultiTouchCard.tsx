@@ -1,11 +1,12 @@
 import {useState, type ReactElement, type ReactNode} from 'react';
-import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {Platform, StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {Card, type CardAppearance} from './Card';
 
 const MAX_TAP_DURATION_MS = 10000;
 const MAX_TAP_DISTANCE = 60;
-const ACCESSIBILITY_ACTIONS = [{name: 'activate'}];
+/** TalkBack's double tap. VoiceOver calls `onAccessibilityTap`, and would read this name out as a custom action. */
+const ACCESSIBILITY_ACTIONS = Platform.select({android: [{name: 'activate'}]});
 
 type Props = CardAppearance & {
     /** The accessibility label. */
@@ -52,6 +53,7 @@ export function MultiTouchCard(props: Props): ReactElement {
                 aria-disabled={isDisabled}
                 accessibilityActions={ACCESSIBILITY_ACTIONS}
                 onAccessibilityAction={isDisabled ? undefined : onPress}
+                onAccessibilityTap={isDisabled ? undefined : onPress}
                 style={style}>
                 <Card {...cardProps} isPressed={isPressed && !isDisabled} style={styles.card} />
             </View>
