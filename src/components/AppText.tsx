@@ -47,6 +47,7 @@ export function AppText({
         fitWidth === undefined
             ? Infinity
             : Math.max(MIN_FITTED_FONT_SIZE, getFittingFontSize(String(textProps.children), fitWidth));
+    const scaledFontSize = Math.min(Math.max(fontSize * scale * languageScale, minFontSize), maxFontSize);
     const font =
         language === 'system'
             ? {fontWeight: SYSTEM_FONT_WEIGHTS[weight]}
@@ -54,15 +55,9 @@ export function AppText({
 
     return (
         <Text
-            maxFontSizeMultiplier={getMaxFontScale(variant)}
+            maxFontSizeMultiplier={Math.min(getMaxFontScale(variant), maxFontSize / scaledFontSize)}
             adjustsFontSizeToFit={textProps.numberOfLines !== undefined}
-            style={[
-                styles.text,
-                font,
-                {color, fontSize: Math.min(Math.max(fontSize * scale * languageScale, minFontSize), maxFontSize)},
-                isCentered && styles.centered,
-                style,
-            ]}
+            style={[styles.text, font, {color, fontSize: scaledFontSize}, isCentered && styles.centered, style]}
             {...textProps}
         />
     );

@@ -7,6 +7,8 @@ import type {FakeServices} from '../fakes/createFakeServices';
 import {advanceTime, getScreen} from './renderApp';
 import {getTargetFood, startQuiz} from './userActions';
 
+type DuelTap = {side: DuelSide; isCorrect: boolean};
+
 export function getSide(side: DuelSide) {
     return within(getScreen().getByTestId(`side-${side}`));
 }
@@ -25,7 +27,7 @@ export async function startDuel() {
 }
 
 /** Fires the tap gesture of one option per entry of `taps`, all before the next render. */
-export async function tapDuelOptions(services: FakeServices, ...taps: {side: DuelSide; isCorrect: boolean}[]) {
+export async function fireDuelTaps(services: FakeServices, ...taps: DuelTap[]) {
     const testID = `food-${getTargetFood(services).id}`;
     const gestures = taps.map(({side, isCorrect}) => {
         const detectors = getSide(side).UNSAFE_getAllByType(GestureDetector);
@@ -34,5 +36,10 @@ export async function tapDuelOptions(services: FakeServices, ...taps: {side: Due
     });
     await advanceTime(0);
     await act(async () => gestures.forEach(gesture => fireGestureHandler(gesture)));
+}
+
+/** Also lets the screen record the point. */
+export async function tapDuelOptions(services: FakeServices, ...taps: DuelTap[]) {
+    await fireDuelTaps(services, ...taps);
     await advanceTime(0);
 }

@@ -2,13 +2,19 @@ import type {Page} from '@playwright/test';
 import {SIZE_CLASS_SCALES} from '../../src/styles/metrics';
 import {MAX_ENLARGED_FONT_SIZE, MAX_FONT_SCALE} from '../../src/styles/typography';
 
-/** Runs in the page. */
+/** Runs in the page. A truncated text shrinks again, as under `adjustsFontSizeToFit`, but not below its normal size. */
 function zoomTexts({maxScale, maxFontSize}) {
     new MutationObserver(() => {
-        for (const text of document.querySelectorAll('[dir="auto"]:not([style*="FontAwesome"])')) {
+        const texts = document.querySelectorAll('.screen:not([inert]) [dir="auto"]:not([style*="FontAwesome"])');
+        for (const text of texts) {
             text.style.zoom = Math.min(maxScale, Math.max(1, maxFontSize / parseFloat(text.style.fontSize)));
         }
-    }).observe(document, {childList: true, subtree: true});
+        for (const text of texts) {
+            while (text.style.zoom > 1 && text.scrollWidth > text.clientWidth) {
+                text.style.zoom = Math.max(1, text.style.zoom - 0.05);
+            }
+        }
+    }).observe(document, {childList: true, subtree: true, attributeFilter: ['class']});
 }
 
 /** A browser has no system font scale, so this imitates the largest one on a small phone. Call it before the launch. */

@@ -8,3 +8,7 @@ it.each([
 ])('fits "$text" in 200 dp at font size $expectedFontSize', ({text, expectedFontSize}) => {
     expect(getFittingFontSize(text, 200)).toBe(expectedFontSize);
 });
+
+it('fits the longest word when the text may take two lines', () => {
+    expect(getFittingFontSize('Red cabbage', 200, 2)).toBe(49);
+});

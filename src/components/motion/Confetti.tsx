@@ -18,7 +18,7 @@ const PIECES = Array.from({length: PIECE_COUNT}, (_, pieceIndex) => ({
     color: PIECE_COLORS[pieceIndex % PIECE_COLORS.length],
 }));
 
-/** Confetti that falls from the top of the screen and comes to rest within `height`. For a Screen's backdrop. */
+/** Confetti that falls from the top of its parent and comes to rest within `height`. */
 export function Confetti({height}: {height: number}): ReactElement {
     const {width, scale} = useScreenSize();
     const isReduceMotionEnabled = useIsReduceMotionEnabled();

@@ -4,7 +4,7 @@ import type {PuzzleAnswer} from './PuzzleAnswer';
 /** Indexes into the question's `tiles` and `slots`. */
 export type Placement = {tileIndex: number; slotIndex: number};
 
-export type WordState = {
+type WordState = {
     /** Empty until every slot is filled. */
     answers: PuzzleAnswer[];
     /** Oldest first. */

@@ -12,6 +12,7 @@ import {useContentWidth} from '../../hooks/useContentWidth';
 import {useScreenSize} from '../../hooks/useScreenSize';
 import {SPACING} from '../../styles/metrics';
 
+/** A side of DuelLayout less its paddings, as a fraction of the content width. */
 const NAME_WIDTH_FRACTION = 0.28;
 
 type Props = {
@@ -26,7 +27,7 @@ type Props = {
 
 export const DuelOption = memo(({foodId, optionIndex, imageStyle, state, isPaused, onTap}: Props): ReactElement => {
     const {sizeClass} = useScreenSize();
-    const contentWidth = useContentWidth();
+    const contentWidth = useContentWidth({isFullWidth: true});
     const label = useOptionLabel({foodId, optionIndex, state, isNameHidden: imageStyle !== null});
     const outcome = getOptionOutcome(state);
 

@@ -13,13 +13,14 @@ import {useInstruction} from '../../hooks/useInstruction';
 import {COLORS} from '../../styles/colors';
 import type {DuelQuestion} from './duelQuestion';
 
+/** DuelLayout's middle column, as a fraction of the content width. */
 const NAME_WIDTH_FRACTION = 0.26;
 
 type Props = {question: DuelQuestion; imageStyle: ImageStyle};
 
 export function DuelPrompt({question, imageStyle}: Props): ReactElement {
     const {t} = useTranslation();
-    const contentWidth = useContentWidth();
+    const contentWidth = useContentWidth({isFullWidth: true});
     const instruction = useInstruction(question);
     const getFoodLabels = useFoodLabels();
     const {name} = getFoodLabels(question.targetId);

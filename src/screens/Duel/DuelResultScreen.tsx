@@ -8,23 +8,18 @@ import {ScoreSummary} from '../../components/result/ScoreSummary';
 import {Screen} from '../../components/Screen';
 import {useScreenSize} from '../../hooks/useScreenSize';
 import {useSelectorSnapshot} from '../../hooks/useSelectorSnapshot';
+import {useSwitchSession} from '../../hooks/useSwitchSession';
 import {useNavigator} from '../../navigation/useNavigator';
-import {useAppDispatch} from '../../store/hooks';
 import {selectSessionResult} from '../../store/sessionSelectors';
 import {restartSession} from '../../store/sessionThunks';
 import {WinnerPanel} from './WinnerPanel';
 
 export function DuelResultScreen(): ReactElement {
     const {t} = useTranslation();
-    const dispatch = useAppDispatch();
+    const switchSession = useSwitchSession('Duel/Play');
     const navigator = useNavigator();
     const {gap} = useScreenSize();
     const {starCount, correctCount, totalCount, coinsEarned} = useSelectorSnapshot(selectSessionResult);
-
-    function startRematch(): void {
-        dispatch(restartSession());
-        navigator.replaceStack({name: 'Duel/Play'});
-    }
 
     return (
         <Screen isFullWidth>
@@ -35,7 +30,12 @@ export function DuelResultScreen(): ReactElement {
                         {({width, height}) => <EarnedStars starCount={starCount} size={Math.min(height, width / 3)} />}
                     </MeasuredView>
                     <ScoreSummary correctCount={correctCount} totalCount={totalCount} coinsEarned={coinsEarned} />
-                    <Button label={t('duel.rematch')} icon="rotate-left" hue="green" onPress={startRematch} />
+                    <Button
+                        label={t('duel.rematch')}
+                        icon="rotate-left"
+                        hue="green"
+                        onPress={() => switchSession(restartSession())}
+                    />
                     <Button label={t('result.home')} icon="house" onPress={navigator.returnToHome} />
                 </View>
             </View>

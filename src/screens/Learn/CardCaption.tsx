@@ -11,7 +11,7 @@ const MIN_HEIGHTS = {compact: 108, regular: 138, tablet: 190};
 
 export function CardCaption({foodId}: {foodId: string}): ReactElement {
     const {isLandscape, sizeClass, gap} = useScreenSize();
-    const contentWidth = useContentWidth();
+    const contentWidth = useContentWidth({isFullWidth: true});
     const getFoodLabels = useFoodLabels();
     const {name, romanization, translation} = getFoodLabels(foodId);
 

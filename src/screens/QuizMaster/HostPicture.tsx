@@ -14,13 +14,14 @@ import {useAppSelector} from '../../store/hooks';
 import {selectCurrentTargetId, selectLiveSession} from '../../store/sessionSelectors';
 import {RADII, SPACING} from '../../styles/metrics';
 
+/** SplitLayout's main column less the speaker button, as a fraction of the content width. */
 const NAME_WIDTH_FRACTIONS = {portrait: 0.72, landscape: 0.35};
 
 /** The current food, with its name over the picture's bottom edge once it is revealed. */
 export function HostPicture(): ReactElement {
     const {t} = useTranslation();
     const {sizeClass, isLandscape} = useScreenSize();
-    const contentWidth = useContentWidth();
+    const contentWidth = useContentWidth({isFullWidth: true});
     const foodId = useAppSelector(selectCurrentTargetId);
     const imageStyle = useAppSelector(state => selectLiveSession(state).imageStyle);
     const isRevealed = useAppSelector(state => selectLiveSession(state).phase === 'feedback');

@@ -7,10 +7,9 @@ import {CelebrationPanel} from '../../components/result/CelebrationPanel';
 import {Screen} from '../../components/Screen';
 import {useScreenSize} from '../../hooks/useScreenSize';
 import {useSelectorSnapshot} from '../../hooks/useSelectorSnapshot';
+import {useSwitchSession} from '../../hooks/useSwitchSession';
 import {useNavigator} from '../../navigation/useNavigator';
 import {getRanks} from '../../rules/teams';
-import type {AppThunk} from '../../store/createStore';
-import {useAppDispatch} from '../../store/hooks';
 import {continueMasterSession} from '../../store/masterThunks';
 import {selectHasUnshownFoods, selectTeams} from '../../store/sessionSelectors';
 import {restartSession} from '../../store/sessionThunks';
@@ -19,18 +18,13 @@ import {SplitLayout} from './SplitLayout';
 
 export function MasterResultScreen(): ReactElement {
     const {t} = useTranslation();
-    const dispatch = useAppDispatch();
+    const switchSession = useSwitchSession('QuizMaster/Play');
     const navigator = useNavigator();
     const {isLandscape} = useScreenSize();
     const teams = useSelectorSnapshot(selectTeams);
     const hasUnshownFoods = useSelectorSnapshot(selectHasUnshownFoods);
     const ranks = getRanks(teams.map(team => team.score));
     const isTie = ranks.filter(rank => rank === 1).length > 1;
-
-    function openSession(startThunk: AppThunk): void {
-        dispatch(startThunk);
-        navigator.replaceStack({name: 'QuizMaster/Play'});
-    }
 
     const podiumPanel = (
         <CelebrationPanel hue="yellow" headline={t(isTie ? 'together.tie' : 'master.winner')}>
@@ -46,7 +40,7 @@ export function MasterResultScreen(): ReactElement {
                         label={t('master.keepPlaying')}
                         icon="play"
                         hue="green"
-                        onPress={() => openSession(continueMasterSession())}
+                        onPress={() => switchSession(continueMasterSession())}
                     />
                 ) : (
                     <Notice hue="green" text={t('master.allFoodsShown')} />
@@ -55,7 +49,7 @@ export function MasterResultScreen(): ReactElement {
                     <Button
                         label={t('result.retry')}
                         icon="rotate-left"
-                        onPress={() => openSession(restartSession())}
+                        onPress={() => switchSession(restartSession())}
                     />
                     <Button label={t('result.home')} icon="house" onPress={navigator.returnToHome} />
                 </ButtonRow>

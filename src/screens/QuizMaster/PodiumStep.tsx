@@ -15,6 +15,7 @@ import {TEAM_STYLES} from './teamStyles';
 /** A step's share of the podium's height, for ranks 1 to 4. */
 const HEIGHT_RATIOS = [0.56, 0.45, 0.36, 0.28];
 const ENTRANCE_INTERVAL_MS = 200;
+const NAME_LINE_COUNT = 2;
 const MIN_NAME_FONT_SIZE = 10;
 // Fractions of the step's width.
 const MAX_NAME_SIZE_RATIO = 0.165;
@@ -37,7 +38,7 @@ export function PodiumStep({teamIndex, name, score, rank, size}: Props): ReactEl
     const nameFontSize = Math.min(
         size.width * MAX_NAME_SIZE_RATIO,
         TEXT_VARIANTS.title.fontSize * scale,
-        ...name.split(' ').map(word => getFittingFontSize(word, size.width * NAME_WIDTH_RATIO)),
+        getFittingFontSize(name, size.width * NAME_WIDTH_RATIO, NAME_LINE_COUNT),
     );
     const scoreFontSize = Math.min(size.width * 0.5, size.height * 0.14);
     const minHeight = size.height * HEIGHT_RATIOS[rank - 1];
@@ -62,7 +63,7 @@ export function PodiumStep({teamIndex, name, score, rank, size}: Props): ReactEl
                         variant="title"
                         style={{fontSize: Math.max(nameFontSize, MIN_NAME_FONT_SIZE)}}
                         language="system"
-                        numberOfLines={2}
+                        numberOfLines={NAME_LINE_COUNT}
                         isCentered>
                         {name}
                     </AppText>

@@ -6,7 +6,7 @@ import {PopIn} from '../../components/motion/PopIn';
 import {useScoreLabel} from '../../hooks/useScoreLabel';
 import {useScreenSize} from '../../hooks/useScreenSize';
 import {HUES} from '../../styles/colors';
-import {RADII} from '../../styles/metrics';
+import {RADII, SPACING} from '../../styles/metrics';
 import {PointButtons} from './PointButtons';
 import {TEAM_STYLES} from './teamStyles';
 
@@ -38,7 +38,10 @@ export const TeamScoreCard = memo(({teamIndex, name, score, isStacked, hasToy}: 
         <View style={[styles.card, styles.row, frame]}>
             {hasToy && <FoodImage foodId={toyFoodId} variant="toy" size={TOY_SIZE} />}
             <View style={[styles.flexible, !isStacked && [styles.row, {gap}]]}>
-                <View accessible aria-label={scoreLabel} style={[styles.row, !isStacked && styles.flexible]}>
+                <View
+                    accessible
+                    aria-label={scoreLabel}
+                    style={[styles.row, styles.spaced, !isStacked && styles.flexible]}>
                     <AppText
                         variant={NAME_VARIANTS[sizeClass]}
                         language="system"
@@ -61,5 +64,6 @@ export const TeamScoreCard = memo(({teamIndex, name, score, isStacked, hasToy}: 
 const styles = StyleSheet.create({
     card: {flexGrow: 1},
     row: {flexDirection: 'row', alignItems: 'center'},
+    spaced: {gap: SPACING.tiny},
     flexible: {flex: 1},
 });

@@ -1,4 +1,5 @@
-import {getSide, startDuel, tapDuelOptions, waitForCountdown} from '../../app/duelActions';
+import {act} from '@testing-library/react-native';
+import {fireDuelTaps, getSide, startDuel, tapDuelOptions, waitForCountdown} from '../../app/duelActions';
 import {advanceTime, getScreen, renderApp} from '../../app/renderApp';
 import {getStoredSession, getTargetFood, pressControl, startQuiz} from '../../app/userActions';
 
@@ -57,6 +58,18 @@ it('counts a question as missed when its scorer tapped wrong first', async () =>
     await tapDuelOptions(services, LEFT_CORRECT);
 
     expect(getStoredSession(services).answers).toMatchObject([{correct: false}]);
+});
+
+it('records a point on resume when a pause came before it was recorded', async () => {
+    const services = await renderApp();
+    await startDuel();
+    await fireDuelTaps(services, LEFT_CORRECT);
+    act(() => services.appLifecycle.emitState('background'));
+    await advanceTime(5000);
+
+    await pressControl('Resume');
+
+    expect(getScreen().getByLabelText('Red, 1 point')).toBeOnTheScreen();
 });
 
 it('suspends a lock while paused', async () => {

@@ -23,7 +23,7 @@ export function FeedbackDetail({question, correctCount}: Props): ReactElement {
         <>
             <FoodName foodId={question.targetId} variant="section" hasTranslation />
             {'groupId' in question && (
-                <AppText variant="caption">
+                <AppText variant="caption" numberOfLines={1}>
                     {t(`play.group.${question.kind}`, {groupName: GROUP_NAMES[question.groupId][uiLanguage]})}
                 </AppText>
             )}

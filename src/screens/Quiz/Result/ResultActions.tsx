@@ -2,23 +2,18 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import {ButtonRow} from '../../../components/ButtonRow';
+import {useSwitchSession} from '../../../hooks/useSwitchSession';
 import {useNavigator} from '../../../navigation/useNavigator';
-import {useAppDispatch} from '../../../store/hooks';
 import {restartSession} from '../../../store/sessionThunks';
 import {useSwitchToLevel} from '../useSwitchToLevel';
 import type {LevelOutcome} from './levelOutcome';
 
 export function ResultActions({levelOutcome}: {levelOutcome: LevelOutcome | null}): ReactElement {
     const {t} = useTranslation();
-    const dispatch = useAppDispatch();
+    const switchSession = useSwitchSession('Quiz/Play');
     const navigator = useNavigator();
     const switchToLevel = useSwitchToLevel();
     const isRetryPrimary = levelOutcome === null || levelOutcome.kind === 'failed';
-
-    function retrySession(): void {
-        dispatch(restartSession());
-        navigator.replaceStack({name: 'Quiz/Play'});
-    }
 
     return (
         <>
@@ -35,7 +30,7 @@ export function ResultActions({levelOutcome}: {levelOutcome: LevelOutcome | null
                     label={t('result.retry')}
                     icon="rotate-left"
                     hue={isRetryPrimary ? 'green' : undefined}
-                    onPress={retrySession}
+                    onPress={() => switchSession(restartSession())}
                 />
                 <Button
                     label={t('result.home')}

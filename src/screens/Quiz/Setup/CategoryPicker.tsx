@@ -54,5 +54,5 @@ export function CategoryPicker({selectedId, onSelect}: Props): ReactElement {
 
 const styles = StyleSheet.create({
     icons: {flexDirection: 'row'},
-    name: {flexGrow: 1, justifyContent: 'center'},
+    name: {flexGrow: 1, alignSelf: 'stretch', justifyContent: 'center'},
 });

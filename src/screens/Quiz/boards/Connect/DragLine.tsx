@@ -1,10 +1,10 @@
 import {useImperativeHandle, useState, type ReactElement, type Ref} from 'react';
-import {Animated, StyleSheet, useAnimatedValue, View, type ViewStyle} from 'react-native';
+import {Animated, StyleSheet, useAnimatedValue, View} from 'react-native';
 import {useScreenSize} from '../../../../hooks/useScreenSize';
 import {useTimedValue} from '../../../../hooks/useTimedValue';
 import {HUES} from '../../../../styles/colors';
+import {getCenteredStyle} from '../../../../styles/getCenteredStyle';
 import {RADII, type Point} from '../../../../styles/metrics';
-import {getRectStyle} from '../Puzzle/geometry';
 import {LINE_WIDTH} from './lineShapes';
 
 const HALO_SIZE = 48;
@@ -18,10 +18,6 @@ export type DragLineHandle = {
 };
 
 type Props = {start: Point; ref: Ref<DragLineHandle>};
-
-function getCenteredStyle({x, y}: Point, width: number, height: number): ViewStyle {
-    return getRectStyle({left: x - width / 2, top: y - height / 2, width, height});
-}
 
 /** The line under the finger, made of transformed views: Android reallocates an SVG's bitmap on every change. */
 export function DragLine({start, ref}: Props): ReactElement | null {
@@ -54,7 +50,7 @@ export function DragLine({start, ref}: Props): ReactElement | null {
     return (
         <View aria-hidden style={[StyleSheet.absoluteFill, styles.layer]}>
             <Animated.View style={[getCenteredStyle(start, BAR_LENGTH, lineWidth), styles.bar, barMotion]} />
-            <Animated.View style={[getCenteredStyle(start, HALO_SIZE, HALO_SIZE), styles.halo, haloMotion]}>
+            <Animated.View style={[getCenteredStyle(start, HALO_SIZE), styles.halo, haloMotion]}>
                 <View style={[styles.dot, {width: lineWidth * 2, height: lineWidth * 2}]} />
             </Animated.View>
         </View>

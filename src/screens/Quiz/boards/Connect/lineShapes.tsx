@@ -3,10 +3,11 @@ import {StyleSheet, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import {useScreenSize} from '../../../../hooks/useScreenSize';
 import {COLORS} from '../../../../styles/colors';
+import {getCenteredStyle} from '../../../../styles/getCenteredStyle';
 import {type Point, RADII} from '../../../../styles/metrics';
 
 export const LINE_WIDTH = 7;
-const DOT_RADIUS = 10.5;
+const DOT_SIZE = 21;
 
 /** An SVG canvas over all the cards, which takes no touches. */
 export function LineLayer({children}: {children: ReactNode}): ReactElement {
@@ -39,13 +40,12 @@ export function Curve({start, end, color}: {start: Point; end: Point; color: str
 
 /** A plain view: on Android, recolouring an SVG element redraws the whole canvas. */
 export function Dot({center, color}: {center: Point; color: string}): ReactElement {
-    const radius = DOT_RADIUS * useScreenSize().scale;
-    const frame = {left: center.x - radius, top: center.y - radius, width: 2 * radius, height: 2 * radius};
+    const size = DOT_SIZE * useScreenSize().scale;
 
-    return <View style={[styles.layer, styles.dot, frame, {backgroundColor: color}]} />;
+    return <View style={[styles.layer, styles.dot, getCenteredStyle(center, size), {backgroundColor: color}]} />;
 }
 
 const styles = StyleSheet.create({
-    dot: {position: 'absolute', borderWidth: 3, borderColor: COLORS.surface, borderRadius: RADII.round},
+    dot: {borderWidth: 3, borderColor: COLORS.surface, borderRadius: RADII.round},
     layer: {zIndex: 1, pointerEvents: 'none'},
 });

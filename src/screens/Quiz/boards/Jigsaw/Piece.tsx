@@ -15,6 +15,8 @@ import {getOuterCornerStyle, type Picture, PictureCrop} from './PictureCrop';
 import {usePieceDrag} from './usePieceDrag';
 
 const SCALE_DURATION_MS = 160;
+/** Above every placed piece, whose zIndex is at most the piece count. */
+const LOOSE_Z_INDEX = 100;
 const OUTLINES = {
     idle: {width: BORDER_WIDTH, color: COLORS.border},
     selected: {width: 4, color: HUES.blue.fill},
@@ -28,7 +30,7 @@ type Props = {
     picture: Picture;
     layout: PieceLayout;
     state: ItemState;
-    /** The number of pieces placed before this one, which it covers while it bounces. -1 if the child has not placed it. */
+    /** The index in `placedIndexes`, or -1. A piece bounces above those placed before it. */
     placementIndex: number;
     isPaused: boolean;
     dispatch: Dispatch<JigsawAction>;
@@ -109,6 +111,6 @@ export const Piece = memo((props: Props): ReactElement => {
 const styles = StyleSheet.create({
     filled: {flex: 1},
     rounded: {borderRadius: RADII.card},
-    image: {zIndex: 10, pointerEvents: 'none'},
-    dragged: {zIndex: 11, borderRadius: RADII.card, boxShadow: '0 8px 18px rgba(59, 42, 36, 0.3)'},
+    image: {zIndex: LOOSE_Z_INDEX, pointerEvents: 'none'},
+    dragged: {zIndex: LOOSE_Z_INDEX + 1, borderRadius: RADII.card, boxShadow: '0 8px 18px rgba(59, 42, 36, 0.3)'},
 });

@@ -5,8 +5,10 @@ import {FoodImage} from '../../../../components/FoodImage';
 import {Grid} from '../../../../components/Grid';
 import {PicturePanel} from '../../../../components/PicturePanel';
 import type {NameQuestion} from '../../../../entities/Question';
+import {useContentWidth} from '../../../../hooks/useContentWidth';
 import {useScreenSize} from '../../../../hooks/useScreenSize';
 import type {BoardProps} from '../BoardProps';
+import {getCellLength} from '../Puzzle/geometry';
 import {PicturePrompt} from './PicturePrompt';
 import {ShadowImage} from './ShadowImage';
 import {TextOption} from './TextOption';
@@ -17,7 +19,9 @@ const PANEL_HUES = {picture: 'yellow', closeUp: 'red', shadow: 'blue'} as const;
 export function NameBoard(props: BoardProps<NameQuestion>): ReactElement {
     const {question, phase, imageStyle} = props;
     const {t} = useTranslation();
-    const {sizeClass} = useScreenSize();
+    const {sizeClass, gap} = useScreenSize();
+    const columnCount = sizeClass === 'tablet' ? 2 : 1;
+    const optionWidth = getCellLength(useContentWidth(), columnCount, gap);
     const options = useOptions(props);
 
     function renderPrompt(size: number): ReactElement {
@@ -39,9 +43,9 @@ export function NameBoard(props: BoardProps<NameQuestion>): ReactElement {
                     {renderPrompt}
                 </PicturePanel>
             </PicturePrompt>
-            <Grid columnCount={sizeClass === 'tablet' ? 2 : 1}>
+            <Grid columnCount={columnCount}>
                 {options.map(option => (
-                    <TextOption key={option.foodId} {...option} />
+                    <TextOption key={option.foodId} {...option} width={optionWidth} />
                 ))}
             </Grid>
         </>

@@ -4,7 +4,6 @@ import {FoodName} from '../../../../components/FoodName';
 import {getOptionOutcome} from '../../../../components/play/optionState';
 import {OutcomeBadge} from '../../../../components/play/OutcomeBadge';
 import {SpeakerButton} from '../../../../components/SpeakerButton';
-import {useContentWidth} from '../../../../hooks/useContentWidth';
 import {useFoodLabels} from '../../../../hooks/useFoodLabels';
 import {useScreenSize} from '../../../../hooks/useScreenSize';
 import {useTouchSize} from '../../../../hooks/useTouchSize';
@@ -15,10 +14,9 @@ import type {Option} from './useOptions';
 const MIN_FACE_HEIGHTS = {compact: 48, regular: 64, tablet: 108};
 const SPEAKER_DISC_SIZES = {compact: 36, regular: 48, tablet: 62};
 
-export const TextOption = memo((option: Option): ReactElement => {
+export const TextOption = memo(({width, ...option}: Option & {width: number}): ReactElement => {
     const {foodId, state} = option;
     const {sizeClass, scale} = useScreenSize();
-    const contentWidth = useContentWidth();
     const accessoryWidth = useTouchSize() + SPACING.large;
     const getFoodLabels = useFoodLabels();
     const {name} = getFoodLabels(foodId);
@@ -44,7 +42,7 @@ export const TextOption = memo((option: Option): ReactElement => {
             <FoodName
                 foodId={foodId}
                 variant="option"
-                fitWidth={contentWidth - faceFrame.paddingLeft - accessoryWidth - 2 * BORDER_WIDTH}
+                fitWidth={width - faceFrame.paddingLeft - accessoryWidth - 2 * BORDER_WIDTH}
             />
         </OptionCard>
     );

@@ -1,6 +1,7 @@
-import {type Dispatch, useEffect, useEffectEvent, useReducer} from 'react';
+import {type Dispatch, useReducer} from 'react';
 import {getFood} from '../../../../data/foods';
 import type {VoiceQuestion} from '../../../../entities/Question';
+import {useReportAfterPaint} from '../../../../hooks/useReportAfterPaint';
 import {
     INITIAL_VOICE_STATE,
     reduceVoiceState,
@@ -16,17 +17,11 @@ export function useVoiceAttempts(props: BoardProps<VoiceQuestion>): [VoiceState,
     const {question, isPaused, onAnswer} = props;
     const [state, dispatchVoice] = useReducer(reduceVoiceState, INITIAL_VOICE_STATE);
     const {status} = state;
-    const reportAnswer = useEffectEvent((isCorrect: boolean) => onAnswer(question.targetId, isCorrect));
+    const finalStatus = status === 'correct' || status === 'revealed' ? status : null;
 
     useMicrophonePermission(status, dispatchVoice);
     useRecognition(getFood(question.targetId), status === 'listening' && !isPaused, dispatchVoice);
-
-    // A paused session rejects answers, so a result that coincides with a pause is reported on resume.
-    useEffect(() => {
-        if (!isPaused && (status === 'correct' || status === 'revealed')) {
-            reportAnswer(status === 'correct');
-        }
-    }, [status, isPaused]);
+    useReportAfterPaint(finalStatus, () => onAnswer(question.targetId, finalStatus === 'correct'), isPaused);
 
     return [state, dispatchVoice];
 }
