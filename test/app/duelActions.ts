@@ -2,6 +2,7 @@ import 'react-native-gesture-handler/jestSetup';
 import {act, within} from '@testing-library/react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import {fireGestureHandler} from 'react-native-gesture-handler/jest-utils';
+import {MultiTouchCard} from '../../src/components/MultiTouchCard';
 import type {DuelSide} from '../../src/entities/DuelResult';
 import type {FakeServices} from '../fakes/createFakeServices';
 import {advanceTime, getScreen} from './renderApp';
@@ -30,9 +31,9 @@ export async function startDuel() {
 export async function fireDuelTaps(services: FakeServices, ...taps: DuelTap[]) {
     const testID = `food-${getTargetFood(services).id}`;
     const gestures = taps.map(({side, isCorrect}) => {
-        const detectors = getSide(side).UNSAFE_getAllByType(GestureDetector);
-        const [detector] = detectors.filter(candidate => candidate.findAllByProps({testID}).length > 0 === isCorrect);
-        return detector.props.gesture;
+        const cards = getSide(side).UNSAFE_getAllByType(MultiTouchCard);
+        const [card] = cards.filter(candidate => candidate.findAllByProps({testID}).length > 0 === isCorrect);
+        return card.findByType(GestureDetector).props.gesture;
     });
     await advanceTime(0);
     await act(async () => gestures.forEach(gesture => fireGestureHandler(gesture)));

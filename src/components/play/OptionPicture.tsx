@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useDeferredValue} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {ImageStyle} from '../../entities/ImageStyle';
 import {SPACING} from '../../styles/metrics';
@@ -10,7 +10,7 @@ type Props = {foodId: string; imageStyle: ImageStyle; state: OptionState};
 
 /** The face of a picture option: it fills its card without affecting the card's size. */
 export function OptionPicture({foodId, imageStyle, state}: Props): ReactElement {
-    const outcome = getOptionOutcome(state);
+    const outcome = useDeferredValue(getOptionOutcome(state));
 
     return (
         <View style={[StyleSheet.absoluteFill, styles.face]}>

@@ -1,4 +1,4 @@
-import {memo, type ReactElement} from 'react';
+import {memo, type ReactElement, useDeferredValue} from 'react';
 import {StyleSheet} from 'react-native';
 import {FoodName} from '../../components/FoodName';
 import {MultiTouchCard} from '../../components/MultiTouchCard';
@@ -29,7 +29,7 @@ export const DuelOption = memo(({foodId, optionIndex, imageStyle, state, isPause
     const {sizeClass} = useScreenSize();
     const contentWidth = useContentWidth({isFullWidth: true});
     const label = useOptionLabel({foodId, optionIndex, state, isNameHidden: imageStyle !== null});
-    const outcome = getOptionOutcome(state);
+    const outcome = useDeferredValue(getOptionOutcome(state));
 
     return (
         <OptionMotion optionIndex={optionIndex} state={state}>

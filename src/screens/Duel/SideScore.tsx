@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
@@ -14,7 +14,7 @@ const BADGE_HEIGHTS = {compact: 34, regular: 42, tablet: 76};
 
 type Props = {side: DuelSide; score: number; isMirrored: boolean};
 
-export function SideScore({side, score, isMirrored}: Props): ReactElement {
+export const SideScore = memo(({side, score, isMirrored}: Props): ReactElement => {
     const {t} = useTranslation();
     const {sizeClass} = useScreenSize();
     const isTablet = sizeClass === 'tablet';
@@ -38,7 +38,7 @@ export function SideScore({side, score, isMirrored}: Props): ReactElement {
             <AppText variant={isTablet ? 'title' : 'section'}>{name}</AppText>
         </View>
     );
-}
+});
 
 const styles = StyleSheet.create({
     row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.small},

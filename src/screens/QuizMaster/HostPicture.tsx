@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useDeferredValue} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {FoodImage} from '../../components/FoodImage';
@@ -22,9 +22,9 @@ export function HostPicture(): ReactElement {
     const {t} = useTranslation();
     const {sizeClass, isLandscape} = useScreenSize();
     const contentWidth = useContentWidth({isFullWidth: true});
-    const foodId = useAppSelector(selectCurrentTargetId);
+    const foodId = useDeferredValue(useAppSelector(selectCurrentTargetId));
     const imageStyle = useAppSelector(state => selectLiveSession(state).imageStyle);
-    const isRevealed = useAppSelector(state => selectLiveSession(state).phase === 'feedback');
+    const isRevealed = useDeferredValue(useAppSelector(state => selectLiveSession(state).phase === 'feedback'));
     const getFoodLabels = useFoodLabels();
     const {name} = getFoodLabels(foodId);
 

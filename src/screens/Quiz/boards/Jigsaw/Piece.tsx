@@ -1,17 +1,16 @@
-import {type Dispatch, memo, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
-import {Animated, Pressable, StyleSheet, View} from 'react-native';
+import {type Dispatch, memo, type ReactElement, useDeferredValue} from 'react';
+import {Animated, StyleSheet, View} from 'react-native';
 import {Reaction} from '../../../../components/motion/Reaction';
 import {useIsReduceMotionEnabled} from '../../../../hooks/useAccessibility';
 import {useTimedValue} from '../../../../hooks/useTimedValue';
 import type {JigsawAction} from '../../../../rules/puzzles/jigsaw';
 import {COLORS, HUES} from '../../../../styles/colors';
 import {BORDER_WIDTH, RADII} from '../../../../styles/metrics';
-import {DragSource} from '../Puzzle/DragSource';
 import {getRectStyle} from '../Puzzle/geometry';
 import {getItemOutcome, type ItemState} from '../Puzzle/itemState';
 import type {PieceLayout} from './getJigsawLayout';
 import {getOuterCornerStyle, type Picture, PictureCrop} from './PictureCrop';
+import {PieceHandle} from './PieceHandle';
 import {usePieceDrag} from './usePieceDrag';
 
 const SCALE_DURATION_MS = 160;
@@ -43,9 +42,10 @@ type Props = {
 export const Piece = memo((props: Props): ReactElement => {
     const {pieceIndex, picture, layout, state, placementIndex, isPaused, dispatch} = props;
     const {cropRect, slotRect, cellRect, trayScale} = layout;
-    const {t} = useTranslation();
     const isPlaced = state === 'correct' || state === 'revealed';
     const isSelected = state === 'selected' || state === 'wrong';
+    const isHandlePlaced = useDeferredValue(isPlaced);
+    const isHandleSelected = useDeferredValue(isSelected);
 
     function selectPiece(): void {
         dispatch({type: 'selectPiece', pieceIndex});
@@ -69,23 +69,15 @@ export const Piece = memo((props: Props): ReactElement => {
 
     return (
         <>
-            <DragSource
+            <PieceHandle
+                pieceIndex={pieceIndex}
                 rect={cellRect}
-                isEnabled={!isPlaced && !isPaused}
-                gestureTestId={`piece-${pieceIndex}`}
-                {...dragHandlers}>
-                <Pressable
-                    testID={`piece-${pieceIndex}`}
-                    role="button"
-                    aria-label={t('puzzle.jigsaw.piece', {number: pieceIndex + 1})}
-                    aria-selected={isSelected}
-                    aria-hidden={isPlaced}
-                    disabled={isPlaced}
-                    onPressIn={selectPiece}
-                    onPress={selectPiece}
-                    style={styles.filled}
-                />
-            </DragSource>
+                isSelected={isHandleSelected}
+                isPlaced={isHandlePlaced}
+                isPaused={isPaused}
+                dragHandlers={dragHandlers}
+                onSelect={selectPiece}
+            />
             <Animated.View
                 testID={`piece-image-${pieceIndex}`}
                 style={[

@@ -12,7 +12,7 @@ type Props = {picture: Picture; layout: JigsawLayout; state: JigsawState; onTapS
 
 /** The outlined slots over a faint copy of the picture. */
 export function SlotGrid({picture, layout, state, onTapSlot}: Props): ReactElement {
-    const hasSelection = useDeferredValue(state.selectedIndex !== null);
+    const {placedIndexes, selectedIndex} = useDeferredValue(state);
 
     return (
         <View style={[getRectStyle(layout.pictureRect), styles.grid]}>
@@ -23,8 +23,8 @@ export function SlotGrid({picture, layout, state, onTapSlot}: Props): ReactEleme
                     slotIndex={slotIndex}
                     rect={cropRect}
                     pictureSize={picture.size}
-                    isFilled={state.placedIndexes.includes(slotIndex)}
-                    isHighlighted={hasSelection}
+                    isFilled={placedIndexes.includes(slotIndex)}
+                    isHighlighted={selectedIndex !== null}
                     isWrong={state.wrongSlotIndex === slotIndex}
                     onTap={onTapSlot}
                 />

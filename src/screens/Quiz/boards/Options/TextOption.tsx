@@ -1,4 +1,4 @@
-import {memo, type ReactElement} from 'react';
+import {memo, type ReactElement, useDeferredValue} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {FoodName} from '../../../../components/FoodName';
 import {getOptionOutcome} from '../../../../components/play/optionState';
@@ -20,7 +20,7 @@ export const TextOption = memo(({width, ...option}: Option & {width: number}): R
     const accessoryWidth = useTouchSize() + SPACING.large;
     const getFoodLabels = useFoodLabels();
     const {name} = getFoodLabels(foodId);
-    const outcome = getOptionOutcome(state);
+    const outcome = useDeferredValue(getOptionOutcome(state));
     const faceFrame = {
         minHeight: MIN_FACE_HEIGHTS[sizeClass],
         paddingLeft: SPACING.screen * scale,

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {AppText} from '../../../../components/AppText';
 import {COLORS, HUES} from '../../../../styles/colors';
 import {EmptySlot} from '../Puzzle/EmptySlot';
@@ -6,7 +6,7 @@ import type {Rect} from '../Puzzle/geometry';
 
 type Props = {rects: Rect[]; currentIndex: number};
 
-export function NumberedSlots({rects, currentIndex}: Props): ReactElement[] {
+export const NumberedSlots = memo(({rects, currentIndex}: Props): ReactElement[] => {
     return rects.map((rect, slotIndex) => {
         const isCurrent = slotIndex === currentIndex;
         return (
@@ -20,4 +20,4 @@ export function NumberedSlots({rects, currentIndex}: Props): ReactElement[] {
             </EmptySlot>
         );
     });
-}
+});

@@ -1,4 +1,4 @@
-import {memo, type ReactElement} from 'react';
+import {memo, type ReactElement, useDeferredValue} from 'react';
 import {StyleSheet} from 'react-native';
 import {PopIn} from '../../../../components/motion/PopIn';
 import {OptionPicture} from '../../../../components/play/OptionPicture';
@@ -13,9 +13,10 @@ type Props = {foodId: string; imageStyle: ImageStyle; rect: Rect; state: ItemSta
 
 export const RecallPicture = memo(({foodId, imageStyle, rect, state, onTap}: Props): ReactElement => {
     const getFoodLabels = useFoodLabels();
+    const deferredRect = useDeferredValue(rect);
 
     return (
-        <MovingView rect={rect}>
+        <MovingView rect={deferredRect}>
             <PopIn style={StyleSheet.absoluteFill}>
                 <PuzzleCard
                     testID={`picture-${foodId}`}

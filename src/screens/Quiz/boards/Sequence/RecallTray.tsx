@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {ImageStyle} from '../../../../entities/ImageStyle';
 import {HUES} from '../../../../styles/colors';
@@ -10,7 +10,7 @@ import {SequenceSummary} from './SequenceSummary';
 type Props = {layout: SequenceLayout; foodIds: string[]; imageStyle: ImageStyle; isFinished: boolean};
 
 /** The surface and the slots under the pictures to tap. Once they have all left it, it lists their names. */
-export function RecallTray({layout, foodIds, imageStyle, isFinished}: Props): ReactElement {
+export const RecallTray = memo(({layout, foodIds, imageStyle, isFinished}: Props): ReactElement => {
     return (
         <>
             <View style={[getRectStyle(layout.panelRect), styles.tray]}>
@@ -22,7 +22,7 @@ export function RecallTray({layout, foodIds, imageStyle, isFinished}: Props): Re
                 ))}
         </>
     );
-}
+});
 
 const styles = StyleSheet.create({
     tray: {padding: SPACING.medium, borderRadius: RADII.panel, backgroundColor: HUES.blue.tint},

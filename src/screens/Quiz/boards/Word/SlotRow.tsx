@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {WordSlot} from '../../../../entities/Question';
 import {EmptySlot} from '../Puzzle/EmptySlot';
@@ -9,7 +9,7 @@ import {Letter} from './Letter';
 type Props = {slots: WordSlot[]; rects: Rect[]; highlightedIndex?: number};
 
 /** The empty slots of a name, with its spaces, hyphens and apostrophes between them. */
-export function SlotRow({slots, rects, highlightedIndex}: Props): ReactElement[] {
+export const SlotRow = memo(({slots, rects, highlightedIndex}: Props): ReactElement[] => {
     return slots.map(({text, isPrefilled}, slotIndex) => {
         const rect = rects[slotIndex];
         return isPrefilled ? (
@@ -25,7 +25,7 @@ export function SlotRow({slots, rects, highlightedIndex}: Props): ReactElement[]
             />
         );
     });
-}
+});
 
 const styles = StyleSheet.create({
     prefilled: {alignItems: 'center', justifyContent: 'center'},

@@ -1,4 +1,4 @@
-import {type Dispatch, memo, type ReactElement} from 'react';
+import {type Dispatch, memo, type ReactElement, useDeferredValue} from 'react';
 import {StyleSheet} from 'react-native';
 import {PopIn} from '../../../../components/motion/PopIn';
 import type {WordAction} from '../../../../rules/puzzles/word';
@@ -19,14 +19,15 @@ type Props = {
 /** A tile that a tap moves from the tray to a slot, or back. */
 export const WordTile = memo(({tileIndex, text, rect, state, dispatch}: Props): ReactElement => {
     const isInTray = state === 'idle';
+    const deferredRect = useDeferredValue(rect);
 
     return (
-        <MovingView rect={rect}>
+        <MovingView rect={deferredRect}>
             <PopIn style={StyleSheet.absoluteFill}>
                 <LetterTile
                     testID={isInTray ? 'tray-tile' : 'placed-tile'}
                     text={text}
-                    rect={rect}
+                    rect={deferredRect}
                     state={state}
                     onPress={() => dispatch({type: isInTray ? 'placeTile' : 'removeTile', tileIndex})}
                 />
