@@ -22,6 +22,10 @@ export function hasMismatch({faceUpIndexes}: CardsState): boolean {
     return faceUpIndexes.length === 2;
 }
 
+export function isCardFaceUp(state: CardsState, cardIndex: number, {cardFoodIds}: CardsQuestion): boolean {
+    return state.faceUpIndexes.includes(cardIndex) || findAnswer(state.answers, cardFoodIds[cardIndex]) !== undefined;
+}
+
 function finishTurn(state: CardsState, secondIndex: number, {cardFoodIds}: CardsQuestion): CardsState {
     const [firstIndex] = state.faceUpIndexes;
     const foodId = cardFoodIds[firstIndex];
@@ -41,7 +45,7 @@ function finishTurn(state: CardsState, secondIndex: number, {cardFoodIds}: Cards
 }
 
 function flipCard(state: CardsState, cardIndex: number, question: CardsQuestion): CardsState {
-    if (state.faceUpIndexes.includes(cardIndex) || findAnswer(state.answers, question.cardFoodIds[cardIndex])) {
+    if (isCardFaceUp(state, cardIndex, question)) {
         return state;
     }
     if (state.faceUpIndexes.length === 1) {

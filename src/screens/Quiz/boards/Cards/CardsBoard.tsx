@@ -6,7 +6,7 @@ import {PopIn} from '../../../../components/motion/PopIn';
 import type {CardsQuestion} from '../../../../entities/Question';
 import {usePausableTimeout} from '../../../../hooks/usePausableTimeout';
 import {useScreenSize} from '../../../../hooks/useScreenSize';
-import {hasMismatch, INITIAL_CARDS_STATE, reduceCards} from '../../../../rules/puzzles/cards';
+import {hasMismatch, INITIAL_CARDS_STATE, isCardFaceUp, reduceCards} from '../../../../rules/puzzles/cards';
 import {findAnswer} from '../../../../rules/puzzles/PuzzleAnswer';
 import type {BoardProps} from '../BoardProps';
 import type {Rect} from '../Puzzle/geometry';
@@ -25,7 +25,8 @@ export function CardsBoard(props: BoardProps<CardsQuestion>): ReactElement {
     const {t} = useTranslation();
     const {gap} = useScreenSize();
     const [state, dispatch] = useBoardReducer(props, reduceCards, INITIAL_CARDS_STATE);
-    const lastMatchedId = useDeferredValue(state.answers.at(-1)?.foodId);
+    const deferredState = useDeferredValue(state);
+    const lastMatchedId = deferredState.answers.at(-1)?.foodId;
 
     usePausableTimeout(
         () => dispatch({type: 'clearMismatch'}),
@@ -45,8 +46,9 @@ export function CardsBoard(props: BoardProps<CardsQuestion>): ReactElement {
                 foodId={foodId}
                 imageStyle={imageStyle}
                 rect={cardRects[cardIndex]}
-                isFlipped={state.faceUpIndexes.includes(cardIndex)}
-                isMatched={findAnswer(state.answers, foodId) !== undefined}
+                isFaceUp={isCardFaceUp(state, cardIndex, question)}
+                isFlipped={deferredState.faceUpIndexes.includes(cardIndex)}
+                isMatched={findAnswer(deferredState.answers, foodId) !== undefined}
                 onFlip={flipCard}
             />
         ));

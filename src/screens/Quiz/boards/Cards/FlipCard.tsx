@@ -15,6 +15,8 @@ type Props = {
     foodId: string;
     imageStyle: ImageStyle;
     rect: Rect;
+    /** Starts the flip. `isFlipped` and `isMatched` are deferred, and follow one render later. */
+    isFaceUp: boolean;
     /** Face up in the current turn. */
     isFlipped: boolean;
     isMatched: boolean;
@@ -22,9 +24,8 @@ type Props = {
 };
 
 export const FlipCard = memo((props: Props): ReactElement => {
-    const {cardIndex, foodId, imageStyle, rect, isFlipped, isMatched, onFlip} = props;
+    const {cardIndex, foodId, imageStyle, rect, isFaceUp, isFlipped, isMatched, onFlip} = props;
     const {t} = useTranslation();
-    const isFaceUp = isFlipped || isMatched;
     const faceLabel = useOptionLabel({foodId, optionIndex: cardIndex, state: isMatched ? 'correct' : 'idle'});
     const handlePress = useGuardedPress(() => onFlip(cardIndex));
 

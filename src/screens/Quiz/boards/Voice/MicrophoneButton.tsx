@@ -19,10 +19,9 @@ type Props = {
 
 export function MicrophoneButton({size, status, onPress}: Props): ReactElement {
     const {t} = useTranslation();
-    const isListening = status === 'listening';
-    const isRingShown = useDeferredValue(isListening);
+    const isRingShown = useDeferredValue(status === 'listening');
     const isMuted = status === 'requestingPermission';
-    const diameter = size * (isListening ? 0.62 : 0.72);
+    const diameter = size * (isRingShown ? 0.62 : 0.72);
 
     return (
         <View style={[styles.centered, {width: size, height: size}]}>

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useDeferredValue} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {FoodImage} from '../../../../components/FoodImage';
@@ -22,6 +22,7 @@ export function VoiceBoard(props: BoardProps<VoiceQuestion>): ReactElement {
     const {t} = useTranslation();
     const [state, dispatchVoice] = useVoiceAttempts(props);
     const {status, failedAttemptCount, transcript} = state;
+    const isSpeakerDisabled = useDeferredValue(status === 'listening');
 
     useSpokenStatus(status, isPaused);
 
@@ -39,7 +40,7 @@ export function VoiceBoard(props: BoardProps<VoiceQuestion>): ReactElement {
 
     return (
         <>
-            <Instruction question={question} isSpeakerDisabled={status === 'listening'} />
+            <Instruction question={question} isSpeakerDisabled={isSpeakerDisabled} />
             <View style={styles.filled}>
                 <Reaction outcome={outcome} style={styles.filled}>
                     <PicturePanel hue={status === 'correct' ? 'green' : 'purple'} label={t('play.promptLabel.picture')}>
