@@ -1,5 +1,5 @@
 import {writeImage} from '../writeImage';
-import {renderSvg} from './renderSvg';
+import {renderSvg} from '../renderSvg';
 
 const ICON_SIZE_DP = 26;
 const SCALE_SUFFIXES = ['', '@2x', '@3x'];

@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import {renderSvg} from './renderSvg';
+import {renderSvg} from '../renderSvg';
 
 // An adaptive icon's layers are 108 dp square. A launcher shows the central 72 dp, masked to its own shape.
 const LAYER_SIZE_DP = 108;

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View, type ViewStyle} from 'react-native';
+import {Image, StyleSheet, View, type ViewStyle} from 'react-native';
+import backdrop from '../../../../../assets/images/jigsaw-backdrop.webp';
 import {FoodImage} from '../../../../components/FoodImage';
 import type {ImageStyle} from '../../../../entities/ImageStyle';
 import {RADII} from '../../../../styles/metrics';
-import type {Rect} from '../Puzzle/geometry';
-import {Backdrop, BACKDROP_SIZE} from './Backdrop';
+import {getRectStyle, type Rect} from '../Puzzle/geometry';
 
 /** The assembled picture, a square with sides of `size`. */
 export type Picture = {foodId: string; imageStyle: ImageStyle; size: number};
@@ -28,23 +28,20 @@ export function getOuterCornerStyle({left, top, width, height}: Rect, pictureSiz
 /** Part of the food on its backdrop. Fills a parent of the size of `cropRect`. */
 export function PictureCrop({picture, cropRect, style}: Props): ReactElement {
     const {foodId, imageStyle, size} = picture;
-    const {left, top, width, height} = cropRect;
-    const viewBox = [left, top, width, height].map(length => (length / size) * BACKDROP_SIZE).join(' ');
+    const imageFrame = getRectStyle({left: -cropRect.left, top: -cropRect.top, width: size, height: size});
 
+    // The key makes iOS decode the backdrop again for a new size, as in FoodImage.
     return (
         <View needsOffscreenAlphaCompositing style={[StyleSheet.absoluteFill, styles.crop, style]}>
-            <Backdrop viewBox={viewBox} />
-            <FoodImage
-                foodId={foodId}
-                variant={imageStyle}
-                size={size}
-                style={[styles.food, {left: -left, top: -top}]}
-            />
+            <View style={imageFrame}>
+                <Image key={size} aria-hidden source={backdrop} fadeDuration={0} style={styles.backdrop} />
+                <FoodImage foodId={foodId} variant={imageStyle} size={size} />
+            </View>
         </View>
     );
 }
 
 const styles = StyleSheet.create({
     crop: {overflow: 'hidden'},
-    food: {position: 'absolute'},
+    backdrop: {position: 'absolute', width: '100%', height: '100%'},
 });
