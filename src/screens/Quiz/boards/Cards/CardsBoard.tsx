@@ -1,8 +1,4 @@
 import {type ReactElement, useDeferredValue} from 'react';
-import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
-import {FoodName} from '../../../../components/FoodName';
-import {PopIn} from '../../../../components/motion/PopIn';
 import type {CardsQuestion} from '../../../../entities/Question';
 import {usePausableTimeout} from '../../../../hooks/usePausableTimeout';
 import {useScreenSize} from '../../../../hooks/useScreenSize';
@@ -12,8 +8,8 @@ import type {BoardProps} from '../BoardProps';
 import type {Rect} from '../Puzzle/geometry';
 import {getGridRects} from '../Puzzle/getGridRects';
 import {PuzzleFrame} from '../Puzzle/PuzzleFrame';
-import {PuzzleTip} from '../Puzzle/PuzzleTip';
 import {useBoardReducer} from '../useBoardReducer';
+import {CardsFooter} from './CardsFooter';
 import {FlipCard} from './FlipCard';
 
 const MISMATCH_DURATION_MS = 1300;
@@ -22,11 +18,9 @@ const CARD_ASPECT_RATIO = {min: 0.75, max: 1.1};
 export function CardsBoard(props: BoardProps<CardsQuestion>): ReactElement {
     const {question, phase, isPaused, imageStyle} = props;
     const {cardFoodIds} = question;
-    const {t} = useTranslation();
     const {gap} = useScreenSize();
     const [state, dispatch] = useBoardReducer(props, reduceCards, INITIAL_CARDS_STATE);
     const deferredState = useDeferredValue(state);
-    const lastMatchedId = deferredState.answers.at(-1)?.foodId;
 
     usePausableTimeout(
         () => dispatch({type: 'clearMismatch'}),
@@ -54,25 +48,13 @@ export function CardsBoard(props: BoardProps<CardsQuestion>): ReactElement {
         ));
     }
 
-    const footer = lastMatchedId ? (
-        <PopIn key={lastMatchedId} style={styles.matchedName}>
-            <FoodName foodId={lastMatchedId} variant="option" hasTranslation isCentered />
-        </PopIn>
-    ) : (
-        <PuzzleTip text={t('puzzle.cards.tip')} />
-    );
-
     return (
         <PuzzleFrame
             question={question}
             getLayout={area => getGridRects(area, {cellCount: cardFoodIds.length, gap, aspectRatio: CARD_ASPECT_RATIO})}
             phase={phase}
-            footer={footer}>
+            footer={<CardsFooter lastMatchedId={deferredState.answers.at(-1)?.foodId} />}>
             {renderCards}
         </PuzzleFrame>
     );
 }
-
-const styles = StyleSheet.create({
-    matchedName: {flex: 1},
-});

@@ -8,7 +8,7 @@ import type {ImageStyle} from '../../../../entities/ImageStyle';
 import {useAnnouncement} from '../../../../hooks/useAnnouncement';
 import {useGuardedPress} from '../../../../hooks/useGuardedPress';
 import {getRectStyle, type Rect} from '../Puzzle/geometry';
-import {CardSides} from './CardSides';
+import {CardSides, IsFaceUpContext} from './CardSides';
 
 type Props = {
     cardIndex: number;
@@ -28,32 +28,34 @@ export const FlipCard = memo((props: Props): ReactElement => {
     const {t} = useTranslation();
     const faceLabel = useOptionLabel({foodId, optionIndex: cardIndex, state: isMatched ? 'correct' : 'idle'});
     const handlePress = useGuardedPress(() => onFlip(cardIndex));
+    const deferredIsFaceUp = isFlipped || isMatched;
 
     useAnnouncement(isFlipped ? faceLabel : null);
 
     return (
-        <PopIn delayMs={cardIndex * STAGGER_MS} style={getRectStyle(rect)}>
-            <Reaction outcome={isMatched ? 'correct' : null} style={styles.filled}>
-                <Pressable
-                    testID={`card-${cardIndex}`}
-                    role="button"
-                    aria-label={isFaceUp ? faceLabel : t('puzzle.cards.card', {number: cardIndex + 1})}
-                    disabled={isFaceUp}
-                    onPress={handlePress}
-                    style={styles.filled}>
-                    {({pressed}) => (
-                        <CardSides
-                            foodId={foodId}
-                            imageStyle={imageStyle}
-                            cardWidth={rect.width}
-                            isFaceUp={isFaceUp}
-                            isMatched={isMatched}
-                            isPressed={pressed}
-                        />
-                    )}
-                </Pressable>
-            </Reaction>
-        </PopIn>
+        <IsFaceUpContext value={isFaceUp}>
+            <PopIn delayMs={cardIndex * STAGGER_MS} style={getRectStyle(rect)}>
+                <Reaction outcome={isMatched ? 'correct' : null} style={styles.filled}>
+                    <Pressable
+                        testID={`card-${cardIndex}`}
+                        role="button"
+                        aria-label={deferredIsFaceUp ? faceLabel : t('puzzle.cards.card', {number: cardIndex + 1})}
+                        disabled={isFaceUp && deferredIsFaceUp}
+                        onPress={handlePress}
+                        style={styles.filled}>
+                        {({pressed}) => (
+                            <CardSides
+                                foodId={foodId}
+                                imageStyle={imageStyle}
+                                cardWidth={rect.width}
+                                isMatched={isMatched}
+                                isPressed={pressed}
+                            />
+                        )}
+                    </Pressable>
+                </Reaction>
+            </PopIn>
+        </IsFaceUpContext>
     );
 });
 

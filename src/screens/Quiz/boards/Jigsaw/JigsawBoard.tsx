@@ -1,8 +1,5 @@
-import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
-import {PillButton} from '../../../../components/PillButton';
+import {type ReactElement, useDeferredValue} from 'react';
 import type {JigsawQuestion} from '../../../../entities/Question';
-import {useAnnouncement} from '../../../../hooks/useAnnouncement';
 import {useScreenSize} from '../../../../hooks/useScreenSize';
 import {INITIAL_JIGSAW_STATE, reduceJigsaw, type JigsawState} from '../../../../rules/puzzles/jigsaw';
 import type {BoardProps} from '../BoardProps';
@@ -14,6 +11,7 @@ import {useBoardReducer} from '../useBoardReducer';
 import {getJigsawLayout, type JigsawLayout} from './getJigsawLayout';
 import type {Picture} from './PictureCrop';
 import {Piece} from './Piece';
+import {SkipButton} from './SkipButton';
 import {SlotGrid} from './SlotGrid';
 import {Tray} from './Tray';
 
@@ -35,18 +33,11 @@ function getPieceState(state: JigsawState, pieceIndex: number): ItemState {
 export function JigsawBoard(props: BoardProps<JigsawQuestion>): ReactElement {
     const {question, phase, isPaused, imageStyle} = props;
     const {targetId, trayPieceIndexes} = question;
-    const {t} = useTranslation();
     const {gap} = useScreenSize();
     const [state, dispatch] = useBoardReducer(props, reduceJigsaw, INITIAL_JIGSAW_STATE);
-    const hasMistake = state.wrongSlotIndex !== null;
-    const placedCount = state.placedIndexes.length;
-    const pieceCount = trayPieceIndexes.length;
+    const deferredState = useDeferredValue(state);
 
-    useMistakeTimeout(dispatch, hasMistake, isPaused);
-    useAnnouncement(hasMistake ? t('puzzle.jigsaw.wrongSlot') : null);
-    useAnnouncement(
-        placedCount > 0 && placedCount < pieceCount ? t('puzzle.jigsaw.progress', {placedCount, pieceCount}) : null,
-    );
+    useMistakeTimeout(dispatch, state.wrongSlotIndex !== null, isPaused);
 
     function getScene(area: Rect): Scene {
         const layout = getJigsawLayout(question, area, gap);
@@ -60,7 +51,14 @@ export function JigsawBoard(props: BoardProps<JigsawQuestion>): ReactElement {
     function renderPuzzle({layout, picture}: Scene): ReactElement {
         return (
             <>
-                <SlotGrid picture={picture} layout={layout} state={state} onTapSlot={tapSlot} />
+                <SlotGrid
+                    picture={picture}
+                    layout={layout}
+                    filledIndexes={deferredState.placedIndexes}
+                    isHighlighted={deferredState.selectedIndex !== null}
+                    wrongSlotIndex={state.wrongSlotIndex}
+                    onTapSlot={tapSlot}
+                />
                 <Tray rect={layout.trayRect} foodId={targetId} isEmpty={phase === 'feedback'} />
                 {trayPieceIndexes.map(pieceIndex => (
                     <Piece
@@ -78,13 +76,7 @@ export function JigsawBoard(props: BoardProps<JigsawQuestion>): ReactElement {
         );
     }
 
-    const skipButton = (
-        <PillButton
-            text={t('puzzle.jigsaw.skip')}
-            icon="forward-step"
-            onPress={() => dispatch({type: 'skipPicture'})}
-        />
-    );
+    const skipButton = <SkipButton onPress={() => dispatch({type: 'skipPicture'})} />;
 
     return (
         <PuzzleFrame question={question} getLayout={getScene} phase={phase} footer={skipButton}>

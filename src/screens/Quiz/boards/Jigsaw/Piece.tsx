@@ -1,26 +1,21 @@
 import {type Dispatch, memo, type ReactElement, useDeferredValue} from 'react';
-import {Animated, StyleSheet, View} from 'react-native';
+import {Animated, StyleSheet} from 'react-native';
 import {Reaction} from '../../../../components/motion/Reaction';
 import {useIsReduceMotionEnabled} from '../../../../hooks/useAccessibility';
 import {useTimedValue} from '../../../../hooks/useTimedValue';
 import type {JigsawAction} from '../../../../rules/puzzles/jigsaw';
-import {COLORS, HUES} from '../../../../styles/colors';
-import {BORDER_WIDTH, RADII} from '../../../../styles/metrics';
+import {RADII} from '../../../../styles/metrics';
 import {getRectStyle} from '../Puzzle/geometry';
 import {getItemOutcome, type ItemState} from '../Puzzle/itemState';
 import type {PieceLayout} from './getJigsawLayout';
 import {getOuterCornerStyle, type Picture, PictureCrop} from './PictureCrop';
 import {PieceHandle} from './PieceHandle';
+import {OutlineStateContext, PieceOutline} from './PieceOutline';
 import {usePieceDrag} from './usePieceDrag';
 
 const SCALE_DURATION_MS = 160;
 /** Above every placed piece, whose zIndex is at most the piece count. */
 const LOOSE_Z_INDEX = 100;
-const OUTLINES = {
-    idle: {width: BORDER_WIDTH, color: COLORS.border},
-    selected: {width: 4, color: HUES.blue.fill},
-    dragged: {width: 4, color: COLORS.surface},
-};
 /** At scale 0. A piece straightens as it grows to its full size. */
 const TILT_ANGLES = ['-6deg', '5deg', '7deg', '-4deg'];
 
@@ -35,6 +30,10 @@ type Props = {
     dispatch: Dispatch<JigsawAction>;
 };
 
+function isPlacedState(state: ItemState): boolean {
+    return state === 'correct' || state === 'revealed';
+}
+
 /**
  * Two sibling views: a touch target that stays in the tray, and an image that moves and takes no touches. Fabric
  * applies a zIndex change by re-inserting views, which must not happen to the view that holds the touch.
@@ -42,10 +41,10 @@ type Props = {
 export const Piece = memo((props: Props): ReactElement => {
     const {pieceIndex, picture, layout, state, placementIndex, isPaused, dispatch} = props;
     const {cropRect, slotRect, cellRect, trayScale} = layout;
-    const isPlaced = state === 'correct' || state === 'revealed';
-    const isSelected = state === 'selected' || state === 'wrong';
-    const isHandlePlaced = useDeferredValue(isPlaced);
-    const isHandleSelected = useDeferredValue(isSelected);
+    const isPlaced = isPlacedState(state);
+    const deferredState = useDeferredValue(state);
+    const deferredIsPlaced = isPlacedState(deferredState);
+    const zIndex = deferredIsPlaced ? placementIndex + 1 : LOOSE_Z_INDEX;
 
     function selectPiece(): void {
         dispatch({type: 'selectPiece', pieceIndex});
@@ -63,17 +62,14 @@ export const Piece = memo((props: Props): ReactElement => {
         inputRange: [0, 1],
         outputRange: [TILT_ANGLES[pieceIndex % TILT_ANGLES.length], '0deg'],
     });
-    const restingOutline = isSelected ? OUTLINES.selected : OUTLINES.idle;
-    const {width, color} = isDragging ? OUTLINES.dragged : restingOutline;
-    const outline = {borderWidth: width / targetScale, borderColor: color};
 
     return (
-        <>
+        <OutlineStateContext value={isDragging ? 'dragged' : state}>
             <PieceHandle
                 pieceIndex={pieceIndex}
                 rect={cellRect}
-                isSelected={isHandleSelected}
-                isPlaced={isHandlePlaced}
+                isSelected={deferredState === 'selected' || deferredState === 'wrong'}
+                isPlaced={deferredIsPlaced}
                 isPaused={isPaused}
                 dragHandlers={dragHandlers}
                 onSelect={selectPiece}
@@ -83,26 +79,26 @@ export const Piece = memo((props: Props): ReactElement => {
                 style={[
                     getRectStyle(slotRect),
                     styles.image,
-                    isPlaced && {zIndex: placementIndex + 1},
+                    {zIndex},
                     isDragging && styles.dragged,
                     {transform: [...offset.getTranslateTransform(), {scale}, {rotate}]},
                 ]}>
-                <Reaction outcome={getItemOutcome(state)} style={styles.filled}>
+                <Reaction outcome={getItemOutcome(deferredState)} style={styles.filled}>
                     <PictureCrop
                         picture={picture}
                         cropRect={cropRect}
-                        style={isPlaced ? getOuterCornerStyle(cropRect, picture.size) : styles.rounded}
+                        style={deferredIsPlaced ? getOuterCornerStyle(cropRect, picture.size) : styles.rounded}
                     />
-                    {!isPlaced && <View style={[StyleSheet.absoluteFill, styles.rounded, outline]} />}
+                    <PieceOutline trayScale={trayScale} />
                 </Reaction>
             </Animated.View>
-        </>
+        </OutlineStateContext>
     );
 });
 
 const styles = StyleSheet.create({
     filled: {flex: 1},
     rounded: {borderRadius: RADII.card},
-    image: {zIndex: LOOSE_Z_INDEX, pointerEvents: 'none'},
+    image: {pointerEvents: 'none'},
     dragged: {zIndex: LOOSE_Z_INDEX + 1, borderRadius: RADII.card, boxShadow: '0 8px 18px rgba(59, 42, 36, 0.3)'},
 });

@@ -1,6 +1,7 @@
-import {type ReactElement, useDeferredValue} from 'react';
+import {memo, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import type {JigsawState} from '../../../../rules/puzzles/jigsaw';
+import {useAnnouncement} from '../../../../hooks/useAnnouncement';
 import {COLORS} from '../../../../styles/colors';
 import {RADII} from '../../../../styles/metrics';
 import {getRectStyle} from '../Puzzle/geometry';
@@ -8,11 +9,25 @@ import type {JigsawLayout} from './getJigsawLayout';
 import {type Picture, PictureCrop} from './PictureCrop';
 import {Slot} from './Slot';
 
-type Props = {picture: Picture; layout: JigsawLayout; state: JigsawState; onTapSlot: (slotIndex: number) => void};
+type Props = {
+    picture: Picture;
+    layout: JigsawLayout;
+    filledIndexes: number[];
+    isHighlighted: boolean;
+    wrongSlotIndex: number | null;
+    onTapSlot: (slotIndex: number) => void;
+};
 
-/** The outlined slots over a faint copy of the picture. */
-export function SlotGrid({picture, layout, state, onTapSlot}: Props): ReactElement {
-    const {placedIndexes, selectedIndex} = useDeferredValue(state);
+/** The outlined slots over a faint copy of the picture. Announces a wrong slot, and each filled one but the last. */
+export const SlotGrid = memo((props: Props): ReactElement => {
+    const {picture, layout, filledIndexes, isHighlighted, wrongSlotIndex, onTapSlot} = props;
+    const {t} = useTranslation();
+    const placedCount = filledIndexes.length;
+    const pieceCount = layout.pieces.length;
+    const isInProgress = placedCount > 0 && placedCount < pieceCount;
+
+    useAnnouncement(wrongSlotIndex === null ? null : t('puzzle.jigsaw.wrongSlot'));
+    useAnnouncement(isInProgress ? t('puzzle.jigsaw.progress', {placedCount, pieceCount}) : null);
 
     return (
         <View style={[getRectStyle(layout.pictureRect), styles.grid]}>
@@ -23,15 +38,15 @@ export function SlotGrid({picture, layout, state, onTapSlot}: Props): ReactEleme
                     slotIndex={slotIndex}
                     rect={cropRect}
                     pictureSize={picture.size}
-                    isFilled={placedIndexes.includes(slotIndex)}
-                    isHighlighted={selectedIndex !== null}
-                    isWrong={state.wrongSlotIndex === slotIndex}
+                    isFilled={filledIndexes.includes(slotIndex)}
+                    isHighlighted={isHighlighted}
+                    isWrong={wrongSlotIndex === slotIndex}
                     onTap={onTapSlot}
                 />
             ))}
         </View>
     );
-}
+});
 
 const styles = StyleSheet.create({
     grid: {borderRadius: RADII.card, backgroundColor: COLORS.emptySlot},

@@ -9,6 +9,7 @@ import {useContentWidth} from '../../../../hooks/useContentWidth';
 import {useScreenSize} from '../../../../hooks/useScreenSize';
 import type {BoardProps} from '../BoardProps';
 import {getCellLength} from '../Puzzle/geometry';
+import {OptionStatesContext} from './OptionButton';
 import {PicturePrompt} from './PicturePrompt';
 import {ShadowImage} from './ShadowImage';
 import {TextOption} from './TextOption';
@@ -22,7 +23,7 @@ export function NameBoard(props: BoardProps<NameQuestion>): ReactElement {
     const {sizeClass, gap} = useScreenSize();
     const columnCount = sizeClass === 'tablet' ? 2 : 1;
     const optionWidth = getCellLength(useContentWidth(), columnCount, gap);
-    const options = useOptions(props);
+    const {states, options} = useOptions(props);
 
     function renderPrompt(size: number): ReactElement {
         const revealProps = {foodId: question.targetId, imageStyle, size, isRevealed: phase === 'feedback'};
@@ -37,7 +38,7 @@ export function NameBoard(props: BoardProps<NameQuestion>): ReactElement {
     }
 
     return (
-        <>
+        <OptionStatesContext value={states}>
             <PicturePrompt question={question}>
                 <PicturePanel hue={PANEL_HUES[question.prompt]} label={t(`play.promptLabel.${question.prompt}`)}>
                     {renderPrompt}
@@ -48,6 +49,6 @@ export function NameBoard(props: BoardProps<NameQuestion>): ReactElement {
                     <TextOption key={option.foodId} {...option} width={optionWidth} />
                 ))}
             </Grid>
-        </>
+        </OptionStatesContext>
     );
 }

@@ -1,9 +1,8 @@
 import type {ReactElement, ReactNode} from 'react';
-import {type StyleProp, StyleSheet, type ViewStyle} from 'react-native';
+import type {StyleProp, ViewStyle} from 'react-native';
 import {OptionMotion} from '../../../../components/play/OptionMotion';
-import {OPTION_APPEARANCES} from '../../../../components/play/optionState';
 import {useOptionLabel} from '../../../../components/play/useOptionLabel';
-import {PressableCard} from '../../../../components/PressableCard';
+import {OptionButton} from './OptionButton';
 import type {Option} from './useOptions';
 
 type Props = Option & {
@@ -20,21 +19,14 @@ export function OptionCard(props: Props): ReactElement {
 
     return (
         <OptionMotion optionIndex={optionIndex} state={state}>
-            <PressableCard
-                {...OPTION_APPEARANCES[state]}
-                testID={`option-${optionIndex}`}
+            <OptionButton
+                optionIndex={optionIndex}
                 label={label}
-                isDisabled={state === 'dimmed'}
                 onPress={() => onSelect(foodId)}
-                style={styles.card}
                 faceStyle={faceStyle}>
                 {children}
-            </PressableCard>
+            </OptionButton>
             {accessory}
         </OptionMotion>
     );
 }
-
-const styles = StyleSheet.create({
-    card: {flexGrow: 1},
-});

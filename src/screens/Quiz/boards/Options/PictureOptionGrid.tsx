@@ -4,6 +4,7 @@ import {Grid} from '../../../../components/Grid';
 import {MeasuredView} from '../../../../components/MeasuredView';
 import type {OptionQuestion} from '../../../../entities/Question';
 import type {BoardProps} from '../BoardProps';
+import {OptionStatesContext} from './OptionButton';
 import {PictureOption} from './PictureOption';
 import {useOptions} from './useOptions';
 
@@ -11,24 +12,26 @@ const MAX_HEIGHT_TO_WIDTH_RATIO = 1.25;
 
 export function PictureOptionGrid(props: BoardProps<OptionQuestion>): ReactElement {
     const {question, imageStyle} = props;
-    const options = useOptions(props);
+    const {states, options} = useOptions(props);
 
     return (
-        <MeasuredView>
-            {({width, height}) => (
-                <View style={{width, height: Math.min(height, width * MAX_HEIGHT_TO_WIDTH_RATIO)}}>
-                    <Grid columnCount={2} fillsHeight>
-                        {options.map(option => (
-                            <PictureOption
-                                key={option.foodId}
-                                {...option}
-                                imageStyle={imageStyle}
-                                isNameHidden={question.kind === 'photo'}
-                            />
-                        ))}
-                    </Grid>
-                </View>
-            )}
-        </MeasuredView>
+        <OptionStatesContext value={states}>
+            <MeasuredView>
+                {({width, height}) => (
+                    <View style={{width, height: Math.min(height, width * MAX_HEIGHT_TO_WIDTH_RATIO)}}>
+                        <Grid columnCount={2} fillsHeight>
+                            {options.map(option => (
+                                <PictureOption
+                                    key={option.foodId}
+                                    {...option}
+                                    imageStyle={imageStyle}
+                                    isNameHidden={question.kind === 'photo'}
+                                />
+                            ))}
+                        </Grid>
+                    </View>
+                )}
+            </MeasuredView>
+        </OptionStatesContext>
     );
 }

@@ -20,7 +20,8 @@ export const TextOption = memo(({width, ...option}: Option & {width: number}): R
     const accessoryWidth = useTouchSize() + SPACING.large;
     const getFoodLabels = useFoodLabels();
     const {name} = getFoodLabels(foodId);
-    const outcome = useDeferredValue(getOptionOutcome(state));
+    const deferredState = useDeferredValue(state);
+    const outcome = getOptionOutcome(deferredState);
     const faceFrame = {
         minHeight: MIN_FACE_HEIGHTS[sizeClass],
         paddingLeft: SPACING.screen * scale,
@@ -32,7 +33,11 @@ export const TextOption = memo(({width, ...option}: Option & {width: number}): R
             {outcome ? (
                 <OutcomeBadge outcome={outcome} />
             ) : (
-                <SpeakerButton phrase={name} discSize={SPEAKER_DISC_SIZES[sizeClass]} isDisabled={state !== 'idle'} />
+                <SpeakerButton
+                    phrase={name}
+                    discSize={SPEAKER_DISC_SIZES[sizeClass]}
+                    isDisabled={deferredState !== 'idle'}
+                />
             )}
         </View>
     );

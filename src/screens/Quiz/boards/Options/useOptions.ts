@@ -1,3 +1,4 @@
+import {useDeferredValue} from 'react';
 import type {OptionState} from '../../../../components/play/optionState';
 import type {OptionQuestion} from '../../../../entities/Question';
 import {INITIAL_OPTIONS_STATE, reduceOptions} from '../../../../rules/puzzles/options';
@@ -7,7 +8,14 @@ import {useBoardReducer} from '../useBoardReducer';
 
 export type Option = {foodId: string; optionIndex: number; state: OptionState; onSelect: (foodId: string) => void};
 
-export function useOptions(props: BoardProps<OptionQuestion>): Option[] {
+type BoardOptions = {
+    /** The value for OptionStatesContext. */
+    states: OptionState[];
+    /** Until the feedback phase, each `state` is deferred and follows `states` one render later. */
+    options: Option[];
+};
+
+export function useOptions(props: BoardProps<OptionQuestion>): BoardOptions {
     const {question, phase, removedOptionIds} = props;
     const [{selectedIds}, dispatch] = useBoardReducer(props, reduceOptions, INITIAL_OPTIONS_STATE);
     const correctIds = getCorrectOptionIds(question);
@@ -26,10 +34,15 @@ export function useOptions(props: BoardProps<OptionQuestion>): Option[] {
         dispatch({type: 'selectOption', foodId});
     }
 
-    return question.optionIds.map((foodId, optionIndex) => ({
+    const states = question.optionIds.map(getOptionState);
+    const deferredStates = useDeferredValue(states);
+    const cardStates = phase === 'feedback' ? states : deferredStates;
+    const options = question.optionIds.map((foodId, optionIndex) => ({
         foodId,
         optionIndex,
-        state: getOptionState(foodId),
+        state: cardStates[optionIndex],
         onSelect: selectOption,
     }));
+
+    return {states, options};
 }

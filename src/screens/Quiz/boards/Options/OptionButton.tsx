@@ -1,0 +1,33 @@
+import {createContext, type ReactElement, type ReactNode, useContext} from 'react';
+import {type StyleProp, StyleSheet, type ViewStyle} from 'react-native';
+import {OPTION_APPEARANCES, type OptionState} from '../../../../components/play/optionState';
+import {PressableCard} from '../../../../components/PressableCard';
+
+/** The current state by option index. It recolours a tapped button without rendering the views around it. */
+export const OptionStatesContext = createContext<OptionState[]>([]);
+
+type Props = {
+    optionIndex: number;
+    label: string;
+    onPress: () => void;
+    faceStyle?: StyleProp<ViewStyle>;
+    children: ReactNode;
+};
+
+export function OptionButton({optionIndex, ...cardProps}: Props): ReactElement {
+    const state = useContext(OptionStatesContext)[optionIndex];
+
+    return (
+        <PressableCard
+            {...cardProps}
+            {...OPTION_APPEARANCES[state]}
+            testID={`option-${optionIndex}`}
+            isDisabled={state === 'dimmed'}
+            style={styles.card}
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    card: {flexGrow: 1},
+});
