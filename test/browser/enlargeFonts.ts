@@ -4,13 +4,17 @@ import {MAX_ENLARGED_FONT_SIZE, MAX_FONT_SCALE} from '../../src/styles/typograph
 
 /** Runs in the page. A truncated text shrinks again, as under `adjustsFontSizeToFit`, but not below its normal size. */
 function zoomTexts({maxScale, maxFontSize}) {
+    function isTruncated({scrollWidth, clientWidth, scrollHeight, clientHeight, style}) {
+        return scrollWidth > clientWidth || scrollHeight > clientHeight + parseFloat(style.fontSize) / 2;
+    }
+
     new MutationObserver(() => {
         const texts = document.querySelectorAll('.screen:not([inert]) [dir="auto"]:not([style*="FontAwesome"])');
         for (const text of texts) {
             text.style.zoom = Math.min(maxScale, Math.max(1, maxFontSize / parseFloat(text.style.fontSize)));
         }
         for (const text of texts) {
-            while (text.style.zoom > 1 && text.scrollWidth > text.clientWidth) {
+            while (text.style.zoom > 1 && isTruncated(text)) {
                 text.style.zoom = Math.max(1, text.style.zoom - 0.05);
             }
         }

@@ -62,6 +62,7 @@ export function PodiumStep({teamIndex, name, score, rank, size}: Props): ReactEl
                     <AppText
                         variant="title"
                         style={{fontSize: Math.max(nameFontSize, MIN_NAME_FONT_SIZE)}}
+                        maxFontSizeMultiplier={1}
                         language="system"
                         numberOfLines={NAME_LINE_COUNT}
                         isCentered>

@@ -16,7 +16,11 @@ export function FeedbackDetail({question, correctCount}: Props): ReactElement {
 
     if ('targetIds' in question) {
         const totalCount = question.targetIds.length;
-        return <AppText variant="body">{t('common.score', {correctCount, totalCount})}</AppText>;
+        return (
+            <AppText variant="body" numberOfLines={1}>
+                {t('common.score', {correctCount, totalCount})}
+            </AppText>
+        );
     }
 
     return (
