@@ -1,8 +1,9 @@
-import sharp from 'sharp';
 import {COLORS, HUES, SCENERY_COLORS} from '../../src/styles/colors';
 import {renderSvg} from '../renderSvg';
+import {writeImage} from '../writeImage';
 
-const OUTPUT_PATH = 'assets/images/jigsaw-backdrop.webp';
+// iOS shares one decoded PNG between all pieces, but would decode a WebP for each.
+const OUTPUT_PATH = 'assets/images/jigsaw-backdrop.png';
 const VIEW_BOX_SIZE = 120;
 const IMAGE_SIZE = 1200;
 
@@ -60,8 +61,7 @@ async function renderJigsawBackdrop(): Promise<void> {
         drawFlower(110, 100, HUES.purple.fill),
         drawFlower(99, 111, COLORS.surface),
     ];
-    const image = await renderSvg(shapes.join(''), VIEW_BOX_SIZE, IMAGE_SIZE);
-    await sharp(image).removeAlpha().webp({lossless: true}).toFile(OUTPUT_PATH);
+    writeImage(OUTPUT_PATH, await renderSvg(shapes.join(''), VIEW_BOX_SIZE, IMAGE_SIZE));
 }
 
 renderJigsawBackdrop();

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {Image, StyleSheet, View, type ViewStyle} from 'react-native';
-import backdrop from '../../../../../assets/images/jigsaw-backdrop.webp';
+import backdrop from '../../../../../assets/images/jigsaw-backdrop.png';
 import {FoodImage} from '../../../../components/FoodImage';
 import type {ImageStyle} from '../../../../entities/ImageStyle';
 import {RADII} from '../../../../styles/metrics';
@@ -30,11 +30,10 @@ export function PictureCrop({picture, cropRect, style}: Props): ReactElement {
     const {foodId, imageStyle, size} = picture;
     const imageFrame = getRectStyle({left: -cropRect.left, top: -cropRect.top, width: size, height: size});
 
-    // The key makes iOS decode the backdrop again for a new size, as in FoodImage.
     return (
         <View needsOffscreenAlphaCompositing style={[StyleSheet.absoluteFill, styles.crop, style]}>
             <View style={imageFrame}>
-                <Image key={size} aria-hidden source={backdrop} fadeDuration={0} style={styles.backdrop} />
+                <Image aria-hidden source={backdrop} fadeDuration={0} style={styles.backdrop} />
                 <FoodImage foodId={foodId} variant={imageStyle} size={size} />
             </View>
         </View>
