@@ -22,7 +22,8 @@ type Props = CardAppearance & {
 export function MultiTouchCard(props: Props): ReactElement {
     const {label, trigger, isDisabled = false, testID, onPress, style, ...cardProps} = props;
     const [isPressed, setIsPressed] = useState(false);
-    const isGestureEnabled = useDeferredValue(!isDisabled);
+    // Only disabling is deferred: a gesture that is disabled at touch-down misses the whole tap.
+    const isGestureDisabled = useDeferredValue(isDisabled) && isDisabled;
     const handlePress = useStableHandler(() => {
         if (!isDisabled) {
             onPress();
@@ -43,7 +44,7 @@ export function MultiTouchCard(props: Props): ReactElement {
             <Card {...cardProps} isPressed={isPressed && !isDisabled} style={styles.card} />
             <TapTarget
                 trigger={trigger}
-                isEnabled={isGestureEnabled}
+                isEnabled={!isGestureDisabled}
                 onPress={handlePress}
                 onPressedChange={setIsPressed}
             />

@@ -1,7 +1,7 @@
-import {act} from '@testing-library/react-native';
+import {act, fireEvent} from '@testing-library/react-native';
 import {fireDuelTaps, getSide, startDuel, tapDuelOptions, waitForCountdown} from '../../app/duelActions';
 import {advanceTime, getScreen, renderApp} from '../../app/renderApp';
-import {getStoredSession, getTargetFood, pressControl, startQuiz} from '../../app/userActions';
+import {getOption, getStoredSession, getTargetFood, pressControl, startQuiz} from '../../app/userActions';
 
 const LEFT_WRONG = {side: 'left', isCorrect: false};
 const LEFT_CORRECT = {side: 'left', isCorrect: true};
@@ -70,6 +70,18 @@ it('records a point on resume when a pause came before it was recorded', async (
     await pressControl('Resume');
 
     expect(getScreen().getByLabelText('Red, 1 point')).toBeOnTheScreen();
+});
+
+it('ignores a screen reader’s activation of an option during a pause', async () => {
+    const services = await renderApp();
+    await startDuel();
+    const option = getOption(services, true);
+    await pressControl('Pause');
+
+    fireEvent(option, 'accessibilityTap');
+    await pressControl('Resume');
+
+    expect(getStoredSession(services).answers).toEqual([]);
 });
 
 it('suspends a lock while paused', async () => {
