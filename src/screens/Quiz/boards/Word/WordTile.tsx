@@ -20,6 +20,8 @@ type Props = {
 export const WordTile = memo(({tileIndex, text, rect, state, dispatch}: Props): ReactElement => {
     const isInTray = state === 'idle';
     const deferredRect = useDeferredValue(rect);
+    // Deferred with `rect`, so that a second tap on a tile that has not moved yet does not undo the first.
+    const actionType = useDeferredValue(isInTray ? 'placeTile' : 'removeTile');
 
     return (
         <MovingView rect={deferredRect}>
@@ -29,7 +31,7 @@ export const WordTile = memo(({tileIndex, text, rect, state, dispatch}: Props): 
                     text={text}
                     rect={deferredRect}
                     state={state}
-                    onPress={() => dispatch({type: isInTray ? 'placeTile' : 'removeTile', tileIndex})}
+                    onPress={() => dispatch({type: actionType, tileIndex})}
                 />
             </PopIn>
         </MovingView>
