@@ -1,3 +1,5 @@
+import {within} from '@testing-library/react-native';
+import {HUES} from '../../../src/styles/colors';
 import {dragBetween, dragByOffset, pressTestIds, startQuizWithTarget} from '../../app/puzzleActions';
 import {getLabels, getOutcomes} from '../../app/puzzleQueries';
 import {getScreen} from '../../app/renderApp';
@@ -10,6 +12,23 @@ it('places a piece that is tapped before its slot', async () => {
 
     expect(getLabels(/^piece-\d/).sort()).toEqual(['Piece 1', 'Piece 2', 'Piece 4']);
     expect(services.accessibility.announcements).toEqual(['It fits! 1 of 4']);
+});
+
+it('outlines a tapped piece in blue', async () => {
+    await startQuizWithTarget('Jigsaw Puzzle', 'apple');
+
+    await pressTestIds('piece-2');
+
+    const outline = within(getScreen().getByTestId('piece-image-2')).getByTestId('outline');
+    expect(outline).toHaveStyle({borderColor: HUES.blue.fill});
+});
+
+it('announces a wrong slot', async () => {
+    const services = await startQuizWithTarget('Jigsaw Puzzle', 'apple');
+
+    await pressTestIds('piece-2', 'slot-0');
+
+    expect(services.accessibility.announcements).toEqual(['Not there. Try another space!']);
 });
 
 it.each([

@@ -35,7 +35,7 @@ export function JigsawBoard(props: BoardProps<JigsawQuestion>): ReactElement {
     const {targetId, trayPieceIndexes} = question;
     const {gap} = useScreenSize();
     const [state, dispatch] = useBoardReducer(props, reduceJigsaw, INITIAL_JIGSAW_STATE);
-    const deferredState = useDeferredValue(state);
+    const hasSelection = useDeferredValue(state.selectedIndex !== null);
 
     useMistakeTimeout(dispatch, state.wrongSlotIndex !== null, isPaused);
 
@@ -54,8 +54,8 @@ export function JigsawBoard(props: BoardProps<JigsawQuestion>): ReactElement {
                 <SlotGrid
                     picture={picture}
                     layout={layout}
-                    filledIndexes={deferredState.placedIndexes}
-                    isHighlighted={deferredState.selectedIndex !== null}
+                    filledIndexes={state.placedIndexes}
+                    isHighlighted={hasSelection}
                     wrongSlotIndex={state.wrongSlotIndex}
                     onTapSlot={tapSlot}
                 />

@@ -6,7 +6,7 @@ import type {ItemState} from '../Puzzle/itemState';
 
 type OutlineState = ItemState | 'dragged';
 
-/** At `trayScale`. Only the colour depends on the state, so that a tap needs no layout pass. */
+/** A tap changes only the colour, so that it needs no layout pass. */
 const OUTLINE_WIDTH = 3.5;
 const OUTLINE_COLORS: Record<OutlineState, string> = {
     idle: COLORS.border,
@@ -22,9 +22,10 @@ export const OutlineStateContext = createContext<OutlineState>('idle');
 
 export function PieceOutline({trayScale}: {trayScale: number}): ReactElement {
     const state = useContext(OutlineStateContext);
-    const border = {borderWidth: OUTLINE_WIDTH / trayScale, borderColor: OUTLINE_COLORS[state]};
+    const pieceScale = state === 'dragged' ? 1 : trayScale;
+    const border = {borderWidth: OUTLINE_WIDTH / pieceScale, borderColor: OUTLINE_COLORS[state]};
 
-    return <View style={[StyleSheet.absoluteFill, styles.outline, border]} />;
+    return <View testID="outline" style={[StyleSheet.absoluteFill, styles.outline, border]} />;
 }
 
 const styles = StyleSheet.create({

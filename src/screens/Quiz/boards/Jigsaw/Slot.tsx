@@ -35,6 +35,7 @@ export const Slot = memo((props: Props): ReactElement => {
                 styles.slot,
                 isHighlighted && styles.highlighted,
                 pressed && styles.pressed,
+                isFilled && styles.filled,
                 isWrong && styles.wrong,
             ]}
         />
@@ -45,5 +46,6 @@ const styles = StyleSheet.create({
     slot: {borderWidth: 1, borderStyle: 'dashed', borderColor: COLORS.disabledIcon},
     highlighted: {borderColor: HUES.blue.fill},
     pressed: {backgroundColor: HUES.blue.fill + TINT_ALPHA_HEX},
+    filled: {backgroundColor: HUES.green.fill + TINT_ALPHA_HEX},
     wrong: {borderColor: HUES.red.fill, backgroundColor: HUES.red.fill + TINT_ALPHA_HEX},
 });

@@ -1,4 +1,4 @@
-import {memo, type ReactElement} from 'react';
+import {memo, type ReactElement, useDeferredValue} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useAnnouncement} from '../../../../hooks/useAnnouncement';
@@ -22,7 +22,7 @@ type Props = {
 export const SlotGrid = memo((props: Props): ReactElement => {
     const {picture, layout, filledIndexes, isHighlighted, wrongSlotIndex, onTapSlot} = props;
     const {t} = useTranslation();
-    const placedCount = filledIndexes.length;
+    const placedCount = useDeferredValue(filledIndexes.length);
     const pieceCount = layout.pieces.length;
     const isInProgress = placedCount > 0 && placedCount < pieceCount;
 
