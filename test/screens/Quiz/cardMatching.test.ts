@@ -1,3 +1,5 @@
+import {within} from '@testing-library/react-native';
+import {HUES} from '../../../src/styles/colors';
 import {pressInOneFrame, startQuizWithTarget} from '../../app/puzzleActions';
 import {getLabels, getOutcomes} from '../../app/puzzleQueries';
 import {advanceTime, getScreen} from '../../app/renderApp';
@@ -17,6 +19,24 @@ function getDifferentCards(services, cardCount: number) {
         .questionIds.slice(0, cardCount)
         .map(foodId => getCards(foodId)[0]);
 }
+
+it('shades the back of a tapped card', async () => {
+    await startQuizWithTarget('Card Matching', 'apple');
+    const [card] = getCards('apple');
+
+    await pressInOneFrame([card]);
+
+    expect(within(card).getByTestId('back-pattern')).toHaveStyle({backgroundColor: HUES.blue.edge});
+});
+
+it('announces the food on a tapped card', async () => {
+    const services = await startQuizWithTarget('Card Matching', 'apple');
+    const [card] = getCards('apple');
+
+    await pressInOneFrame([card]);
+
+    expect(services.accessibility.announcements).toEqual(['Apple']);
+});
 
 it('does not match a card that is tapped twice', async () => {
     await startQuizWithTarget('Card Matching', 'apple');

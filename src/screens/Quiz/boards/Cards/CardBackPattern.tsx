@@ -1,8 +1,9 @@
-import type {ReactElement} from 'react';
+import {createContext, type ReactElement, useContext} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import {IconBadge} from '../../../../components/IconBadge';
-import {COLORS} from '../../../../styles/colors';
+import {COLORS, HUES} from '../../../../styles/colors';
+import {BORDER_WIDTH, RADII} from '../../../../styles/metrics';
 
 const DOT_COORDINATES = [12, 31, 50, 69, 88];
 // One path for all dots, since every SVG element is a native view.
@@ -10,10 +11,15 @@ const DOTS_PATH = DOT_COORDINATES.flatMap(y =>
     DOT_COORDINATES.map(x => `M${x - 3} ${y}a3 3 0 1 0 6 0a3 3 0 1 0 -6 0`),
 ).join('');
 
+/** Shades the back in a flip's first frame, without rendering the animated views around it. */
+export const IsFaceUpContext = createContext(false);
+
 /** Dots around a leaf. It fills its card. */
 export function CardBackPattern({cardWidth}: {cardWidth: number}): ReactElement {
+    const isFaceUp = useContext(IsFaceUpContext);
+
     return (
-        <View style={[StyleSheet.absoluteFill, styles.pattern]}>
+        <View testID="back-pattern" style={[StyleSheet.absoluteFill, styles.pattern, isFaceUp && styles.shaded]}>
             <Svg width="100%" height="100%" viewBox="0 0 100 100" style={StyleSheet.absoluteFill}>
                 <Path d={DOTS_PATH} fill={COLORS.surface} fillOpacity={0.2} />
             </Svg>
@@ -23,6 +29,7 @@ export function CardBackPattern({cardWidth}: {cardWidth: number}): ReactElement 
 }
 
 const styles = StyleSheet.create({
-    pattern: {alignItems: 'center', justifyContent: 'center'},
+    pattern: {alignItems: 'center', justifyContent: 'center', borderRadius: RADII.card - BORDER_WIDTH},
+    shaded: {backgroundColor: HUES.blue.edge},
     badge: {backgroundColor: COLORS.surface},
 });

@@ -1,64 +1,50 @@
 import {memo, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
-import {Pressable, StyleSheet} from 'react-native';
-import {PopIn, STAGGER_MS} from '../../../../components/motion/PopIn';
-import {Reaction} from '../../../../components/motion/Reaction';
-import {useOptionLabel} from '../../../../components/play/useOptionLabel';
+import {Animated, StyleSheet} from 'react-native';
+import {Card} from '../../../../components/Card';
+import {OptionPicture} from '../../../../components/play/OptionPicture';
 import type {ImageStyle} from '../../../../entities/ImageStyle';
-import {useAnnouncement} from '../../../../hooks/useAnnouncement';
-import {useGuardedPress} from '../../../../hooks/useGuardedPress';
-import {getRectStyle, type Rect} from '../Puzzle/geometry';
-import {CardSides, IsFaceUpContext} from './CardSides';
+import {CardBackPattern, IsFaceUpContext} from './CardBackPattern';
+import {CardButton, type CardButtonProps} from './CardButton';
+import {useFlipStyles} from './useFlipStyles';
 
-type Props = {
-    cardIndex: number;
-    foodId: string;
+type Props = CardButtonProps & {
     imageStyle: ImageStyle;
-    rect: Rect;
     /** Starts the flip. `isFlipped` and `isMatched` are deferred, and follow one render later. */
     isFaceUp: boolean;
-    /** Face up in the current turn. */
-    isFlipped: boolean;
-    isMatched: boolean;
-    onFlip: (cardIndex: number) => void;
 };
 
+/** The back and the face of a card, which turn over together. */
 export const FlipCard = memo((props: Props): ReactElement => {
     const {cardIndex, foodId, imageStyle, rect, isFaceUp, isFlipped, isMatched, onFlip} = props;
-    const {t} = useTranslation();
-    const faceLabel = useOptionLabel({foodId, optionIndex: cardIndex, state: isMatched ? 'correct' : 'idle'});
-    const handlePress = useGuardedPress(() => onFlip(cardIndex));
-    const deferredIsFaceUp = isFlipped || isMatched;
-
-    useAnnouncement(isFlipped ? faceLabel : null);
+    const {cardStyle, backStyle, faceStyle} = useFlipStyles(isFaceUp);
 
     return (
         <IsFaceUpContext value={isFaceUp}>
-            <PopIn delayMs={cardIndex * STAGGER_MS} style={getRectStyle(rect)}>
-                <Reaction outcome={isMatched ? 'correct' : null} style={styles.filled}>
-                    <Pressable
-                        testID={`card-${cardIndex}`}
-                        role="button"
-                        aria-label={deferredIsFaceUp ? faceLabel : t('puzzle.cards.card', {number: cardIndex + 1})}
-                        disabled={isFaceUp && deferredIsFaceUp}
-                        onPress={handlePress}
-                        style={styles.filled}>
-                        {({pressed}) => (
-                            <CardSides
-                                foodId={foodId}
-                                imageStyle={imageStyle}
-                                cardWidth={rect.width}
-                                isMatched={isMatched}
-                                isPressed={pressed}
-                            />
-                        )}
-                    </Pressable>
-                </Reaction>
-            </PopIn>
+            <CardButton
+                cardIndex={cardIndex}
+                foodId={foodId}
+                rect={rect}
+                isFlipped={isFlipped}
+                isMatched={isMatched}
+                onFlip={onFlip}>
+                <Animated.View style={[styles.card, cardStyle]}>
+                    <Animated.View style={[StyleSheet.absoluteFill, backStyle]}>
+                        <Card variant="solid" hue="blue" style={styles.side}>
+                            <CardBackPattern cardWidth={rect.width} />
+                        </Card>
+                    </Animated.View>
+                    <Animated.View style={[StyleSheet.absoluteFill, faceStyle]}>
+                        <Card variant={isMatched ? 'outlined' : 'plain'} hue="green" style={styles.side}>
+                            <OptionPicture foodId={foodId} imageStyle={imageStyle} state="idle" />
+                        </Card>
+                    </Animated.View>
+                </Animated.View>
+            </CardButton>
         </IsFaceUpContext>
     );
 });
 
 const styles = StyleSheet.create({
-    filled: {flex: 1},
+    card: {flex: 1, pointerEvents: 'none'},
+    side: {flex: 1},
 });

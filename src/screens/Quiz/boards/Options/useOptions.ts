@@ -36,6 +36,7 @@ export function useOptions(props: BoardProps<OptionQuestion>): BoardOptions {
 
     const states = question.optionIds.map(getOptionState);
     const deferredStates = useDeferredValue(states);
+    // The feedback phase renders every card anyway.
     const cardStates = phase === 'feedback' ? states : deferredStates;
     const options = question.optionIds.map((foodId, optionIndex) => ({
         foodId,
