@@ -9,7 +9,7 @@ const KEYFRAMES = [0, 0.2, 0.4, 0.6, 0.8, 1];
 const BOUNCE_SCALES = [1, 1.07, 0.97, 1.03, 0.99, 1];
 const SHAKE_OFFSETS = [0, -10, 9, -6, 4, 0];
 
-type Props = {outcome: Outcome | null; hasSparkles?: boolean; style?: StyleProp<ViewStyle>; children: ReactNode};
+type Props = {outcome: Outcome | null; hasSparkles?: boolean; style?: StyleProp<ViewStyle>; children?: ReactNode};
 
 /** Bounces and sparkles when `outcome` turns 'correct', and shakes when it turns 'wrong'. */
 export function Reaction({outcome, hasSparkles = true, style, children}: Props): ReactElement {

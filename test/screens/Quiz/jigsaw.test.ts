@@ -1,4 +1,5 @@
 import {within} from '@testing-library/react-native';
+import {Sparkles} from '../../../src/components/motion/Sparkles';
 import {HUES} from '../../../src/styles/colors';
 import {dragBetween, dragByOffset, pressTestIds, startQuizWithTarget} from '../../app/puzzleActions';
 import {getLabels, getOutcomes} from '../../app/puzzleQueries';
@@ -21,6 +22,14 @@ it('outlines a tapped piece in blue', async () => {
 
     const outline = within(getScreen().getByTestId('piece-image-2')).getByTestId('outline');
     expect(outline).toHaveStyle({borderColor: HUES.blue.fill});
+});
+
+it('sparkles over a completed picture', async () => {
+    await startQuizWithTarget('Jigsaw Puzzle', 'apple');
+
+    await pressTestIds('piece-0', 'slot-0', 'piece-1', 'slot-1', 'piece-2', 'slot-2', 'piece-3', 'slot-3');
+
+    expect(getScreen().UNSAFE_queryAllByType(Sparkles)).toHaveLength(1);
 });
 
 it('announces a wrong slot', async () => {

@@ -8,6 +8,7 @@ import type {ItemState} from '../Puzzle/itemState';
 import {PuzzleFrame} from '../Puzzle/PuzzleFrame';
 import {useMistakeTimeout} from '../Puzzle/useMistakeTimeout';
 import {useBoardReducer} from '../useBoardReducer';
+import {CompletionSparkles} from './CompletionSparkles';
 import {getJigsawLayout, type JigsawLayout} from './getJigsawLayout';
 import type {Picture} from './PictureCrop';
 import {Piece} from './Piece';
@@ -36,6 +37,7 @@ export function JigsawBoard(props: BoardProps<JigsawQuestion>): ReactElement {
     const {gap} = useScreenSize();
     const [state, dispatch] = useBoardReducer(props, reduceJigsaw, INITIAL_JIGSAW_STATE);
     const hasSelection = useDeferredValue(state.selectedIndex !== null);
+    const isComplete = state.placedIndexes.length === trayPieceIndexes.length;
 
     useMistakeTimeout(dispatch, state.wrongSlotIndex !== null, isPaused);
 
@@ -72,6 +74,7 @@ export function JigsawBoard(props: BoardProps<JigsawQuestion>): ReactElement {
                         dispatch={dispatch}
                     />
                 ))}
+                <CompletionSparkles pictureRect={layout.pictureRect} isComplete={isComplete} />
             </>
         );
     }

@@ -15,7 +15,7 @@ import {usePieceDrag} from './usePieceDrag';
 
 const SCALE_DURATION_MS = 160;
 /** Above every placed piece, whose zIndex is at most the piece count. */
-const LOOSE_Z_INDEX = 100;
+export const LOOSE_Z_INDEX = 100;
 /** At scale 0. A piece straightens as it grows to its full size. */
 const TILT_ANGLES = ['-6deg', '5deg', '7deg', '-4deg'];
 
@@ -83,7 +83,7 @@ export const Piece = memo((props: Props): ReactElement => {
                     isDragging && styles.dragged,
                     {transform: [...offset.getTranslateTransform(), {scale}, {rotate}]},
                 ]}>
-                <Reaction outcome={getItemOutcome(deferredState)} style={styles.filled}>
+                <Reaction outcome={getItemOutcome(deferredState)} hasSparkles={false} style={styles.filled}>
                     <PictureCrop
                         picture={picture}
                         cropRect={cropRect}
