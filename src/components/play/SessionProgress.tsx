@@ -15,10 +15,10 @@ type Props = {
 
 export function SessionProgress({isStacked}: Props): ReactElement {
     const {t} = useTranslation();
-    const liveSession = useDeferredValue(useAppSelector(selectLiveSession));
-    const completedCount = getCompletedTargetCount(liveSession);
-    const totalCount = liveSession.session.questionIds.length;
-    const questionNumber = liveSession.phase === 'feedback' ? completedCount : completedCount + 1;
+    const completedCount = useDeferredValue(useAppSelector(state => getCompletedTargetCount(selectLiveSession(state))));
+    const phase = useDeferredValue(useAppSelector(state => selectLiveSession(state).phase));
+    const totalCount = useAppSelector(state => selectLiveSession(state).session.questionIds.length);
+    const questionNumber = phase === 'feedback' ? completedCount : completedCount + 1;
 
     return (
         <View style={isStacked ? styles.column : styles.row}>

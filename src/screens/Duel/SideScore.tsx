@@ -2,7 +2,7 @@ import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
-import {PopIn} from '../../components/motion/PopIn';
+import {ScoreBounce} from '../../components/motion/ScoreBounce';
 import type {DuelSide} from '../../entities/DuelResult';
 import {useScoreLabel} from '../../hooks/useScoreLabel';
 import {useScreenSize} from '../../hooks/useScreenSize';
@@ -29,11 +29,11 @@ export const SideScore = memo(({side, score, isMirrored}: Props): ReactElement =
                     styles.badge,
                     {minHeight, minWidth: minHeight * 1.25, backgroundColor: HUES[SIDE_HUES[side]].fill},
                 ]}>
-                <PopIn key={score} initialScale={0.5}>
+                <ScoreBounce score={score}>
                     <AppText variant={isTablet ? 'display' : 'title'} color={COLORS.textOnFill}>
                         {score}
                     </AppText>
-                </PopIn>
+                </ScoreBounce>
             </View>
             <AppText variant={isTablet ? 'title' : 'section'}>{name}</AppText>
         </View>

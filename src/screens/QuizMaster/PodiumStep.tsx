@@ -35,6 +35,7 @@ export function PodiumStep({teamIndex, name, score, rank, size}: Props): ReactEl
     const {scale} = useScreenSize();
     const {hue, toyFoodId} = TEAM_STYLES[teamIndex];
     const toySize = Math.min(size.width, size.height * 0.32);
+    // The name already fills its step, so the system font scale does not apply to it.
     const nameFontSize = Math.min(
         size.width * MAX_NAME_SIZE_RATIO,
         TEXT_VARIANTS.title.fontSize * scale,

@@ -1,10 +1,12 @@
-import {memo, type ReactElement} from 'react';
+import {memo, type ReactElement, useDeferredValue} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {FoodImage} from '../../components/FoodImage';
-import {PopIn} from '../../components/motion/PopIn';
+import {ScoreBounce} from '../../components/motion/ScoreBounce';
 import {useScoreLabel} from '../../hooks/useScoreLabel';
 import {useScreenSize} from '../../hooks/useScreenSize';
+import {useAppSelector} from '../../store/hooks';
+import {selectTeams} from '../../store/sessionSelectors';
 import {HUES} from '../../styles/colors';
 import {RADII, SPACING} from '../../styles/metrics';
 import {PointButtons} from './PointButtons';
@@ -17,14 +19,15 @@ const TOY_SIZE = 180;
 type Props = {
     teamIndex: number;
     name: string;
-    score: number;
     /** Puts the buttons below the name and the score. */
     isStacked: boolean;
     hasToy: boolean;
 };
 
-export const TeamScoreCard = memo(({teamIndex, name, score, isStacked, hasToy}: Props): ReactElement => {
-    const scoreLabel = useScoreLabel(name, score);
+export const TeamScoreCard = memo(({teamIndex, name, isStacked, hasToy}: Props): ReactElement => {
+    const score = useAppSelector(state => selectTeams(state)[teamIndex].score);
+    const deferredScore = useDeferredValue(score);
+    const scoreLabel = useScoreLabel(name, deferredScore);
     const {sizeClass, gap} = useScreenSize();
     const {hue, toyFoodId} = TEAM_STYLES[teamIndex];
     const frame = {
@@ -49,13 +52,13 @@ export const TeamScoreCard = memo(({teamIndex, name, score, isStacked, hasToy}: 
                         style={styles.flexible}>
                         {name}
                     </AppText>
-                    <PopIn key={score} initialScale={0.5}>
+                    <ScoreBounce score={score}>
                         <AppText variant={SCORE_VARIANTS[sizeClass]} language="en">
                             {score}
                         </AppText>
-                    </PopIn>
+                    </ScoreBounce>
                 </View>
-                <PointButtons teamIndex={teamIndex} name={name} canUndo={score > 0} fillsWidth={isStacked} />
+                <PointButtons teamIndex={teamIndex} name={name} canUndo={deferredScore > 0} fillsWidth={isStacked} />
             </View>
         </View>
     );

@@ -1,9 +1,10 @@
 import type {ReactElement} from 'react';
+import {shallowEqual} from 'react-redux';
 import {Grid} from '../../components/Grid';
 import {useScreenSize} from '../../hooks/useScreenSize';
 import {MIN_TEAM_COUNT} from '../../rules/teams';
 import {useAppSelector} from '../../store/hooks';
-import {selectTeams} from '../../store/sessionSelectors';
+import {selectLiveSession, selectTeams} from '../../store/sessionSelectors';
 import {TeamScoreCard} from './TeamScoreCard';
 
 /** How many teams fit one above the other. More form a 2x2 grid. */
@@ -14,18 +15,19 @@ const MAX_ROW_COUNTS = {
 
 export function TeamScores(): ReactElement {
     const {sizeClass, isLandscape} = useScreenSize();
-    const teams = useAppSelector(selectTeams);
-    const isGrid = teams.length > MAX_ROW_COUNTS[isLandscape ? 'landscape' : 'portrait'][sizeClass];
-    const hasToys = sizeClass === 'tablet' && isLandscape && teams.length === MIN_TEAM_COUNT;
+    const teamNames = useAppSelector(state => selectTeams(state).map(team => team.name), shallowEqual);
+    const sessionId = useAppSelector(state => selectLiveSession(state).session.id);
+    const isGrid = teamNames.length > MAX_ROW_COUNTS[isLandscape ? 'landscape' : 'portrait'][sizeClass];
+    const hasToys = sizeClass === 'tablet' && isLandscape && teamNames.length === MIN_TEAM_COUNT;
 
+    // The key keeps a restart from bouncing each score once per lost point.
     return (
-        <Grid columnCount={isGrid ? 2 : 1} fillsHeight={isLandscape}>
-            {teams.map(({name, score}, teamIndex) => (
+        <Grid key={sessionId} columnCount={isGrid ? 2 : 1} fillsHeight={isLandscape}>
+            {teamNames.map((name, teamIndex) => (
                 <TeamScoreCard
                     key={name}
                     teamIndex={teamIndex}
                     name={name}
-                    score={score}
                     isStacked={isGrid || hasToys}
                     hasToy={hasToys}
                 />

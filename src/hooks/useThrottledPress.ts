@@ -1,5 +1,5 @@
 import {useRef} from 'react';
-import {useServices} from '../../services/useServices';
+import {useServices} from '../services/useServices';
 
 const DOUBLE_TAP_INTERVAL_MS = 300;
 
