@@ -25,6 +25,7 @@ export function CardButton(props: CardButtonProps & {children: ReactNode}): Reac
     const {t} = useTranslation();
     const faceLabel = useOptionLabel({foodId, optionIndex: cardIndex, state: isMatched ? 'correct' : 'idle'});
     const handlePress = useGuardedPress(() => onFlip(cardIndex));
+    const isFaceShown = isFlipped || isMatched;
 
     useAnnouncement(isFlipped ? faceLabel : null);
 
@@ -34,8 +35,8 @@ export function CardButton(props: CardButtonProps & {children: ReactNode}): Reac
                 <Pressable
                     testID={`card-${cardIndex}`}
                     role="button"
-                    aria-label={isFlipped || isMatched ? faceLabel : t('puzzle.cards.card', {number: cardIndex + 1})}
-                    disabled={isMatched}
+                    aria-label={isFaceShown ? faceLabel : t('puzzle.cards.card', {number: cardIndex + 1})}
+                    disabled={isFaceShown}
                     onPress={handlePress}
                     style={({pressed}) => [styles.filled, pressed && styles.pressed]}>
                     {children}
