@@ -5,7 +5,8 @@ import {MAX_ENLARGED_FONT_SIZE, MAX_FONT_SCALE} from '../../src/styles/typograph
 /** Runs in the page. A truncated text shrinks again, as under `adjustsFontSizeToFit`, but not below its normal size. */
 function zoomTexts({maxScale, maxFontSize}) {
     function isTruncated({scrollWidth, clientWidth, scrollHeight, clientHeight, style}) {
-        return scrollWidth > clientWidth || scrollHeight > clientHeight + parseFloat(style.fontSize) / 2;
+        const hasHiddenLine = scrollHeight > clientHeight + parseFloat(style.fontSize) / 2;
+        return scrollWidth > clientWidth || (style.webkitLineClamp !== '' && hasHiddenLine);
     }
 
     new MutationObserver(() => {
