@@ -1,16 +1,15 @@
 import {memo, type ReactElement, useDeferredValue} from 'react';
 import {StyleSheet} from 'react-native';
 import {FoodName} from '../../components/FoodName';
-import {MultiTouchCard} from '../../components/MultiTouchCard';
 import {OptionMotion} from '../../components/play/OptionMotion';
 import {OptionPicture} from '../../components/play/OptionPicture';
-import {getOptionOutcome, OPTION_APPEARANCES, type OptionState} from '../../components/play/optionState';
+import {getOptionOutcome, type OptionState} from '../../components/play/optionState';
 import {OutcomeBadge} from '../../components/play/OutcomeBadge';
 import {useOptionLabel} from '../../components/play/useOptionLabel';
 import type {ImageStyle} from '../../entities/ImageStyle';
 import {useContentWidth} from '../../hooks/useContentWidth';
 import {useScreenSize} from '../../hooks/useScreenSize';
-import {SPACING} from '../../styles/metrics';
+import {DuelButton} from './DuelButton';
 
 /** A side of DuelLayout less its paddings, as a fraction of the content width. */
 const NAME_WIDTH_FRACTION = 0.28;
@@ -20,6 +19,7 @@ type Props = {
     optionIndex: number;
     /** Null shows the food's name in place of its picture. */
     imageStyle: ImageStyle | null;
+    /** Deferred. DuelButton reads the current state. */
     state: OptionState;
     isPaused: boolean;
     onTap: (foodId: string) => void;
@@ -33,15 +33,7 @@ export const DuelOption = memo(({foodId, optionIndex, imageStyle, state, isPause
 
     return (
         <OptionMotion optionIndex={optionIndex} state={state}>
-            <MultiTouchCard
-                {...OPTION_APPEARANCES[state]}
-                testID={`option-${optionIndex}`}
-                label={label}
-                trigger="release"
-                isDisabled={state !== 'idle' || isPaused}
-                onPress={() => onTap(foodId)}
-                style={styles.filled}
-                faceStyle={styles.face}>
+            <DuelButton optionIndex={optionIndex} label={label} isPaused={isPaused} onPress={() => onTap(foodId)}>
                 {imageStyle ? (
                     <OptionPicture foodId={foodId} imageStyle={imageStyle} state={state} />
                 ) : (
@@ -52,14 +44,12 @@ export const DuelOption = memo(({foodId, optionIndex, imageStyle, state, isPause
                         isCentered
                     />
                 )}
-            </MultiTouchCard>
+            </DuelButton>
             {!imageStyle && outcome && <OutcomeBadge outcome={outcome} size={26} style={styles.cornerBadge} />}
         </OptionMotion>
     );
 });
 
 const styles = StyleSheet.create({
-    filled: {flexGrow: 1},
     cornerBadge: {position: 'absolute', top: -6, right: -6},
-    face: {justifyContent: 'center', paddingHorizontal: SPACING.tiny},
 });

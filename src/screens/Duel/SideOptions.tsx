@@ -2,6 +2,8 @@ import {type ReactElement, useDeferredValue} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Grid} from '../../components/Grid';
 import type {OptionState} from '../../components/play/optionState';
+import {OptionStatesContext} from '../../components/play/OptionStatesContext';
+import {useDeferredStates} from '../../components/play/useDeferredStates';
 import type {DuelSide} from '../../entities/DuelResult';
 import type {ImageStyle} from '../../entities/ImageStyle';
 import {DuelOption} from './DuelOption';
@@ -46,23 +48,28 @@ export function SideOptions(props: Props): ReactElement {
         return isLocked || isClosed ? 'dimmed' : 'idle';
     }
 
+    const states = optionIds.map(getOptionState);
+    const deferredStates = useDeferredStates(states, isClosed);
+
     return (
-        <View style={styles.options}>
-            <Grid columnCount={OPTION_COLUMN_COUNTS[kind]} fillsHeight>
-                {optionIndexes.map(optionIndex => (
-                    <DuelOption
-                        key={optionIndex}
-                        foodId={optionIds[optionIndex]}
-                        optionIndex={optionIndex}
-                        imageStyle={kind === 'photo' ? imageStyle : null}
-                        state={getOptionState(optionIds[optionIndex])}
-                        isPaused={isPaused}
-                        onTap={tapOption}
-                    />
-                ))}
-            </Grid>
-            {isLocked && <SideLock side={side} isPaused={isPaused} />}
-        </View>
+        <OptionStatesContext value={states}>
+            <View style={styles.options}>
+                <Grid columnCount={OPTION_COLUMN_COUNTS[kind]} fillsHeight>
+                    {optionIndexes.map(optionIndex => (
+                        <DuelOption
+                            key={optionIndex}
+                            foodId={optionIds[optionIndex]}
+                            optionIndex={optionIndex}
+                            imageStyle={kind === 'photo' ? imageStyle : null}
+                            state={deferredStates[optionIndex]}
+                            isPaused={isPaused}
+                            onTap={tapOption}
+                        />
+                    ))}
+                </Grid>
+                {isLocked && <SideLock side={side} isPaused={isPaused} />}
+            </View>
+        </OptionStatesContext>
     );
 }
 

@@ -1,4 +1,5 @@
 import {act, fireEvent} from '@testing-library/react-native';
+import {Card} from '../../../src/components/Card';
 import {fireDuelTaps, getSide, startDuel, tapDuelOptions, waitForCountdown} from '../../app/duelActions';
 import {advanceTime, getScreen, renderApp} from '../../app/renderApp';
 import {getOption, getStoredSession, getTargetFood, pressControl, startQuiz} from '../../app/userActions';
@@ -6,6 +7,11 @@ import {getOption, getStoredSession, getTargetFood, pressControl, startQuiz} fro
 const LEFT_WRONG = {side: 'left', isCorrect: false};
 const LEFT_CORRECT = {side: 'left', isCorrect: true};
 const RIGHT_CORRECT = {side: 'right', isCorrect: true};
+
+function countRedOptions(side) {
+    const cards = getSide(side).UNSAFE_getAllByType(Card);
+    return cards.filter(card => card.props.hue === 'red').length;
+}
 
 async function finishDuel(leftPointCount) {
     const services = await renderApp();
@@ -38,6 +44,15 @@ it('gives one point when both sides tap the correct option in the same frame', a
 
     expect(getScreen().getByLabelText('Red, 1 point')).toBeOnTheScreen();
     expect(getScreen().getByLabelText('Blue, 0 points')).toBeOnTheScreen();
+});
+
+it('turns a wrong option red on its own side only', async () => {
+    const services = await renderApp();
+    await startDuel();
+
+    await tapDuelOptions(services, LEFT_WRONG);
+
+    expect([countRedOptions('left'), countRedOptions('right')]).toEqual([1, 0]);
 });
 
 it('ignores a correct tap in the same frame as that side’s wrong tap', async () => {

@@ -1,7 +1,8 @@
 import {within} from '@testing-library/react-native';
+import {Card} from '../../../src/components/Card';
 import {pressInOneFrame, pressTestIds, startQuizWithTarget} from '../../app/puzzleActions';
 import {getLabels, getOutcomes} from '../../app/puzzleQueries';
-import {getScreen} from '../../app/renderApp';
+import {advanceTime, getScreen} from '../../app/renderApp';
 import {pressControl} from '../../app/userActions';
 
 function getTrayTiles(text: string) {
@@ -25,11 +26,32 @@ it('keeps every tile when one is placed and removed ten times with double taps',
     for (let repetitionIndex = 0; repetitionIndex < 10; repetitionIndex++) {
         const [tile] = getTrayTiles('b');
         await pressInOneFrame([tile, tile]);
+        await advanceTime(400);
         await pressTestIds('placed-tile', 'placed-tile');
+        await advanceTime(400);
     }
 
     expect(getLabels('tray-tile').sort().join('')).toBe('aaabnn');
     expect(getLabels('placed-tile')).toEqual([]);
+});
+
+it('keeps a tile placed when a second tap follows within 300 ms', async () => {
+    await startQuizWithTarget('Word Puzzle', 'banana');
+    await pressInOneFrame(getTrayTiles('b'));
+    await advanceTime(200);
+
+    await pressTestIds('placed-tile');
+
+    expect(getLabels('placed-tile')).toEqual(['b']);
+});
+
+it('turns a placed tile blue', async () => {
+    await startQuizWithTarget('Word Puzzle', 'banana');
+    const [tile] = getTrayTiles('b');
+
+    await pressInOneFrame([tile]);
+
+    expect(tile.findByType(Card).props).toMatchObject({variant: 'outlined', hue: 'blue'});
 });
 
 it('returns the latest tile on Undo', async () => {

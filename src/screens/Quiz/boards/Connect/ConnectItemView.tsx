@@ -1,8 +1,9 @@
-import {type Dispatch, memo, type ReactElement} from 'react';
+import {type Dispatch, memo, type ReactElement, useDeferredValue} from 'react';
 import type {ImageStyle} from '../../../../entities/ImageStyle';
 import type {ConnectAction} from '../../../../rules/puzzles/connect';
 import type {Point} from '../../../../styles/metrics';
 import type {ItemState} from '../Puzzle/itemState';
+import {CurrentItemStateContext} from '../Puzzle/PuzzleButton';
 import {ConnectCard} from './ConnectCard';
 import {findDropTarget, type ItemLayout} from './connectLayout';
 import {LineSource} from './LineSource';
@@ -21,6 +22,7 @@ type Props = {
 export const ConnectItemView = memo(
     ({layout, boardLayouts, imageStyle, state, isEnabled, dispatch}: Props): ReactElement => {
         const {item} = layout;
+        const deferredState = useDeferredValue(state);
 
         function dropLine(releasePoint: Point): void {
             const target = findDropTarget(boardLayouts, releasePoint);
@@ -30,18 +32,20 @@ export const ConnectItemView = memo(
         }
 
         return (
-            <LineSource
-                layout={layout}
-                isEnabled={isEnabled}
-                onStart={() => dispatch({type: 'selectItem', item})}
-                onDrop={dropLine}>
-                <ConnectCard
+            <CurrentItemStateContext value={state}>
+                <LineSource
                     layout={layout}
-                    imageStyle={imageStyle}
-                    state={state}
-                    onPress={() => dispatch({type: 'tapItem', item})}
-                />
-            </LineSource>
+                    isEnabled={isEnabled}
+                    onStart={() => dispatch({type: 'selectItem', item})}
+                    onDrop={dropLine}>
+                    <ConnectCard
+                        layout={layout}
+                        imageStyle={imageStyle}
+                        state={deferredState}
+                        onPress={() => dispatch({type: 'tapItem', item})}
+                    />
+                </LineSource>
+            </CurrentItemStateContext>
         );
     },
 );

@@ -1,10 +1,8 @@
-import {createContext, type ReactElement, type ReactNode, useContext} from 'react';
+import {type ReactElement, type ReactNode, useContext} from 'react';
 import {type StyleProp, StyleSheet, type ViewStyle} from 'react-native';
-import {OPTION_APPEARANCES, type OptionState} from '../../../../components/play/optionState';
+import {OPTION_APPEARANCES} from '../../../../components/play/optionState';
+import {OptionStatesContext} from '../../../../components/play/OptionStatesContext';
 import {PressableCard} from '../../../../components/PressableCard';
-
-/** The current state by option index. It recolours a tapped button without rendering the views around it. */
-export const OptionStatesContext = createContext<OptionState[]>([]);
 
 type Props = {
     optionIndex: number;

@@ -2,9 +2,9 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {Grid} from '../../../../components/Grid';
 import {MeasuredView} from '../../../../components/MeasuredView';
+import {OptionStatesContext} from '../../../../components/play/OptionStatesContext';
 import type {OptionQuestion} from '../../../../entities/Question';
 import type {BoardProps} from '../BoardProps';
-import {OptionStatesContext} from './OptionButton';
 import {PictureOption} from './PictureOption';
 import {useOptions} from './useOptions';
 

@@ -20,7 +20,7 @@ export const TextOption = memo(({width, ...option}: Option & {width: number}): R
     const accessoryWidth = useTouchSize() + SPACING.large;
     const getFoodLabels = useFoodLabels();
     const {name} = getFoodLabels(foodId);
-    // The accessory follows the feedback banner.
+    // Deferred so that the feedback banner paints first.
     const deferredState = useDeferredValue(state);
     const outcome = getOptionOutcome(deferredState);
     const faceFrame = {

@@ -1,5 +1,5 @@
-import {useDeferredValue} from 'react';
 import type {OptionState} from '../../../../components/play/optionState';
+import {useDeferredStates} from '../../../../components/play/useDeferredStates';
 import type {OptionQuestion} from '../../../../entities/Question';
 import {INITIAL_OPTIONS_STATE, reduceOptions} from '../../../../rules/puzzles/options';
 import {getCorrectOptionIds} from '../../../../rules/questions';
@@ -35,13 +35,11 @@ export function useOptions(props: BoardProps<OptionQuestion>): BoardOptions {
     }
 
     const states = question.optionIds.map(getOptionState);
-    const deferredStates = useDeferredValue(states);
-    // The feedback phase renders every card anyway.
-    const cardStates = phase === 'feedback' ? states : deferredStates;
+    const deferredStates = useDeferredStates(states, phase === 'feedback');
     const options = question.optionIds.map((foodId, optionIndex) => ({
         foodId,
         optionIndex,
-        state: cardStates[optionIndex],
+        state: deferredStates[optionIndex],
         onSelect: selectOption,
     }));
 

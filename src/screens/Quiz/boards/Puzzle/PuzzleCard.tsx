@@ -1,9 +1,9 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {Reaction} from '../../../../components/motion/Reaction';
-import {PressableCard} from '../../../../components/PressableCard';
 import {useOutcomeLabel} from '../../../../hooks/useOutcomeLabel';
-import {getItemOutcome, ITEM_HUES, type ItemState} from './itemState';
+import {getItemOutcome, type ItemState} from './itemState';
+import {PuzzleButton} from './PuzzleButton';
 
 type Props = {
     /** What a screen reader calls the card. */
@@ -24,24 +24,13 @@ export function PuzzleCard({name, state, radius, hasSparkles, testID, onPress, c
 
     return (
         <Reaction outcome={outcome} hasSparkles={hasSparkles} style={styles.filled}>
-            <PressableCard
-                testID={testID}
-                label={label}
-                aria-selected={state === 'selected'}
-                variant={state === 'idle' ? 'plain' : 'outlined'}
-                hue={state === 'idle' ? undefined : ITEM_HUES[state]}
-                radius={radius}
-                isDisabled={state !== 'idle' && state !== 'selected'}
-                onPress={() => onPress?.()}
-                style={styles.filled}
-                faceStyle={styles.face}>
+            <PuzzleButton testID={testID} label={label} state={state} radius={radius} onPress={() => onPress?.()}>
                 {children}
-            </PressableCard>
+            </PuzzleButton>
         </Reaction>
     );
 }
 
 const styles = StyleSheet.create({
     filled: {flex: 1},
-    face: {alignItems: 'center', justifyContent: 'center'},
 });

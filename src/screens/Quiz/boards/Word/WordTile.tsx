@@ -1,10 +1,12 @@
 import {type Dispatch, memo, type ReactElement, useDeferredValue} from 'react';
 import {StyleSheet} from 'react-native';
 import {PopIn} from '../../../../components/motion/PopIn';
+import {useThrottledPress} from '../../../../hooks/useThrottledPress';
 import type {WordAction} from '../../../../rules/puzzles/word';
 import type {Rect} from '../Puzzle/geometry';
 import type {ItemState} from '../Puzzle/itemState';
 import {MovingView} from '../Puzzle/MovingView';
+import {CurrentItemStateContext} from '../Puzzle/PuzzleButton';
 import {LetterTile} from './LetterTile';
 
 type Props = {
@@ -18,22 +20,24 @@ type Props = {
 
 /** A tile that a tap moves from the tray to a slot, or back. */
 export const WordTile = memo(({tileIndex, text, rect, state, dispatch}: Props): ReactElement => {
-    const isInTray = state === 'idle';
     const deferredRect = useDeferredValue(rect);
-    // Deferred with `rect`, so that a second tap on a tile that has not moved yet does not undo the first.
-    const actionType = useDeferredValue(isInTray ? 'placeTile' : 'removeTile');
+    const deferredState = useDeferredValue(state);
+    const isInTray = deferredState === 'idle';
+    const handlePress = useThrottledPress(() => dispatch({type: isInTray ? 'placeTile' : 'removeTile', tileIndex}));
 
     return (
-        <MovingView rect={deferredRect}>
-            <PopIn style={StyleSheet.absoluteFill}>
-                <LetterTile
-                    testID={isInTray ? 'tray-tile' : 'placed-tile'}
-                    text={text}
-                    rect={deferredRect}
-                    state={state}
-                    onPress={() => dispatch({type: actionType, tileIndex})}
-                />
-            </PopIn>
-        </MovingView>
+        <CurrentItemStateContext value={state}>
+            <MovingView rect={deferredRect}>
+                <PopIn style={StyleSheet.absoluteFill}>
+                    <LetterTile
+                        testID={isInTray ? 'tray-tile' : 'placed-tile'}
+                        text={text}
+                        rect={deferredRect}
+                        state={deferredState}
+                        onPress={handlePress}
+                    />
+                </PopIn>
+            </MovingView>
+        </CurrentItemStateContext>
     );
 });
