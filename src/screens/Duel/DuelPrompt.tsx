@@ -14,7 +14,7 @@ import {COLORS} from '../../styles/colors';
 import type {DuelQuestion} from './duelQuestion';
 
 /** DuelLayout's middle column, as a fraction of the content width. */
-const NAME_WIDTH_FRACTION = 0.26;
+const NAME_WIDTH_FRACTION = 0.24;
 
 type Props = {question: DuelQuestion; imageStyle: ImageStyle};
 
