@@ -1,10 +1,9 @@
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {DuelSide} from '../../entities/DuelResult';
 import {useAnswerFeedback} from '../../hooks/useAnswerFeedback';
 import {useAutoAdvance} from '../../hooks/useAutoAdvance';
 import {usePausableTimeout} from '../../hooks/usePausableTimeout';
-import {useReportAfterPaint} from '../../hooks/useReportAfterPaint';
 import {useSpokenPrompt} from '../../hooks/useSpokenPrompt';
 import {recordDuelPoint} from '../../store/duelThunks';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
@@ -18,8 +17,6 @@ import {SideOptions} from './SideOptions';
 /** Showing the prompt first takes most of the gain out of tapping at random. */
 const OPTIONS_DELAY_MS = 1500;
 
-type CorrectTap = {side: DuelSide; isFirstTap: boolean};
-
 export function DuelQuestionView({isPaused}: {isPaused: boolean}): ReactElement {
     const {t} = useTranslation();
     const dispatch = useAppDispatch();
@@ -28,9 +25,15 @@ export function DuelQuestionView({isPaused}: {isPaused: boolean}): ReactElement 
     const isClosed = useAppSelector(state => selectLiveSession(state).phase === 'feedback');
     const {playFeedback, isSpeaking} = useAnswerFeedback();
     const [areOptionsShown, setAreOptionsShown] = useState(false);
-    const [scoringTap, setScoringTap] = useState<CorrectTap | null>(null);
+    const isPointAvailableRef = useRef(true);
 
-    function recordPoint({side, isFirstTap}: CorrectTap): void {
+    function claimPoint(): boolean {
+        const wasAvailable = isPointAvailableRef.current;
+        isPointAvailableRef.current = false;
+        return wasAvailable;
+    }
+
+    function recordPoint(side: DuelSide, isFirstTap: boolean): void {
         const isAccepted = dispatch(recordDuelPoint(side, isFirstTap));
         if (isAccepted) {
             playFeedback(question.targetId, true, t(`duel.side.${side}`));
@@ -39,7 +42,6 @@ export function DuelQuestionView({isPaused}: {isPaused: boolean}): ReactElement 
 
     useSpokenPrompt(question);
     usePausableTimeout(() => setAreOptionsShown(true), OPTIONS_DELAY_MS, isPaused);
-    useReportAfterPaint(scoringTap, recordPoint, isPaused);
     useAutoAdvance({outcome: isClosed ? 'correct' : null, isPaused, isSpeaking});
 
     function renderOptions(side: DuelSide): ReactElement {
@@ -51,10 +53,10 @@ export function DuelQuestionView({isPaused}: {isPaused: boolean}): ReactElement 
                 side={side}
                 question={question}
                 imageStyle={imageStyle}
-                hasScored={scoringTap?.side === side}
                 isClosed={isClosed}
                 isPaused={isPaused}
-                onCorrectTap={isFirstTap => setScoringTap(earlierTap => earlierTap ?? {side, isFirstTap})}
+                claimPoint={claimPoint}
+                onScore={isFirstTap => recordPoint(side, isFirstTap)}
             />
         );
     }

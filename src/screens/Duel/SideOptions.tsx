@@ -9,27 +9,25 @@ import type {ImageStyle} from '../../entities/ImageStyle';
 import {DuelOption} from './DuelOption';
 import {type DuelQuestion, OPTION_COLUMN_COUNTS} from './duelQuestion';
 import {SideLock} from './SideLock';
-import {useSideTaps} from './useSideTaps';
+import {type ScoringHandlers, useSideTaps} from './useSideTaps';
 
 const OPTION_ORDER = [0, 1, 2, 3];
 /** Swaps the two columns, so that an option is equally far from both players. */
 const MIRRORED_OPTION_ORDER = [1, 0, 3, 2];
 
-type Props = {
+type Props = ScoringHandlers & {
     side: DuelSide;
     question: DuelQuestion;
     imageStyle: ImageStyle;
-    hasScored: boolean;
     /** True once either side has scored. */
     isClosed: boolean;
     isPaused: boolean;
-    onCorrectTap: (isFirstTap: boolean) => void;
 };
 
 export function SideOptions(props: Props): ReactElement {
-    const {side, question, imageStyle, hasScored, isClosed, isPaused, onCorrectTap} = props;
+    const {side, question, imageStyle, isClosed, isPaused, claimPoint, onScore} = props;
     const {kind, targetId, optionIds} = question;
-    const {lockingOptionId, tapOption} = useSideTaps({targetId, isPaused, onCorrectTap});
+    const {lockingOptionId, hasScored, tapOption} = useSideTaps({targetId, isPaused, claimPoint, onScore});
     const hasWrongTap = lockingOptionId !== null;
     // The lock appears after the wrong option has painted, and disappears without delay.
     const isLocked = useDeferredValue(hasWrongTap) && hasWrongTap && !isClosed;

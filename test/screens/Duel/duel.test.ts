@@ -46,6 +46,15 @@ it('gives one point when both sides tap the correct option in the same frame', a
     expect(getScreen().getByLabelText('Blue, 0 points')).toBeOnTheScreen();
 });
 
+it('gives the point to the right side when it taps first within a frame', async () => {
+    const services = await renderApp();
+    await startDuel();
+
+    await tapDuelOptions(services, RIGHT_CORRECT, LEFT_CORRECT);
+
+    expect(getScreen().getByLabelText('Blue, 1 point')).toBeOnTheScreen();
+});
+
 it('turns a wrong option red on its own side only', async () => {
     const services = await renderApp();
     await startDuel();

@@ -7,6 +7,7 @@ import {useFoodLabels} from '../../../../hooks/useFoodLabels';
 import type {Rect} from '../Puzzle/geometry';
 import type {ItemState} from '../Puzzle/itemState';
 import {MovingView} from '../Puzzle/MovingView';
+import {CurrentItemStateContext} from '../Puzzle/PuzzleButton';
 import {PuzzleCard} from '../Puzzle/PuzzleCard';
 
 type Props = {foodId: string; imageStyle: ImageStyle; rect: Rect; state: ItemState; onTap: (foodId: string) => void};
@@ -14,18 +15,21 @@ type Props = {foodId: string; imageStyle: ImageStyle; rect: Rect; state: ItemSta
 export const RecallPicture = memo(({foodId, imageStyle, rect, state, onTap}: Props): ReactElement => {
     const getFoodLabels = useFoodLabels();
     const deferredRect = useDeferredValue(rect);
+    const deferredState = useDeferredValue(state);
 
     return (
-        <MovingView rect={deferredRect}>
-            <PopIn style={StyleSheet.absoluteFill}>
-                <PuzzleCard
-                    testID={`picture-${foodId}`}
-                    name={getFoodLabels(foodId).name.text}
-                    state={state}
-                    onPress={() => onTap(foodId)}>
-                    <OptionPicture foodId={foodId} imageStyle={imageStyle} state="idle" />
-                </PuzzleCard>
-            </PopIn>
-        </MovingView>
+        <CurrentItemStateContext value={state}>
+            <MovingView rect={deferredRect}>
+                <PopIn style={StyleSheet.absoluteFill}>
+                    <PuzzleCard
+                        testID={`picture-${foodId}`}
+                        name={getFoodLabels(foodId).name.text}
+                        state={deferredState}
+                        onPress={() => onTap(foodId)}>
+                        <OptionPicture foodId={foodId} imageStyle={imageStyle} state="idle" />
+                    </PuzzleCard>
+                </PopIn>
+            </MovingView>
+        </CurrentItemStateContext>
     );
 });
