@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 import {PressableCard} from '../../../../components/PressableCard';
 import {ITEM_HUES, type ItemState} from './itemState';
 
-/** Overrides a deferred `state`, which recolours a tapped button without rendering the views around it. */
+/** Overrides the deferred `state` prop, so that a tapped button recolours before the views around it render. */
 export const CurrentItemStateContext = createContext<ItemState | null>(null);
 
 type Props = {
