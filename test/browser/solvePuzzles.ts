@@ -40,13 +40,10 @@ export async function getTargetTiles(app: PreviewPage) {
 }
 
 export async function placeTiles(app: PreviewPage, tiles: string[]) {
+    // A placed tile keeps its test id for one deferred render, but is selected at once.
+    const trayTiles = app.screen.getByTestId('tray-tile').and(app.screen.locator('[aria-selected="false"]'));
     for (const tile of tiles) {
-        await app.tapElement(
-            app.screen
-                .getByTestId('tray-tile')
-                .and(app.screen.getByLabel(tile, {exact: true}))
-                .first(),
-        );
+        await app.tapElement(trayTiles.and(app.screen.getByLabel(tile, {exact: true})).first());
     }
 }
 
