@@ -41,6 +41,10 @@ export function selectSessionMode(state: RootState): QuizMode {
     return getMode(selectLiveSession(state).session.modeId);
 }
 
+export function selectIsFeedbackPhase(state: RootState): boolean {
+    return selectLiveSession(state).phase === 'feedback';
+}
+
 /** Null unless a session is active: started, and neither paused nor ended. */
 export function selectActivePhase({liveSession}: RootState): QuestionPhase | null {
     return liveSession?.session.status === 'active' ? liveSession.phase : null;

@@ -7,7 +7,7 @@ import {usePausableTimeout} from '../../hooks/usePausableTimeout';
 import {useSpokenPrompt} from '../../hooks/useSpokenPrompt';
 import {recordDuelPoint} from '../../store/duelThunks';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
-import {selectLiveSession} from '../../store/sessionSelectors';
+import {selectIsFeedbackPhase, selectLiveSession} from '../../store/sessionSelectors';
 import {DuelLayout} from './DuelLayout';
 import {DuelPrompt} from './DuelPrompt';
 import {selectDuelQuestion} from './duelQuestion';
@@ -22,7 +22,7 @@ export function DuelQuestionView({isPaused}: {isPaused: boolean}): ReactElement 
     const dispatch = useAppDispatch();
     const question = useAppSelector(selectDuelQuestion);
     const imageStyle = useAppSelector(state => selectLiveSession(state).imageStyle);
-    const isClosed = useAppSelector(state => selectLiveSession(state).phase === 'feedback');
+    const isClosed = useAppSelector(selectIsFeedbackPhase);
     const {playFeedback, isSpeaking} = useAnswerFeedback();
     const [areOptionsShown, setAreOptionsShown] = useState(false);
     const isPointAvailableRef = useRef(true);

@@ -1,4 +1,4 @@
-import {type ReactElement, useDeferredValue} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {FoodImage} from '../../components/FoodImage';
@@ -11,7 +11,7 @@ import {useContentWidth} from '../../hooks/useContentWidth';
 import {useFoodLabels} from '../../hooks/useFoodLabels';
 import {useScreenSize} from '../../hooks/useScreenSize';
 import {useAppSelector} from '../../store/hooks';
-import {selectCurrentTargetId, selectLiveSession} from '../../store/sessionSelectors';
+import {selectCurrentTargetId, selectIsFeedbackPhase, selectLiveSession} from '../../store/sessionSelectors';
 import {RADII, SPACING} from '../../styles/metrics';
 
 /** SplitLayout's main column less the speaker button, as a fraction of the content width. */
@@ -22,9 +22,9 @@ export function HostPicture(): ReactElement {
     const {t} = useTranslation();
     const {sizeClass, isLandscape} = useScreenSize();
     const contentWidth = useContentWidth({isFullWidth: true});
-    const foodId = useDeferredValue(useAppSelector(selectCurrentTargetId));
+    const foodId = useAppSelector(selectCurrentTargetId);
     const imageStyle = useAppSelector(state => selectLiveSession(state).imageStyle);
-    const isRevealed = useDeferredValue(useAppSelector(state => selectLiveSession(state).phase === 'feedback'));
+    const isRevealed = useAppSelector(selectIsFeedbackPhase);
     const getFoodLabels = useFoodLabels();
     const {name} = getFoodLabels(foodId);
 

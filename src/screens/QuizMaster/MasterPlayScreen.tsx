@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Grid} from '../../components/Grid';
 import {PillButton} from '../../components/PillButton';
 import {NextImagesPreloader} from '../../components/play/NextImagesPreloader';
 import {PauseMenu} from '../../components/play/PauseMenu';
@@ -8,8 +9,9 @@ import {Screen} from '../../components/Screen';
 import {useSessionLifecycle} from '../../hooks/useSessionLifecycle';
 import {useAppDispatch} from '../../store/hooks';
 import {finishMasterSession} from '../../store/masterThunks';
-import {HostButtons} from './HostButtons';
 import {HostPicture} from './HostPicture';
+import {NextButton} from './NextButton';
+import {RevealButton} from './RevealButton';
 import {SplitLayout} from './SplitLayout';
 import {TeamScores} from './TeamScores';
 import {useWakeLock} from './useWakeLock';
@@ -32,7 +34,10 @@ export function MasterPlayScreen(): ReactElement {
             </PlayHeader>
             <SplitLayout main={<HostPicture />} sidebarWidth="48%">
                 <TeamScores />
-                <HostButtons />
+                <Grid columnCount={2}>
+                    <RevealButton isPaused={isPaused} />
+                    <NextButton isPaused={isPaused} />
+                </Grid>
             </SplitLayout>
         </Screen>
     );

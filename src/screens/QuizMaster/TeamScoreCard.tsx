@@ -52,7 +52,7 @@ export const TeamScoreCard = memo(({teamIndex, name, isStacked, hasToy}: Props):
                         style={styles.flexible}>
                         {name}
                     </AppText>
-                    <ScoreBounce score={score}>
+                    <ScoreBounce score={deferredScore}>
                         <AppText variant={SCORE_VARIANTS[sizeClass]} language="en">
                             {score}
                         </AppText>

@@ -1,4 +1,4 @@
-import {fireEvent} from '@testing-library/react-native';
+import {act, fireEvent} from '@testing-library/react-native';
 import {advanceTime, getScreen, renderApp} from '../../app/renderApp';
 import {getTargetFood, pressControl, startQuiz} from '../../app/userActions';
 
@@ -66,12 +66,50 @@ it('shows and speaks the name on Reveal', async () => {
     expect(services.speechSynthesizer.spokenTexts).toEqual([targetName]);
 });
 
+it('disables Reveal in the render that its press causes', async () => {
+    await startGame();
+
+    fireEvent.press(getScreen().getByLabelText('Reveal'));
+
+    expect(getScreen().getByLabelText('Reveal')).toBeDisabled();
+});
+
+it('enables Reveal again for the next food', async () => {
+    await startGame();
+    await pressControl('Reveal');
+
+    await pressControl('Next');
+
+    expect(getScreen().getByLabelText('Reveal')).toBeEnabled();
+});
+
 it('advances once after a double tap on Next', async () => {
     await startGame();
 
     fireEvent.press(getScreen().getByLabelText('Next'));
     await advanceTime(150);
     await pressControl('Next');
+
+    expect(getScreen().getByLabelText('Question 2 of 10')).toBeOnTheScreen();
+});
+
+it('advances on resume when a pause came directly after Next', async () => {
+    const services = await startGame();
+    fireEvent.press(getScreen().getByLabelText('Next'));
+    act(() => services.appLifecycle.emitState('background'));
+    await advanceTime(5000);
+
+    await pressControl('Resume');
+
+    expect(getScreen().getByLabelText('Question 2 of 10')).toBeOnTheScreen();
+});
+
+it('does not repeat a completed Next on resume', async () => {
+    await startGame();
+    await pressControl('Next');
+    await pressControl('Pause');
+
+    await pressControl('Resume');
 
     expect(getScreen().getByLabelText('Question 2 of 10')).toBeOnTheScreen();
 });
