@@ -11,9 +11,12 @@ import {RADII} from '../../styles/metrics';
 import {SIDE_HUES} from './sideHues';
 import {LOCK_DURATION_MS} from './useSideTaps';
 
-type Props = {side: DuelSide; isPaused: boolean};
+/** The part of a side's options in which the lock is centred. */
+export type LockRegion = 'whole' | 'topHalf' | 'bottomHalf';
 
-export function SideLock({side, isPaused}: Props): ReactElement {
+type Props = {side: DuelSide; region: LockRegion; isPaused: boolean};
+
+export function SideLock({side, region, isPaused}: Props): ReactElement {
     const {t} = useTranslation();
     const {scale} = useScreenSize();
     const hue = SIDE_HUES[side];
@@ -21,7 +24,7 @@ export function SideLock({side, isPaused}: Props): ReactElement {
     useAnnouncement(`${t(`duel.side.${side}`)}, ${t('duel.locked')}`);
 
     return (
-        <View style={[StyleSheet.absoluteFill, styles.overlay]}>
+        <View style={[StyleSheet.absoluteFill, styles.overlay, region !== 'whole' && styles[region]]}>
             <View accessible aria-label={t('duel.locked')} style={styles.disc}>
                 <CountdownRing size={92 * scale} hue={hue} durationMs={LOCK_DURATION_MS} isPaused={isPaused}>
                     <Icon name="lock" size={30 * scale} color={HUES[hue].fill} />
@@ -33,5 +36,7 @@ export function SideLock({side, isPaused}: Props): ReactElement {
 
 const styles = StyleSheet.create({
     overlay: {alignItems: 'center', justifyContent: 'center'},
+    topHalf: {bottom: '50%'},
+    bottomHalf: {top: '50%'},
     disc: {borderRadius: RADII.round, backgroundColor: COLORS.surface},
 });

@@ -8,7 +8,7 @@ import type {DuelSide} from '../../entities/DuelResult';
 import type {ImageStyle} from '../../entities/ImageStyle';
 import {DuelOption} from './DuelOption';
 import {type DuelQuestion, OPTION_COLUMN_COUNTS} from './duelQuestion';
-import {SideLock} from './SideLock';
+import {type LockRegion, SideLock} from './SideLock';
 import {type ScoringHandlers, useSideTaps} from './useSideTaps';
 
 const OPTION_ORDER = [0, 1, 2, 3];
@@ -23,6 +23,14 @@ type Props = ScoringHandlers & {
     isClosed: boolean;
     isPaused: boolean;
 };
+
+/** A centred lock fits between four pictures, but would cover a wrong name in a middle row. */
+function getLockRegion(kind: DuelQuestion['kind'], states: OptionState[]): LockRegion {
+    if (kind === 'photo') {
+        return 'whole';
+    }
+    return states.indexOf('wrong') < states.length / 2 ? 'bottomHalf' : 'topHalf';
+}
 
 export function SideOptions(props: Props): ReactElement {
     const {side, question, imageStyle, isClosed, isPaused, claimPoint, onScore} = props;
@@ -65,7 +73,7 @@ export function SideOptions(props: Props): ReactElement {
                         />
                     ))}
                 </Grid>
-                {isLocked && <SideLock side={side} isPaused={isPaused} />}
+                {isLocked && <SideLock side={side} region={getLockRegion(kind, states)} isPaused={isPaused} />}
             </View>
         </OptionStatesContext>
     );
