@@ -30,10 +30,6 @@ type Props = {
     dispatch: Dispatch<JigsawAction>;
 };
 
-function isPlacedState(state: ItemState): boolean {
-    return state === 'correct' || state === 'revealed';
-}
-
 /**
  * Two sibling views: a touch target that stays in the tray, and an image that moves and takes no touches. Fabric
  * applies a zIndex change by re-inserting views, which must not happen to the view that holds the touch.
@@ -41,10 +37,9 @@ function isPlacedState(state: ItemState): boolean {
 export const Piece = memo((props: Props): ReactElement => {
     const {pieceIndex, picture, layout, state, placementIndex, isPaused, dispatch} = props;
     const {cropRect, slotRect, cellRect, trayScale} = layout;
-    const isPlaced = isPlacedState(state);
     const deferredState = useDeferredValue(state);
-    const deferredIsPlaced = isPlacedState(deferredState);
-    const zIndex = deferredIsPlaced ? placementIndex + 1 : LOOSE_Z_INDEX;
+    const isPlaced = deferredState === 'correct' || deferredState === 'revealed';
+    const zIndex = isPlaced ? placementIndex + 1 : LOOSE_Z_INDEX;
 
     function selectPiece(): void {
         dispatch({type: 'selectPiece', pieceIndex});
@@ -69,7 +64,7 @@ export const Piece = memo((props: Props): ReactElement => {
                 pieceIndex={pieceIndex}
                 rect={cellRect}
                 isSelected={deferredState === 'selected' || deferredState === 'wrong'}
-                isPlaced={deferredIsPlaced}
+                isPlaced={isPlaced}
                 isPaused={isPaused}
                 dragHandlers={dragHandlers}
                 onSelect={selectPiece}
@@ -87,7 +82,7 @@ export const Piece = memo((props: Props): ReactElement => {
                     <PictureCrop
                         picture={picture}
                         cropRect={cropRect}
-                        style={deferredIsPlaced ? getOuterCornerStyle(cropRect, picture.size) : styles.rounded}
+                        style={isPlaced ? getOuterCornerStyle(cropRect, picture.size) : styles.rounded}
                     />
                     <PieceOutline trayScale={trayScale} />
                 </Reaction>

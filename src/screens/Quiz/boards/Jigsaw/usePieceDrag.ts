@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useDeferredValue, useEffect, useState} from 'react';
 import {Animated} from 'react-native';
 import {useIsReduceMotionEnabled} from '../../../../hooks/useAccessibility';
 import {EASE_OUT} from '../../../../hooks/useTimedValue';
@@ -25,14 +25,17 @@ export function usePieceDrag({slotRect, restRect, onStart, onDrop}: Options): Pi
     const [offset] = useState(() => new Animated.ValueXY({x: restX, y: restY}));
     // An object, so that a drag that starts and ends between two renders still runs the effect.
     const [drag, setDrag] = useState({isActive: false});
+    // `restRect` is deferred, so a dropped piece is held until it is known where the piece rests.
+    const deferredDrag = useDeferredValue(drag);
+    const isDragging = drag.isActive || drag !== deferredDrag;
 
     // The run on mount moves `offset` to the native driver, where `setValue` bypasses React.
     useEffect(() => {
-        if (!drag.isActive) {
+        if (!isDragging) {
             const toValue = {x: restX, y: restY};
             Animated.timing(offset, {toValue, duration, easing: EASE_OUT, useNativeDriver: true}).start();
         }
-    }, [drag, offset, restX, restY, duration]);
+    }, [isDragging, offset, restX, restY, duration]);
 
     const dragHandlers: DragHandlers = {
         onStart() {
@@ -51,5 +54,5 @@ export function usePieceDrag({slotRect, restRect, onStart, onDrop}: Options): Pi
         },
     };
 
-    return {dragHandlers, offset, isDragging: drag.isActive};
+    return {dragHandlers, offset, isDragging};
 }
