@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {Animated, StyleSheet, View} from 'react-native';
+import {Animated, StyleSheet} from 'react-native';
 import {useTimedValue} from '../../hooks/useTimedValue';
 import {HUES} from '../../styles/colors';
 import {Icon} from '../Icon';
@@ -22,9 +22,13 @@ export function Sparkles(): ReactElement {
     return (
         <Animated.View style={[StyleSheet.absoluteFill, styles.layer, {opacity, transform: [{scale}]}]}>
             {SPARKLES.map(({left, top, size}) => (
-                <View key={left} style={[styles.sparkle, {left, top}]}>
-                    <Icon name="star" size={size} color={HUES.yellow.fill} />
-                </View>
+                <Icon
+                    key={left}
+                    name="star"
+                    size={size}
+                    color={HUES.yellow.fill}
+                    style={[styles.sparkle, {left, top}]}
+                />
             ))}
         </Animated.View>
     );

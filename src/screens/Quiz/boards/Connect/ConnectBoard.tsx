@@ -1,26 +1,24 @@
 import {type ReactElement, useDeferredValue} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {ConnectQuestion} from '../../../../entities/Question';
 import {useScreenSize} from '../../../../hooks/useScreenSize';
 import {INITIAL_CONNECT_STATE, isItemAvailable, reduceConnect} from '../../../../rules/puzzles/connect';
 import type {BoardProps} from '../BoardProps';
 import {PuzzleFrame} from '../Puzzle/PuzzleFrame';
-import {PuzzleTip} from '../Puzzle/PuzzleTip';
 import {useMistakeTimeout} from '../Puzzle/useMistakeTimeout';
-import {useBoardReducer} from '../useBoardReducer';
 import {useSpokenName} from '../Puzzle/useSpokenName';
+import {useBoardReducer} from '../useBoardReducer';
 import {ConnectItemView} from './ConnectItemView';
 import {Connections} from './Connections';
 import {getItemLayouts, type ItemLayout} from './connectLayout';
+import {ConnectTip} from './ConnectTip';
 import {getItemState} from './getItemState';
 
 export function ConnectBoard(props: BoardProps<ConnectQuestion>): ReactElement {
     const {question, phase, isPaused, imageStyle} = props;
-    const {t} = useTranslation();
     const {gap} = useScreenSize();
     const [state, dispatch] = useBoardReducer(props, reduceConnect, INITIAL_CONNECT_STATE);
     const deferredState = useDeferredValue(state);
-    const {selectedItem, wrongConnection} = state;
+    const {selectedItem, wrongConnection} = deferredState;
 
     useMistakeTimeout(dispatch, wrongConnection !== null, isPaused);
     useSpokenName(selectedItem?.column === 'name' ? selectedItem.foodId : null);
@@ -49,7 +47,7 @@ export function ConnectBoard(props: BoardProps<ConnectQuestion>): ReactElement {
             question={question}
             getLayout={area => getItemLayouts(question, area, gap)}
             phase={phase}
-            footer={<PuzzleTip text={t('puzzle.connect.tip')} />}>
+            footer={<ConnectTip />}>
             {renderPuzzle}
         </PuzzleFrame>
     );

@@ -3,12 +3,12 @@ import {StyleSheet} from 'react-native';
 import {PressableCard} from '../../../../components/PressableCard';
 import {ITEM_HUES, type ItemState} from './itemState';
 
-/** Overrides the deferred `state` prop, so that a tapped button recolours before the views around it render. */
+/** Recolours a tapped button before its deferred `state` prop, and the views around it, follow. */
 export const CurrentItemStateContext = createContext<ItemState | null>(null);
 
 type Props = {
     label: string;
-    /** Applies where the item provides no CurrentItemStateContext. */
+    /** Also sets the colour where the item provides no CurrentItemStateContext. */
     state: ItemState;
     radius?: number;
     testID: string;
@@ -22,10 +22,10 @@ export function PuzzleButton({state, ...cardProps}: Props): ReactElement {
     return (
         <PressableCard
             {...cardProps}
-            aria-selected={currentState === 'selected'}
+            aria-selected={state === 'selected'}
             variant={currentState === 'idle' ? 'plain' : 'outlined'}
             hue={currentState === 'idle' ? undefined : ITEM_HUES[currentState]}
-            isDisabled={currentState !== 'idle' && currentState !== 'selected'}
+            isDisabled={state !== 'idle' && state !== 'selected'}
             style={styles.card}
             faceStyle={styles.face}
         />

@@ -1,16 +1,12 @@
 import {type ReactElement, useDeferredValue} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {PillButton} from '../../../../components/PillButton';
 import type {SequenceQuestion} from '../../../../entities/Question';
 import {useIsScreenReaderEnabled} from '../../../../hooks/useAccessibility';
-import {useAnnouncement} from '../../../../hooks/useAnnouncement';
 import {useScreenSize} from '../../../../hooks/useScreenSize';
 import {INITIAL_SEQUENCE_STATE, isPreviewFinished, reduceSequence} from '../../../../rules/puzzles/sequence';
 import type {BoardProps} from '../BoardProps';
 import {getRectStyle} from '../Puzzle/geometry';
 import {PuzzleFrame} from '../Puzzle/PuzzleFrame';
-import {PuzzleTip} from '../Puzzle/PuzzleTip';
 import {useMistakeTimeout} from '../Puzzle/useMistakeTimeout';
 import {useBoardReducer} from '../useBoardReducer';
 import {getSequenceLayout, type SequenceLayout} from './getSequenceLayout';
@@ -18,21 +14,19 @@ import {NumberedSlots} from './NumberedSlots';
 import {PreviewStep} from './PreviewStep';
 import {RecallPictures} from './RecallPictures';
 import {RecallTray} from './RecallTray';
+import {SequenceFooter} from './SequenceFooter';
 
 export function SequenceBoard(props: BoardProps<SequenceQuestion>): ReactElement {
     const {question, phase, isPaused, imageStyle} = props;
     const {targetIds, pictureIds} = question;
-    const {t} = useTranslation();
     const {gap} = useScreenSize();
     const isSelfPaced = useIsScreenReaderEnabled();
     const [state, dispatch] = useBoardReducer(props, reduceSequence, INITIAL_SEQUENCE_STATE);
     const {answers, previewIndex, wrongFoodId} = state;
     const isRecalling = isPreviewFinished(state, question);
     const currentIndex = useDeferredValue(isRecalling ? answers.length : previewIndex);
-    const tip = t(isRecalling ? 'puzzle.sequence.recallTip' : 'puzzle.sequence.previewTip');
 
     useMistakeTimeout(dispatch, wrongFoodId !== null, isPaused);
-    useAnnouncement(isRecalling ? tip : null);
 
     function finishPreviewStep(): void {
         dispatch({type: 'finishPreviewStep', previewIndex});
@@ -78,19 +72,12 @@ export function SequenceBoard(props: BoardProps<SequenceQuestion>): ReactElement
         );
     }
 
-    const footer =
-        isSelfPaced && !isRecalling ? (
-            <PillButton text={t('puzzle.sequence.next')} icon="arrow-right" hue="blue" onPress={finishPreviewStep} />
-        ) : (
-            <PuzzleTip text={tip} />
-        );
-
     return (
         <PuzzleFrame
             question={question}
             getLayout={area => getSequenceLayout(targetIds.length, area, gap)}
             phase={phase}
-            footer={footer}>
+            footer={<SequenceFooter isRecalling={isRecalling} isSelfPaced={isSelfPaced} onNext={finishPreviewStep} />}>
             {renderPuzzle}
         </PuzzleFrame>
     );

@@ -1,6 +1,4 @@
 import {type ReactElement, useDeferredValue} from 'react';
-import {useTranslation} from 'react-i18next';
-import {PillButton} from '../../../../components/PillButton';
 import type {WordQuestion} from '../../../../entities/Question';
 import {useScreenSize} from '../../../../hooks/useScreenSize';
 import {
@@ -17,6 +15,7 @@ import {useBoardReducer} from '../useBoardReducer';
 import {getWordLayout, type WordLayout} from './getWordLayout';
 import {SlotRow} from './SlotRow';
 import {TrayArea} from './TrayArea';
+import {UndoButton} from './UndoButton';
 import {WordPicture} from './WordPicture';
 import {WordTile} from './WordTile';
 
@@ -25,7 +24,6 @@ const TILE_SIZES = {compact: 56, regular: 76, tablet: 108};
 export function WordBoard(props: BoardProps<WordQuestion>): ReactElement {
     const {question, phase, imageStyle} = props;
     const {targetId, slots, tiles} = question;
-    const {t} = useTranslation();
     const {sizeClass, gap} = useScreenSize();
     const [state, dispatch] = useBoardReducer(props, reduceWord, INITIAL_WORD_STATE);
     const nextSlotIndex = useDeferredValue(getEmptySlotIndexes(state, question).at(0));
@@ -70,14 +68,7 @@ export function WordBoard(props: BoardProps<WordQuestion>): ReactElement {
         );
     }
 
-    const undoButton = (
-        <PillButton
-            text={t('puzzle.word.undo')}
-            icon="delete-left"
-            isDisabled={!canUndo}
-            onPress={() => dispatch({type: 'undoPlacement'})}
-        />
-    );
+    const undoButton = <UndoButton isDisabled={!canUndo} onPress={() => dispatch({type: 'undoPlacement'})} />;
 
     return (
         <PuzzleFrame
