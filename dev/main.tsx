@@ -3,6 +3,7 @@ import {initializeApp} from '../src/app/initializeApp';
 import {enablePressOnRelease} from './enablePressOnRelease';
 import {Preview} from './Preview';
 import {createPreviewServices} from './services/createPreviewServices';
+import {suppressTouchHoverEvents} from './suppressTouchHoverEvents';
 
 const container = document.getElementById('root');
 if (!container) {
@@ -10,6 +11,7 @@ if (!container) {
 }
 
 enablePressOnRelease();
+suppressTouchHoverEvents();
 
 const services = createPreviewServices();
 const app = await initializeApp(services);
