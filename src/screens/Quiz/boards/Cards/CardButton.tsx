@@ -13,7 +13,7 @@ export type CardButtonProps = {
     cardIndex: number;
     foodId: string;
     rect: Rect;
-    /** Face up in the current turn. */
+    /** Face up in the current turn. It is deferred, so disabling on it could lose a tap as the card turns back. */
     isFlipped: boolean;
     isMatched: boolean;
     onFlip: (cardIndex: number) => void;
@@ -25,7 +25,6 @@ export function CardButton(props: CardButtonProps & {children: ReactNode}): Reac
     const {t} = useTranslation();
     const faceLabel = useOptionLabel({foodId, optionIndex: cardIndex, state: isMatched ? 'correct' : 'idle'});
     const handlePress = useGuardedPress(() => onFlip(cardIndex));
-    const isFaceShown = isFlipped || isMatched;
 
     useAnnouncement(isFlipped ? faceLabel : null);
 
@@ -35,10 +34,11 @@ export function CardButton(props: CardButtonProps & {children: ReactNode}): Reac
                 <Pressable
                     testID={`card-${cardIndex}`}
                     role="button"
-                    aria-label={isFaceShown ? faceLabel : t('puzzle.cards.card', {number: cardIndex + 1})}
-                    disabled={isFaceShown}
+                    aria-label={isFlipped || isMatched ? faceLabel : t('puzzle.cards.card', {number: cardIndex + 1})}
+                    aria-selected={isFlipped}
+                    disabled={isMatched}
                     onPress={handlePress}
-                    style={({pressed}) => [styles.filled, pressed && styles.pressed]}>
+                    style={({pressed}) => [styles.filled, pressed && !isFlipped && styles.pressed]}>
                     {children}
                 </Pressable>
             </Reaction>

@@ -3,6 +3,8 @@ import {StyleSheet} from 'react-native';
 import {PressableCard} from '../../../../components/PressableCard';
 import {ITEM_HUES, type ItemState} from './itemState';
 
+const ENABLED_STATES: ItemState[] = ['idle', 'selected'];
+
 /** Recolours a tapped button before its deferred `state` prop, and the views around it, follow. */
 export const CurrentItemStateContext = createContext<ItemState | null>(null);
 
@@ -18,14 +20,16 @@ type Props = {
 
 export function PuzzleButton({state, ...cardProps}: Props): ReactElement {
     const currentState = useContext(CurrentItemStateContext) ?? state;
+    // Only disabling is deferred, so that a button that looks idle never misses a tap.
+    const isDisabled = !ENABLED_STATES.includes(state) && !ENABLED_STATES.includes(currentState);
 
     return (
         <PressableCard
             {...cardProps}
-            aria-selected={state === 'selected'}
+            aria-selected={currentState === 'selected'}
             variant={currentState === 'idle' ? 'plain' : 'outlined'}
             hue={currentState === 'idle' ? undefined : ITEM_HUES[currentState]}
-            isDisabled={state !== 'idle' && state !== 'selected'}
+            isDisabled={isDisabled}
             style={styles.card}
             faceStyle={styles.face}
         />
