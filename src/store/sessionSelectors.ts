@@ -27,6 +27,10 @@ export function selectLiveSession(state: RootState): LiveSession {
     return state.liveSession;
 }
 
+export function selectSessionId(state: RootState): string {
+    return selectLiveSession(state).session.id;
+}
+
 export function selectCurrentQuestion(state: RootState): Question {
     return getCurrentQuestion(selectLiveSession(state));
 }

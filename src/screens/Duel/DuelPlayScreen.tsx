@@ -4,13 +4,13 @@ import {PauseMenu} from '../../components/play/PauseMenu';
 import {Screen} from '../../components/Screen';
 import {useSessionLifecycle} from '../../hooks/useSessionLifecycle';
 import {useAppSelector} from '../../store/hooks';
-import {selectLiveSession} from '../../store/sessionSelectors';
+import {selectLiveSession, selectSessionId} from '../../store/sessionSelectors';
 import {DuelCountdown} from './DuelCountdown';
 import {DuelQuestionView} from './DuelQuestionView';
 
 export function DuelPlayScreen(): ReactElement {
     const {isPaused} = useSessionLifecycle('Duel/Result');
-    const sessionId = useAppSelector(state => selectLiveSession(state).session.id);
+    const sessionId = useAppSelector(selectSessionId);
     const questionIndex = useAppSelector(state => selectLiveSession(state).questionIndex);
     const [startedSessionId, setStartedSessionId] = useState<string | null>(null);
 

@@ -7,8 +7,9 @@ import {PauseMenu} from '../../components/play/PauseMenu';
 import {PlayHeader} from '../../components/play/PlayHeader';
 import {Screen} from '../../components/Screen';
 import {useSessionLifecycle} from '../../hooks/useSessionLifecycle';
-import {useAppDispatch} from '../../store/hooks';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {finishMasterSession} from '../../store/masterThunks';
+import {selectSessionId} from '../../store/sessionSelectors';
 import {HostPicture} from './HostPicture';
 import {NextButton} from './NextButton';
 import {RevealButton} from './RevealButton';
@@ -20,9 +21,11 @@ export function MasterPlayScreen(): ReactElement {
     const {t} = useTranslation();
     const dispatch = useAppDispatch();
     const {isPaused} = useSessionLifecycle('QuizMaster/Result');
+    const sessionId = useAppSelector(selectSessionId);
 
     useWakeLock();
 
+    // On a restart, the key discards a pending press and keeps each score from bouncing once per lost point.
     return (
         <Screen isFullWidth backdrop={<NextImagesPreloader />} dialog={isPaused && <PauseMenu />}>
             <PlayHeader>
@@ -32,11 +35,11 @@ export function MasterPlayScreen(): ReactElement {
                     onPress={() => dispatch(finishMasterSession())}
                 />
             </PlayHeader>
-            <SplitLayout main={<HostPicture />} sidebarWidth="48%">
+            <SplitLayout key={sessionId} main={<HostPicture />} sidebarWidth="48%">
                 <TeamScores />
                 <Grid columnCount={2}>
-                    <RevealButton isPaused={isPaused} />
-                    <NextButton isPaused={isPaused} />
+                    <RevealButton />
+                    <NextButton />
                 </Grid>
             </SplitLayout>
         </Screen>

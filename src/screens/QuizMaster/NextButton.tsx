@@ -7,11 +7,11 @@ import {showNextFood} from '../../store/masterThunks';
 import {selectIsFeedbackPhase} from '../../store/sessionSelectors';
 import {usePendingPress} from './usePendingPress';
 
-export function NextButton({isPaused}: {isPaused: boolean}): ReactElement {
+export function NextButton(): ReactElement {
     const {t} = useTranslation();
     const dispatch = useAppDispatch();
     const isRevealed = useAppSelector(selectIsFeedbackPhase);
-    const {isPending, handlePress} = usePendingPress(() => dispatch(showNextFood()), isPaused);
+    const {isPending, handlePress} = usePendingPress(() => dispatch(showNextFood()));
     const handleThrottledPress = useThrottledPress(handlePress);
 
     return (

@@ -9,7 +9,7 @@ import {markAnswerRevealed} from '../../store/liveSessionSlice';
 import {selectCurrentTargetId, selectIsFeedbackPhase} from '../../store/sessionSelectors';
 import {usePendingPress} from './usePendingPress';
 
-export function RevealButton({isPaused}: {isPaused: boolean}): ReactElement {
+export function RevealButton(): ReactElement {
     const {t} = useTranslation();
     const dispatch = useAppDispatch();
     const {accessibility} = useServices();
@@ -24,7 +24,7 @@ export function RevealButton({isPaused}: {isPaused: boolean}): ReactElement {
         narratePhrases([name]);
     }
 
-    const {isPending, handlePress} = usePendingPress(revealName, isPaused);
+    const {isPending, handlePress} = usePendingPress(revealName);
 
     return (
         <Button

@@ -4,7 +4,7 @@ import {Grid} from '../../components/Grid';
 import {useScreenSize} from '../../hooks/useScreenSize';
 import {MIN_TEAM_COUNT} from '../../rules/teams';
 import {useAppSelector} from '../../store/hooks';
-import {selectLiveSession, selectTeams} from '../../store/sessionSelectors';
+import {selectTeams} from '../../store/sessionSelectors';
 import {TeamScoreCard} from './TeamScoreCard';
 
 /** How many teams fit one above the other. More form a 2x2 grid. */
@@ -16,13 +16,11 @@ const MAX_ROW_COUNTS = {
 export function TeamScores(): ReactElement {
     const {sizeClass, isLandscape} = useScreenSize();
     const teamNames = useAppSelector(state => selectTeams(state).map(team => team.name), shallowEqual);
-    const sessionId = useAppSelector(state => selectLiveSession(state).session.id);
     const isGrid = teamNames.length > MAX_ROW_COUNTS[isLandscape ? 'landscape' : 'portrait'][sizeClass];
     const hasToys = sizeClass === 'tablet' && isLandscape && teamNames.length === MIN_TEAM_COUNT;
 
-    // The key keeps a restart from bouncing each score once per lost point.
     return (
-        <Grid key={sessionId} columnCount={isGrid ? 2 : 1} fillsHeight={isLandscape}>
+        <Grid columnCount={isGrid ? 2 : 1} fillsHeight={isLandscape}>
             {teamNames.map((name, teamIndex) => (
                 <TeamScoreCard
                     key={name}

@@ -1,5 +1,7 @@
 import {useState} from 'react';
 import {useReportAfterPaint} from '../../hooks/useReportAfterPaint';
+import {useAppSelector} from '../../store/hooks';
+import {selectActivePhase} from '../../store/sessionSelectors';
 
 type PendingPress = {
     /** True from the press until `onPress` is called. */
@@ -8,7 +10,8 @@ type PendingPress = {
 };
 
 /** Lets a button paint its new state before `onPress` updates the store and the rest of the screen. */
-export function usePendingPress(onPress: () => void, isPaused: boolean): PendingPress {
+export function usePendingPress(onPress: () => void): PendingPress {
+    const isSessionActive = useAppSelector(state => selectActivePhase(state) !== null);
     const [isPending, setIsPending] = useState(false);
 
     function finishPress(): void {
@@ -16,7 +19,7 @@ export function usePendingPress(onPress: () => void, isPaused: boolean): Pending
         onPress();
     }
 
-    useReportAfterPaint(isPending ? 'press' : null, finishPress, isPaused);
+    useReportAfterPaint(isPending ? 'press' : null, finishPress, !isSessionActive);
 
     return {isPending, handlePress: () => setIsPending(true)};
 }

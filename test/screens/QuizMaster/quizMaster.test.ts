@@ -104,6 +104,25 @@ it('advances on resume when a pause came directly after Next', async () => {
     expect(getScreen().getByLabelText('Question 2 of 10')).toBeOnTheScreen();
 });
 
+it('discards a pending Next on restart', async () => {
+    const services = await startGame();
+    fireEvent.press(getScreen().getByLabelText('Next'));
+    act(() => services.appLifecycle.emitState('background'));
+
+    await pressControl('Restart');
+
+    expect(getScreen().getByLabelText('Question 1 of 10')).toBeOnTheScreen();
+});
+
+it('does not speak the name when Finish came directly after Reveal', async () => {
+    const services = await startGame();
+    fireEvent.press(getScreen().getByLabelText('Reveal'));
+
+    await pressControl('Finish');
+
+    expect(services.speechSynthesizer.spokenTexts).toEqual([]);
+});
+
 it('does not repeat a completed Next on resume', async () => {
     await startGame();
     await pressControl('Next');

@@ -5,12 +5,12 @@ import {PlayHeader} from '../../../components/play/PlayHeader';
 import {Screen} from '../../../components/Screen';
 import {useSessionLifecycle} from '../../../hooks/useSessionLifecycle';
 import {useAppSelector} from '../../../store/hooks';
-import {selectLiveSession} from '../../../store/sessionSelectors';
+import {selectLiveSession, selectSessionId} from '../../../store/sessionSelectors';
 import {QuestionView} from './QuestionView';
 
 export function QuizPlayScreen(): ReactElement {
     const {isPaused} = useSessionLifecycle('Quiz/Result');
-    const sessionId = useAppSelector(state => selectLiveSession(state).session.id);
+    const sessionId = useAppSelector(selectSessionId);
     const questionIndex = useAppSelector(state => selectLiveSession(state).questionIndex);
 
     return (
