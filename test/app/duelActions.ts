@@ -20,9 +20,9 @@ export async function waitForCountdown() {
     await advanceTime(800);
 }
 
-/** Starts 1:1 Find the Photo and waits for its first options. */
-export async function startDuel() {
-    await startQuiz('1:1 Find the Photo');
+/** Starts a 1:1 mode and waits for its first options. */
+export async function startDuel(modeName = '1:1 Find the Photo') {
+    await startQuiz(modeName);
     await waitForCountdown();
     await advanceTime(1500);
 }

@@ -1,5 +1,6 @@
 import {act, fireEvent} from '@testing-library/react-native';
 import {Card} from '../../../src/components/Card';
+import {SideLock} from '../../../src/screens/Duel/SideLock';
 import {fireDuelTaps, getSide, startDuel, tapDuelOptions, waitForCountdown} from '../../app/duelActions';
 import {advanceTime, getScreen, renderApp} from '../../app/renderApp';
 import {getOption, getStoredSession, getTargetFood, pressControl, startQuiz} from '../../app/userActions';
@@ -62,6 +63,21 @@ it('turns a wrong option red on its own side only', async () => {
     await tapDuelOptions(services, LEFT_WRONG);
 
     expect([countRedOptions('left'), countRedOptions('right')]).toEqual([1, 0]);
+});
+
+it.each([
+    {rowIndexes: [0, 1], expectedRegion: 'bottomHalf'},
+    {rowIndexes: [2, 3], expectedRegion: 'topHalf'},
+])('shows the lock in $expectedRegion for a wrong name in rows $rowIndexes', async ({rowIndexes, expectedRegion}) => {
+    const services = await renderApp();
+    await startDuel('1:1 What is this?');
+    const wrongOption = rowIndexes
+        .map(rowIndex => getSide('left').getByTestId(`option-${rowIndex}`))
+        .find(option => option.props['aria-label'] !== getTargetFood(services).names.en);
+
+    fireEvent(wrongOption, 'accessibilityTap');
+
+    expect(getSide('left').UNSAFE_getByType(SideLock).props.region).toBe(expectedRegion);
 });
 
 it('ignores a correct tap in the same frame as that side’s wrong tap', async () => {

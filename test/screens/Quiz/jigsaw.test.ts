@@ -24,6 +24,14 @@ it('outlines a tapped piece in blue', async () => {
     expect(outline).toHaveStyle({borderColor: HUES.blue.fill});
 });
 
+it('tints the correct slot green', async () => {
+    await startQuizWithTarget('Jigsaw Puzzle', 'apple');
+
+    await pressTestIds('piece-2', 'slot-2');
+
+    expect(getScreen().getByTestId('slot-2')).toHaveStyle({backgroundColor: `${HUES.green.fill}33`});
+});
+
 it('sparkles over a completed picture', async () => {
     await startQuizWithTarget('Jigsaw Puzzle', 'apple');
 
