@@ -38,7 +38,7 @@ export function Card(props: Props): ReactElement {
     const colors = getCardColors(variant, hue);
     const faceColors = {backgroundColor: colors.face, borderColor: colors.border};
 
-    // Fabric would otherwise flatten the face, and re-parent its children whenever a press adds the transform.
+    // Fabric would otherwise flatten the face, and re-parent its children whenever a press moves it.
     return (
         <View style={[styles.card, style]}>
             <View style={[styles.edge, {backgroundColor: colors.edge, borderRadius: radius}]} />
@@ -54,6 +54,7 @@ export function Card(props: Props): ReactElement {
 const styles = StyleSheet.create({
     card: {paddingBottom: EDGE_HEIGHT},
     edge: {position: 'absolute', top: EDGE_HEIGHT, right: 0, bottom: 0, left: 0},
-    face: {flexGrow: 1, flexShrink: 1, borderWidth: BORDER_WIDTH},
+    // With a transform at rest, a press changes only its value, which needs no layout pass.
+    face: {flexGrow: 1, flexShrink: 1, borderWidth: BORDER_WIDTH, transform: [{translateY: 0}]},
     pressed: {transform: [{translateY: EDGE_HEIGHT}]},
 });
