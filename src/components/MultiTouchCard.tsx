@@ -1,5 +1,6 @@
-import {useDeferredValue, useState, type ReactElement, type ReactNode} from 'react';
+import {useState, type ReactElement, type ReactNode} from 'react';
 import {Platform, StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {useDeferredFlag} from '../hooks/useDeferredFlag';
 import {useStableHandler} from '../hooks/useStableHandler';
 import {Card, type CardAppearance} from './Card';
 import {TapTarget, type TapTrigger} from './TapTarget';
@@ -22,8 +23,7 @@ type Props = CardAppearance & {
 export function MultiTouchCard(props: Props): ReactElement {
     const {label, trigger, isDisabled = false, testID, onPress, style, ...cardProps} = props;
     const [isPressed, setIsPressed] = useState(false);
-    // Only disabling is deferred: a gesture that is disabled at touch-down misses the whole tap.
-    const isGestureDisabled = useDeferredValue(isDisabled) && isDisabled;
+    const isGestureDisabled = useDeferredFlag(isDisabled);
     const handlePress = useStableHandler(() => {
         if (!isDisabled) {
             onPress();

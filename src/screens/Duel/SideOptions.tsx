@@ -1,4 +1,4 @@
-import {type ReactElement, useDeferredValue} from 'react';
+import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Grid} from '../../components/Grid';
 import type {OptionState} from '../../components/play/optionState';
@@ -6,6 +6,7 @@ import {OptionStatesContext} from '../../components/play/OptionStatesContext';
 import {useDeferredStates} from '../../components/play/useDeferredStates';
 import type {DuelSide} from '../../entities/DuelResult';
 import type {ImageStyle} from '../../entities/ImageStyle';
+import {useDeferredFlag} from '../../hooks/useDeferredFlag';
 import {DuelOption} from './DuelOption';
 import {type DuelQuestion, OPTION_COLUMN_COUNTS} from './duelQuestion';
 import {type LockRegion, SideLock} from './SideLock';
@@ -36,9 +37,7 @@ export function SideOptions(props: Props): ReactElement {
     const {side, question, imageStyle, isClosed, isPaused, claimPoint, onScore} = props;
     const {kind, targetId, optionIds} = question;
     const {lockingOptionId, hasScored, tapOption} = useSideTaps({targetId, isPaused, claimPoint, onScore});
-    const hasWrongTap = lockingOptionId !== null;
-    // The lock appears after the wrong option has painted, and disappears without delay.
-    const isLocked = useDeferredValue(hasWrongTap) && hasWrongTap && !isClosed;
+    const isLocked = useDeferredFlag(lockingOptionId !== null) && !isClosed;
     const optionIndexes = side === 'right' && kind === 'photo' ? MIRRORED_OPTION_ORDER : OPTION_ORDER;
 
     function getOptionState(foodId: string): OptionState {

@@ -1,9 +1,8 @@
 import {createContext, type ReactElement, type ReactNode, useContext} from 'react';
 import {StyleSheet} from 'react-native';
 import {PressableCard} from '../../../../components/PressableCard';
+import {useDeferredFlag} from '../../../../hooks/useDeferredFlag';
 import {ITEM_HUES, type ItemState} from './itemState';
-
-const ENABLED_STATES: ItemState[] = ['idle', 'selected'];
 
 /** Recolours a tapped button before its deferred `state` prop, and the views around it, follow. */
 export const CurrentItemStateContext = createContext<ItemState | null>(null);
@@ -20,8 +19,7 @@ type Props = {
 
 export function PuzzleButton({state, ...cardProps}: Props): ReactElement {
     const currentState = useContext(CurrentItemStateContext) ?? state;
-    // Only disabling is deferred, so that a button that looks idle never misses a tap.
-    const isDisabled = !ENABLED_STATES.includes(state) && !ENABLED_STATES.includes(currentState);
+    const isDisabled = useDeferredFlag(currentState !== 'idle' && currentState !== 'selected');
 
     return (
         <PressableCard

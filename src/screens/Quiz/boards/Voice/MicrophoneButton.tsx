@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {CountdownRing} from '../../../../components/CountdownRing';
 import {Icon} from '../../../../components/Icon';
 import {PressableCard} from '../../../../components/PressableCard';
+import {useDeferredFlag} from '../../../../hooks/useDeferredFlag';
 import {PulsingHalo} from '../../../../components/motion/PulsingHalo';
 import {type AttemptStatus, canStartAttempt} from '../../../../rules/voiceAttempts';
 import {LISTEN_TIMEOUT_MS} from '../../../../services/SpeechRecognizer';
@@ -20,6 +21,7 @@ type Props = {
 export function MicrophoneButton({size, status, onPress}: Props): ReactElement {
     const {t} = useTranslation();
     const isRingShown = useDeferredValue(status === 'listening');
+    const isDisabled = useDeferredFlag(!canStartAttempt(status));
     const isMuted = status === 'requestingPermission';
     const diameter = size * (isRingShown ? 0.62 : 0.72);
 
@@ -36,7 +38,7 @@ export function MicrophoneButton({size, status, onPress}: Props): ReactElement {
                 variant={isMuted ? 'muted' : 'solid'}
                 hue="purple"
                 radius={RADII.round}
-                isDisabled={!canStartAttempt(status)}
+                isDisabled={isDisabled}
                 onPress={onPress}
                 style={{width: diameter, height: diameter + EDGE_HEIGHT}}
                 faceStyle={styles.centered}>
