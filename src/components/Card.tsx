@@ -37,6 +37,7 @@ export function Card(props: Props): ReactElement {
     const {variant = 'plain', hue = 'blue', radius = RADII.card, isPressed, style, faceStyle, children} = props;
     const colors = getCardColors(variant, hue);
     const faceColors = {backgroundColor: colors.face, borderColor: colors.border};
+    const pressStyle = isPressed ? styles.pressed : styles.released;
 
     // Fabric would otherwise flatten the face, and re-parent its children whenever a press moves it.
     return (
@@ -44,7 +45,13 @@ export function Card(props: Props): ReactElement {
             <View style={[styles.edge, {backgroundColor: colors.edge, borderRadius: radius}]} />
             <View
                 collapsable={false}
-                style={[styles.face, faceColors, {borderRadius: radius}, faceStyle, isPressed && styles.pressed]}>
+                style={[
+                    styles.face,
+                    faceColors,
+                    {borderRadius: radius},
+                    faceStyle,
+                    isPressed !== undefined && pressStyle,
+                ]}>
                 {children}
             </View>
         </View>
@@ -54,7 +61,8 @@ export function Card(props: Props): ReactElement {
 const styles = StyleSheet.create({
     card: {paddingBottom: EDGE_HEIGHT},
     edge: {position: 'absolute', top: EDGE_HEIGHT, right: 0, bottom: 0, left: 0},
+    face: {flexGrow: 1, flexShrink: 1, borderWidth: BORDER_WIDTH},
     // With a transform at rest, a press changes only its value, which needs no layout pass.
-    face: {flexGrow: 1, flexShrink: 1, borderWidth: BORDER_WIDTH, transform: [{translateY: 0}]},
+    released: {transform: [{translateY: 0}]},
     pressed: {transform: [{translateY: EDGE_HEIGHT}]},
 });
