@@ -39,12 +39,10 @@ export function Card(props: Props): ReactElement {
     const faceColors = {backgroundColor: colors.face, borderColor: colors.border};
     const pressStyle = isPressed ? styles.pressed : styles.released;
 
-    // Fabric would otherwise flatten the face, and re-parent its children whenever a press moves it.
     return (
         <View style={[styles.card, style]}>
             <View style={[styles.edge, {backgroundColor: colors.edge, borderRadius: radius}]} />
             <View
-                collapsable={false}
                 style={[
                     styles.face,
                     faceColors,
@@ -62,7 +60,7 @@ const styles = StyleSheet.create({
     card: {paddingBottom: EDGE_HEIGHT},
     edge: {position: 'absolute', top: EDGE_HEIGHT, right: 0, bottom: 0, left: 0},
     face: {flexGrow: 1, flexShrink: 1, borderWidth: BORDER_WIDTH},
-    // With a transform at rest, a press changes only its value, which needs no layout pass.
+    // Adding a transform on a press would make Fabric re-parent the face's children, and a browser lay them out again.
     released: {transform: [{translateY: 0}]},
     pressed: {transform: [{translateY: EDGE_HEIGHT}]},
 });
