@@ -26,7 +26,7 @@ it('shades the back of a tapped card', async () => {
 
     await pressInOneFrame([card]);
 
-    expect(within(card).getByTestId('back-pattern')).toHaveStyle({backgroundColor: HUES.blue.edge});
+    expect(within(card).getByTestId('back-side')).toHaveStyle({backgroundColor: HUES.blue.edge});
 });
 
 it('announces the food on a tapped card', async () => {

@@ -1,10 +1,9 @@
 import {memo, type ReactElement} from 'react';
 import {Animated, StyleSheet} from 'react-native';
-import {Card} from '../../../../components/Card';
-import {OptionPicture} from '../../../../components/play/OptionPicture';
 import type {ImageStyle} from '../../../../entities/ImageStyle';
-import {CardBackPattern, IsFaceUpContext} from './CardBackPattern';
+import {CardBack, IsFaceUpContext} from './CardBack';
 import {CardButton, type CardButtonProps} from './CardButton';
+import {CardFace} from './CardFace';
 import {useFlipStyles} from './useFlipStyles';
 
 type Props = CardButtonProps & {
@@ -13,7 +12,10 @@ type Props = CardButtonProps & {
     isFaceUp: boolean;
 };
 
-/** The back and the face of a card, which turn over together. */
+/**
+ * The back and the face of a card, which turn over together. Each side draws its edge as a bottom border, because two
+ * Cards for each of ten cards would add enough views to slow every frame.
+ */
 export const FlipCard = memo((props: Props): ReactElement => {
     const {cardIndex, foodId, imageStyle, rect, isFaceUp, isFlipped, isMatched, onFlip} = props;
     const {cardStyle, backStyle, faceStyle} = useFlipStyles(isFaceUp);
@@ -29,15 +31,9 @@ export const FlipCard = memo((props: Props): ReactElement => {
                 onFlip={onFlip}>
                 <Animated.View style={[styles.card, cardStyle]}>
                     <Animated.View style={[StyleSheet.absoluteFill, backStyle]}>
-                        <Card variant="solid" hue="blue" style={styles.side}>
-                            <CardBackPattern cardWidth={rect.width} />
-                        </Card>
+                        <CardBack cardWidth={rect.width} />
                     </Animated.View>
-                    <Animated.View style={[StyleSheet.absoluteFill, faceStyle]}>
-                        <Card variant={isMatched ? 'outlined' : 'plain'} hue="green" style={styles.side}>
-                            <OptionPicture foodId={foodId} imageStyle={imageStyle} state="idle" />
-                        </Card>
-                    </Animated.View>
+                    <CardFace foodId={foodId} imageStyle={imageStyle} isMatched={isMatched} style={faceStyle} />
                 </Animated.View>
             </CardButton>
         </IsFaceUpContext>
@@ -46,5 +42,4 @@ export const FlipCard = memo((props: Props): ReactElement => {
 
 const styles = StyleSheet.create({
     card: {flex: 1, pointerEvents: 'none'},
-    side: {flex: 1},
 });

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import {IconBadge} from '../../../../components/IconBadge';
 import {COLORS, HUES} from '../../../../styles/colors';
-import {BORDER_WIDTH, RADII} from '../../../../styles/metrics';
+import {EDGE_HEIGHT, RADII} from '../../../../styles/metrics';
 
 const DOT_COORDINATES = [12, 31, 50, 69, 88];
 // One path for all dots, since every SVG element is a native view.
@@ -14,12 +14,12 @@ const DOTS_PATH = DOT_COORDINATES.flatMap(y =>
 /** Shades the back in a flip's first frame, without rendering the animated views around it. */
 export const IsFaceUpContext = createContext(false);
 
-/** Dots around a leaf. It fills its card. */
-export function CardBackPattern({cardWidth}: {cardWidth: number}): ReactElement {
+/** Dots around a leaf. It fills its parent. */
+export function CardBack({cardWidth}: {cardWidth: number}): ReactElement {
     const isFaceUp = useContext(IsFaceUpContext);
 
     return (
-        <View testID="back-pattern" style={[StyleSheet.absoluteFill, styles.pattern, isFaceUp && styles.shaded]}>
+        <View testID="back-side" style={[styles.back, isFaceUp && styles.shaded]}>
             <Svg width="100%" height="100%" viewBox="0 0 100 100" style={StyleSheet.absoluteFill}>
                 <Path d={DOTS_PATH} fill={COLORS.surface} fillOpacity={0.2} />
             </Svg>
@@ -29,7 +29,15 @@ export function CardBackPattern({cardWidth}: {cardWidth: number}): ReactElement 
 }
 
 const styles = StyleSheet.create({
-    pattern: {alignItems: 'center', justifyContent: 'center', borderRadius: RADII.card - BORDER_WIDTH},
+    back: {
+        flex: 1,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: RADII.card,
+        borderBottomWidth: EDGE_HEIGHT,
+        borderColor: HUES.blue.edge,
+        backgroundColor: HUES.blue.fill,
+    },
     shaded: {backgroundColor: HUES.blue.edge},
     badge: {backgroundColor: COLORS.surface},
 });
