@@ -33,7 +33,7 @@ export function Reaction({outcome, hasSparkles = true, style, children}: Props):
     return (
         <Animated.View style={[style, {transform: [{scale}, {translateX}]}]}>
             {children}
-            {hasSparkles && animatedOutcome === 'correct' && <Sparkles />}
+            {hasSparkles && animatedOutcome === 'correct' && <Sparkles progress={bounceProgress} />}
         </Animated.View>
     );
 }

@@ -1,12 +1,7 @@
 import type {ReactElement} from 'react';
-import {Animated, Easing, StyleSheet} from 'react-native';
-import {useTimedValue} from '../../hooks/useTimedValue';
+import {Animated, StyleSheet} from 'react-native';
 import {HUES} from '../../styles/colors';
 import {Icon} from '../Icon';
-
-const DURATION_MS = 700;
-/** A cubic ease-out would spend its last fifth on stars that are almost transparent. */
-const EASING = Easing.out(Easing.quad);
 
 const SPARKLES = [
     {left: '6%', top: '-6%', size: 20},
@@ -15,11 +10,10 @@ const SPARKLES = [
     {left: '20%', top: '88%', size: 13},
 ] as const;
 
-/** A few stars that burst out around the parent view and fade. */
-export function Sparkles(): ReactElement {
-    const progress = useTimedValue(1, {initialValue: 0, durationMs: DURATION_MS, easing: EASING});
-    const opacity = progress.interpolate({inputRange: [0, 0.2, 0.9, 1], outputRange: [0, 1, 1, 0]});
-    const scale = progress.interpolate({inputRange: [0, 1], outputRange: [0.7, 1.12]});
+/** A few stars that burst out around the parent view and fade, as `progress` runs from 0 to 1. */
+export function Sparkles({progress}: {progress: Animated.Value}): ReactElement {
+    const opacity = progress.interpolate({inputRange: [0, 0.1, 0.8, 1], outputRange: [0, 1, 1, 0]});
+    const scale = progress.interpolate({inputRange: [0, 0.3, 0.6, 1], outputRange: [0.7, 0.95, 1.07, 1.12]});
 
     return (
         <Animated.View style={[StyleSheet.absoluteFill, styles.layer, {opacity, transform: [{scale}]}]}>
