@@ -1,9 +1,26 @@
+/** React renders after each listener of a browser's own event, but only once after the events that a script dispatches. */
+function releaseAndClick(touchEnd: TouchEvent, button: HTMLButtonElement): void {
+    touchEnd.preventDefault();
+    touchEnd.stopPropagation();
+    const changedTouches = Array.from(touchEnd.changedTouches);
+    touchEnd.target?.dispatchEvent(new TouchEvent('touchend', {bubbles: true, changedTouches}));
+    button.click();
+}
+
 /**
- * React Native presses a button in the event that lifts the finger. A browser first emulates a mouse, with hover and
- * focus changes, and clicks in a later task. This clicks at once and cancels the emulation.
+ * React Native releases and presses a button in the event that lifts the finger, and renders once. A browser first
+ * emulates a mouse, with hover and focus changes, and clicks in a later task. This clicks at once and cancels the
+ * emulation.
  */
 export function enablePressOnRelease(): void {
     let isTap = false;
+
+    function handleTouchEnd(event: TouchEvent): void {
+        const button = event.target instanceof Element ? event.target.closest('button') : null;
+        if (isTap && event.isTrusted && event.cancelable && button) {
+            releaseAndClick(event, button);
+        }
+    }
 
     addEventListener('touchstart', event => {
         isTap = event.touches.length === 1;
@@ -12,11 +29,5 @@ export function enablePressOnRelease(): void {
     addEventListener('touchmove', () => {
         isTap = false;
     });
-    addEventListener('touchend', event => {
-        const button = event.target instanceof Element ? event.target.closest('button') : null;
-        if (isTap && event.cancelable && button) {
-            event.preventDefault();
-            button.click();
-        }
-    });
+    addEventListener('touchend', handleTouchEnd, {capture: true});
 }
