@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Grid} from '../../components/Grid';
 import {PillButton} from '../../components/PillButton';
 import {NextImagesPreloader} from '../../components/play/NextImagesPreloader';
 import {PauseMenu} from '../../components/play/PauseMenu';
@@ -10,9 +9,8 @@ import {useSessionLifecycle} from '../../hooks/useSessionLifecycle';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {finishMasterSession} from '../../store/masterThunks';
 import {selectSessionId} from '../../store/sessionSelectors';
+import {HostButtons} from './HostButtons';
 import {HostPicture} from './HostPicture';
-import {NextButton} from './NextButton';
-import {RevealButton} from './RevealButton';
 import {SplitLayout} from './SplitLayout';
 import {TeamScores} from './TeamScores';
 import {useWakeLock} from './useWakeLock';
@@ -37,10 +35,7 @@ export function MasterPlayScreen(): ReactElement {
             </PlayHeader>
             <SplitLayout key={sessionId} main={<HostPicture />} sidebarWidth="48%">
                 <TeamScores />
-                <Grid columnCount={2}>
-                    <RevealButton />
-                    <NextButton />
-                </Grid>
+                <HostButtons />
             </SplitLayout>
         </Screen>
     );

@@ -1,6 +1,8 @@
 import {act, fireEvent} from '@testing-library/react-native';
+import {getFood} from '../../../src/data/foods';
+import {pressInOneFrame} from '../../app/puzzleActions';
 import {advanceTime, getScreen, renderApp} from '../../app/renderApp';
-import {getTargetFood, pressControl, startQuiz} from '../../app/userActions';
+import {getStoredSession, getTargetFood, pressControl, startQuiz} from '../../app/userActions';
 
 async function openTeams(secondTeamName = 'B') {
     const services = await renderApp();
@@ -13,6 +15,10 @@ async function startGame(secondTeamName) {
     const services = await openTeams(secondTeamName);
     await pressControl('Start');
     return services;
+}
+
+function getSecondFoodName(services) {
+    return getFood(getStoredSession(services).questionIds[1]).names.en;
 }
 
 it.each([
@@ -81,6 +87,35 @@ it('enables Reveal again for the next food', async () => {
     await pressControl('Next');
 
     expect(getScreen().getByLabelText('Reveal')).toBeEnabled();
+});
+
+it('speaks the next name when Next and then Reveal are pressed in one frame', async () => {
+    const services = await startGame();
+
+    await pressInOneFrame([getScreen().getByLabelText('Next'), getScreen().getByLabelText('Reveal')]);
+    await advanceTime(100);
+
+    expect(services.speechSynthesizer.spokenTexts).toEqual([getSecondFoodName(services)]);
+});
+
+it('hides the next name when Reveal and then Next are pressed in one frame', async () => {
+    const services = await startGame();
+
+    await pressInOneFrame([getScreen().getByLabelText('Reveal'), getScreen().getByLabelText('Next')]);
+    await advanceTime(100);
+
+    expect(getScreen().getByLabelText('Question 2 of 10')).toBeOnTheScreen();
+    expect(getScreen().queryByText(getSecondFoodName(services))).toBeNull();
+});
+
+it('speaks the name once when Reveal is pressed twice in one frame', async () => {
+    const services = await startGame();
+    const revealButton = getScreen().getByLabelText('Reveal');
+
+    await pressInOneFrame([revealButton, revealButton]);
+    await advanceTime(100);
+
+    expect(services.speechSynthesizer.spokenTexts).toHaveLength(1);
 });
 
 it('advances once after a double tap on Next', async () => {

@@ -1,0 +1,61 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Button} from '../../components/Button';
+import {useFoodLabels} from '../../hooks/useFoodLabels';
+import {useScreenSize} from '../../hooks/useScreenSize';
+import {useSpeech} from '../../hooks/useSpeech';
+import {useThrottledPress} from '../../hooks/useThrottledPress';
+import {useServices} from '../../services/useServices';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {markAnswerRevealed} from '../../store/liveSessionSlice';
+import {showNextFood} from '../../store/masterThunks';
+import {selectCurrentTargetId, selectIsFeedbackPhase} from '../../store/sessionSelectors';
+import {useActionQueue} from './useActionQueue';
+
+/** Reveal and Next. */
+export function HostButtons(): ReactElement {
+    const {t} = useTranslation();
+    const dispatch = useAppDispatch();
+    const {gap} = useScreenSize();
+    const {accessibility} = useServices();
+    const {narratePhrases} = useSpeech();
+    const getFoodLabels = useFoodLabels();
+    const targetId = useAppSelector(selectCurrentTargetId);
+    const isRevealed = useAppSelector(selectIsFeedbackPhase);
+
+    function revealName(): void {
+        const {name} = getFoodLabels(targetId);
+        dispatch(markAnswerRevealed());
+        accessibility.announceText(name.text);
+        narratePhrases([name]);
+    }
+
+    const {pendingActions, enqueueAction} = useActionQueue({reveal: revealName, next: () => dispatch(showNextFood())});
+    const handleNextPress = useThrottledPress(() => enqueueAction('next'));
+
+    return (
+        <View style={[styles.row, {gap}]}>
+            <Button
+                label={t('master.reveal')}
+                icon="eye"
+                hue="green"
+                isDisabled={isRevealed || pendingActions.includes('reveal')}
+                onPress={() => enqueueAction('reveal')}
+                style={styles.button}
+            />
+            <Button
+                label={t('master.next')}
+                icon="arrow-right"
+                hue={isRevealed && !pendingActions.includes('next') ? 'green' : undefined}
+                onPress={handleNextPress}
+                style={styles.button}
+            />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: {flexDirection: 'row'},
+    button: {flex: 1},
+});
