@@ -1,6 +1,7 @@
-import {useEffect, useRef, type ReactElement, type ReactNode, type Ref} from 'react';
-import {Animated, Easing, StyleSheet, useAnimatedValue, View} from 'react-native';
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
 import Svg, {Circle, G} from 'react-native-svg';
+import {useCountdownProgress} from '../hooks/useCountdownProgress';
 import {HUES, type Hue} from '../styles/colors';
 
 const STROKE_WIDTH = 7;
@@ -8,50 +9,33 @@ const RADIUS = 50 - STROKE_WIDTH / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 const RING = {cx: 50, cy: 50, r: RADIUS, fill: 'none', strokeWidth: STROKE_WIDTH};
 
-type ArcProps = {stroke: string; strokeDashoffset: number; ref?: Ref<Circle>};
+type ArcProps = {hue: Hue; durationMs: number; isPaused: boolean};
 
-/** Drops the `collapsable` prop that Animated adds, which is not an SVG attribute. */
-function Arc({stroke, strokeDashoffset, ref}: ArcProps): ReactElement {
+/** The only part of the ring that renders as time passes. */
+function Arc({hue, durationMs, isPaused}: ArcProps): ReactElement {
+    const progress = useCountdownProgress(durationMs, isPaused);
+
     return (
         <Circle
             {...RING}
-            ref={ref}
-            stroke={stroke}
+            stroke={HUES[hue].fill}
             strokeLinecap="round"
             strokeDasharray={[CIRCUMFERENCE, CIRCUMFERENCE]}
-            strokeDashoffset={strokeDashoffset}
+            strokeDashoffset={progress * CIRCUMFERENCE}
         />
     );
 }
 
-const AnimatedArc = Animated.createAnimatedComponent(Arc);
-
-type Props = {size: number; hue: Hue; durationMs: number; isPaused: boolean; children?: ReactNode};
+type Props = ArcProps & {size: number; children?: ReactNode};
 
 /** A ring around its children that is full on mount and empty after `durationMs` of time not paused. */
 export function CountdownRing({size, hue, durationMs, isPaused, children}: Props): ReactElement {
-    const progress = useAnimatedValue(0);
-    const pausedProgressRef = useRef(0);
-    const dashOffset = progress.interpolate({inputRange: [0, 1], outputRange: [0, CIRCUMFERENCE]});
-
-    useEffect(() => {
-        if (isPaused) {
-            return undefined;
-        }
-        const duration = durationMs * (1 - pausedProgressRef.current);
-        Animated.timing(progress, {toValue: 1, duration, easing: Easing.linear, useNativeDriver: false}).start();
-        return () =>
-            progress.stopAnimation(value => {
-                pausedProgressRef.current = value;
-            });
-    }, [progress, durationMs, isPaused]);
-
     return (
         <View style={[styles.frame, {width: size, height: size}]}>
             <Svg width={size} height={size} viewBox="0 0 100 100" style={StyleSheet.absoluteFill}>
                 <Circle {...RING} stroke={HUES[hue].border} />
                 <G transform="rotate(-90 50 50)">
-                    <AnimatedArc stroke={HUES[hue].fill} strokeDashoffset={dashOffset} />
+                    <Arc hue={hue} durationMs={durationMs} isPaused={isPaused} />
                 </G>
             </Svg>
             {children}

@@ -1,11 +1,19 @@
 import {act, render, screen} from '@testing-library/react-native';
 import {Circle} from 'react-native-svg';
 import {CountdownRing} from '../../src/components/CountdownRing';
+import {ServicesContext} from '../../src/services/useServices';
+import {createFakeServices} from '../fakes/createFakeServices';
 
 jest.useFakeTimers();
 
+const services = createFakeServices();
+
 function createRing(isPaused: boolean) {
-    return <CountdownRing size={100} hue="purple" durationMs={1000} isPaused={isPaused} />;
+    return (
+        <ServicesContext value={services}>
+            <CountdownRing size={100} hue="purple" durationMs={1000} isPaused={isPaused} />
+        </ServicesContext>
+    );
 }
 
 function getEmptyFraction() {
@@ -23,4 +31,12 @@ it('empties only during time not paused', () => {
     act(() => jest.advanceTimersByTime(250));
 
     expect(getEmptyFraction()).toBeCloseTo(0.75, 1);
+});
+
+it('stays empty after durationMs', () => {
+    render(createRing(false));
+
+    act(() => jest.advanceTimersByTime(3000));
+
+    expect(getEmptyFraction()).toBe(1);
 });
