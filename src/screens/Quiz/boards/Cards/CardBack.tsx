@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import {IconBadge} from '../../../../components/IconBadge';
 import {COLORS, HUES} from '../../../../styles/colors';
-import {EDGE_HEIGHT, RADII} from '../../../../styles/metrics';
+import {BORDER_WIDTH, EDGE_HEIGHT, RADII} from '../../../../styles/metrics';
 
 const DOT_COORDINATES = [12, 31, 50, 69, 88];
 // One path for all dots, since every SVG element is a native view.
@@ -34,7 +34,9 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         justifyContent: 'center',
         borderRadius: RADII.card,
-        borderBottomWidth: EDGE_HEIGHT,
+        // Without side borders, Android and iOS do not curve the bottom border around the corners.
+        borderWidth: BORDER_WIDTH,
+        borderBottomWidth: BORDER_WIDTH + EDGE_HEIGHT,
         borderColor: HUES.blue.edge,
         backgroundColor: HUES.blue.fill,
     },
