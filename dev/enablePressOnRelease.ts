@@ -1,4 +1,4 @@
-/** React renders after each listener of a browser's own event, but only once after the events that a script dispatches. */
+/** React renders in a microtask, which runs after each listener of a trusted event but not during `dispatchEvent`. */
 function releaseAndClick(touchEnd: TouchEvent, button: HTMLButtonElement): void {
     touchEnd.preventDefault();
     touchEnd.stopPropagation();

@@ -76,6 +76,7 @@ const styles = StyleSheet.create({
     inputFrame: {flex: 1, paddingHorizontal: 0},
     inputBox: {
         borderWidth: BORDER_WIDTH,
+        // Input sets its own borderBottomWidth, which borderWidth does not override.
         borderBottomWidth: BORDER_WIDTH,
         borderRadius: RADII.small,
         backgroundColor: COLORS.surface,

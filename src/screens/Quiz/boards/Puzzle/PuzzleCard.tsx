@@ -12,7 +12,7 @@ type Props = {
     radius?: number;
     hasSparkles?: boolean;
     testID: string;
-    /** Called only while the card is idle or selected. */
+    /** Called while the card is idle or selected, and until the deferred render that disables it. */
     onPress?: () => void;
     children: ReactNode;
 };
