@@ -29,5 +29,6 @@ export function enablePressOnRelease(): void {
     addEventListener('touchmove', () => {
         isTap = false;
     });
-    addEventListener('touchend', handleTouchEnd, {capture: true});
+    // A listener on window would run before Playwright's, which cancels a trial tap.
+    document.addEventListener('touchend', handleTouchEnd, {capture: true});
 }
