@@ -1,5 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
-import {act, fireEvent} from '@testing-library/react-native';
+import {act} from '@testing-library/react-native';
 import {StyleSheet} from 'react-native';
 import {State} from 'react-native-gesture-handler';
 import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
@@ -8,7 +8,7 @@ import type {Point} from '../../src/styles/metrics';
 import {createFakeServices} from '../fakes/createFakeServices';
 import {createTargetRecords} from '../fixtures/createTargetRecords';
 import {advanceTime, getScreen, launchApp} from './renderApp';
-import {startQuiz} from './userActions';
+import {pressInOneFrame, startQuiz} from './userActions';
 
 /** Launches the app and starts 5 questions of a mode, of which the first selected target is `foodId`. */
 export async function startQuizWithTarget(modeName: string, foodId: string) {
@@ -18,12 +18,6 @@ export async function startQuizWithTarget(modeName: string, foodId: string) {
     });
     await startQuiz(modeName, '5 questions');
     return services;
-}
-
-/** Presses every element before React renders again. */
-export async function pressInOneFrame(elements) {
-    act(() => elements.forEach(element => fireEvent.press(element)));
-    await advanceTime(0);
 }
 
 export function pressTestIds(...testIds: string[]) {

@@ -14,6 +14,12 @@ export async function pressControl(label: string | RegExp) {
     await advanceTime(MIN_TRANSITION_MS);
 }
 
+/** Presses every element before React renders again. */
+export async function pressInOneFrame(elements) {
+    act(() => elements.forEach(element => fireEvent.press(element)));
+    await advanceTime(0);
+}
+
 export async function openSetup(modeName: string) {
     await pressControl(/^Quiz List/);
     await pressControl(new RegExp(`^${modeName.replace('?', '\\?')}`));

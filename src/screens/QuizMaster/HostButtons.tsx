@@ -11,7 +11,7 @@ import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {markAnswerRevealed} from '../../store/liveSessionSlice';
 import {showNextFood} from '../../store/masterThunks';
 import {selectCurrentTargetId, selectIsFeedbackPhase} from '../../store/sessionSelectors';
-import {useActionQueue} from './useActionQueue';
+import {useHostActionQueue} from './useHostActionQueue';
 
 /** Reveal and Next. */
 export function HostButtons(): ReactElement {
@@ -31,8 +31,14 @@ export function HostButtons(): ReactElement {
         narratePhrases([name]);
     }
 
-    const {pendingActions, enqueueAction} = useActionQueue({reveal: revealName, next: () => dispatch(showNextFood())});
+    const {lastPendingAction, enqueueAction} = useHostActionQueue({
+        reveal: revealName,
+        next: () => dispatch(showNextFood()),
+    });
     const handleNextPress = useThrottledPress(() => enqueueAction('next'));
+    const willBeRevealed = lastPendingAction ? lastPendingAction === 'reveal' : isRevealed;
+    // Waiting for `isRevealed` keeps Next out of the first frame of a press on Reveal.
+    const isNextHighlighted = isRevealed && willBeRevealed;
 
     return (
         <View style={[styles.row, {gap}]}>
@@ -40,14 +46,14 @@ export function HostButtons(): ReactElement {
                 label={t('master.reveal')}
                 icon="eye"
                 hue="green"
-                isDisabled={isRevealed || pendingActions.includes('reveal')}
+                isDisabled={willBeRevealed}
                 onPress={() => enqueueAction('reveal')}
                 style={styles.button}
             />
             <Button
                 label={t('master.next')}
                 icon="arrow-right"
-                hue={isRevealed && !pendingActions.includes('next') ? 'green' : undefined}
+                hue={isNextHighlighted ? 'green' : undefined}
                 onPress={handleNextPress}
                 style={styles.button}
             />

@@ -1,9 +1,9 @@
 import {within} from '@testing-library/react-native';
 import {HUES} from '../../../src/styles/colors';
-import {pressInOneFrame, startQuizWithTarget} from '../../app/puzzleActions';
+import {startQuizWithTarget} from '../../app/puzzleActions';
 import {getLabels, getOutcomes} from '../../app/puzzleQueries';
 import {advanceTime, getScreen} from '../../app/renderApp';
-import {getStoredSession, pressControl} from '../../app/userActions';
+import {getStoredSession, pressControl, pressInOneFrame} from '../../app/userActions';
 
 function getCards(foodId: string) {
     const cards = getScreen().getAllByTestId(/^card-/);

@@ -1,11 +1,11 @@
 import {act, fireEvent} from '@testing-library/react-native';
-import {pressInOneFrame} from '../../app/puzzleActions';
 import {advanceTime, getScreen, renderApp} from '../../app/renderApp';
 import {
     answerQuestions,
     getOption,
     getStoredSession,
     pressControl,
+    pressInOneFrame,
     pressSystemBack,
     startQuiz,
 } from '../../app/userActions';

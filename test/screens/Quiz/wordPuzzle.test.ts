@@ -1,9 +1,9 @@
 import {within} from '@testing-library/react-native';
 import {Card} from '../../../src/components/Card';
-import {pressInOneFrame, pressTestIds, startQuizWithTarget} from '../../app/puzzleActions';
+import {pressTestIds, startQuizWithTarget} from '../../app/puzzleActions';
 import {getLabels, getOutcomes} from '../../app/puzzleQueries';
 import {advanceTime, getScreen} from '../../app/renderApp';
-import {pressControl} from '../../app/userActions';
+import {pressControl, pressInOneFrame} from '../../app/userActions';
 
 function getTrayTiles(text: string) {
     return getScreen()

@@ -1,8 +1,7 @@
 import {act, fireEvent} from '@testing-library/react-native';
 import {getFood} from '../../../src/data/foods';
-import {pressInOneFrame} from '../../app/puzzleActions';
 import {advanceTime, getScreen, renderApp} from '../../app/renderApp';
-import {getStoredSession, getTargetFood, pressControl, startQuiz} from '../../app/userActions';
+import {getStoredSession, getTargetFood, pressControl, pressInOneFrame, startQuiz} from '../../app/userActions';
 
 async function openTeams(secondTeamName = 'B') {
     const services = await renderApp();
@@ -80,6 +79,15 @@ it('disables Reveal in the render that its press causes', async () => {
     expect(getScreen().getByLabelText('Reveal')).toBeDisabled();
 });
 
+it('enables Reveal in the render that a press on Next causes', async () => {
+    await startGame();
+    await pressControl('Reveal');
+
+    fireEvent.press(getScreen().getByLabelText('Next'));
+
+    expect(getScreen().getByLabelText('Reveal')).toBeEnabled();
+});
+
 it('enables Reveal again for the next food', async () => {
     await startGame();
     await pressControl('Reveal');
@@ -96,6 +104,16 @@ it('speaks the next name when Next and then Reveal are pressed in one frame', as
     await advanceTime(100);
 
     expect(services.speechSynthesizer.spokenTexts).toEqual([getSecondFoodName(services)]);
+});
+
+it('speaks the current name when Reveal and then Next are pressed in one frame', async () => {
+    const services = await startGame();
+    const targetName = getTargetFood(services).names.en;
+
+    await pressInOneFrame([getScreen().getByLabelText('Reveal'), getScreen().getByLabelText('Next')]);
+    await advanceTime(100);
+
+    expect(services.speechSynthesizer.spokenTexts).toEqual([targetName]);
 });
 
 it('hides the next name when Reveal and then Next are pressed in one frame', async () => {

@@ -5,13 +5,13 @@ import {selectActivePhase} from '../../store/sessionSelectors';
 
 type HostAction = 'reveal' | 'next';
 
-type ActionQueue = {pendingActions: HostAction[]; enqueueAction: (action: HostAction) => void};
+type HostActionQueue = {lastPendingAction: HostAction | undefined; enqueueAction: (action: HostAction) => void};
 
 /**
  * Lets a button paint its new state before its handler updates the store and the rest of the screen. It runs one action
  * per render, in order, so that each handler sees the result of the one before.
  */
-export function useActionQueue(handlers: Record<HostAction, () => void>): ActionQueue {
+export function useHostActionQueue(handlers: Record<HostAction, () => void>): HostActionQueue {
     const isSessionActive = useAppSelector(state => selectActivePhase(state) !== null);
     const [pendingActions, setPendingActions] = useState<HostAction[]>([]);
 
@@ -26,5 +26,5 @@ export function useActionQueue(handlers: Record<HostAction, () => void>): Action
 
     useReportAfterPaint(pendingActions.length > 0 ? pendingActions : null, runFirstAction, !isSessionActive);
 
-    return {pendingActions, enqueueAction};
+    return {lastPendingAction: pendingActions.at(-1), enqueueAction};
 }
