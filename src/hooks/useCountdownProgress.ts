@@ -1,7 +1,7 @@
 import {useEffect, useState} from 'react';
 import {useServices} from '../services/useServices';
 
-/** Every other frame at 60 Hz. A render on every frame would keep the JavaScript thread busy and delay taps. */
+/** Every other frame at 60 Hz. In the tap benchmark, an update on every frame delays the taps made meanwhile. */
 const UPDATE_INTERVAL_MS = 32;
 
 /** The fraction of `durationMs` that has passed since mount, not counting pauses. */
