@@ -37,8 +37,6 @@ export function HostButtons(): ReactElement {
     });
     const handleNextPress = useThrottledPress(() => enqueueAction('next'));
     const willBeRevealed = lastPendingAction ? lastPendingAction === 'reveal' : isRevealed;
-    // Waiting for `isRevealed` keeps Next out of the first frame of a press on Reveal.
-    const isNextHighlighted = isRevealed && willBeRevealed;
 
     return (
         <View style={[styles.row, {gap}]}>
@@ -53,7 +51,7 @@ export function HostButtons(): ReactElement {
             <Button
                 label={t('master.next')}
                 icon="arrow-right"
-                hue={isNextHighlighted ? 'green' : undefined}
+                hue={isRevealed ? 'green' : undefined}
                 onPress={handleNextPress}
                 style={styles.button}
             />
