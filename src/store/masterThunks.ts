@@ -1,20 +1,11 @@
 import type {SessionConfig} from '../entities/SessionConfig';
 import type {AppThunk} from './createStore';
-import {markAnswerRevealed} from './liveSessionSlice';
 import {selectContinuationPlan, selectHasUnshownFoods, selectLiveSession, selectSessionMode} from './sessionSelectors';
-import {advanceQuestion, finishSession, replaceSession, startSession} from './sessionThunks';
+import {finishSession, replaceSession, startSession} from './sessionThunks';
 
 export function startMasterSession(config: SessionConfig, teamNames: string[]): AppThunk {
     const trimmedNames = teamNames.map(name => name.trim());
     return startSession(config, trimmedNames);
-}
-
-/** Works with or without a reveal, and finishes the session after the last food. */
-export function showNextFood(): AppThunk {
-    return dispatch => {
-        dispatch(markAnswerRevealed());
-        dispatch(advanceQuestion());
-    };
 }
 
 /** Finishes at any question, which only Quiz Master allows. */

@@ -82,13 +82,16 @@ export function finishSession(): AppThunk {
     };
 }
 
-/** Leaves the feedback phase for the next question, or finishes the session after the last one. */
+/** Shows the next question, or finishes the session after the last one. Only Quiz Master can skip the feedback phase. */
 export function advanceQuestion(): AppThunk {
     return (dispatch, getState, {getTime}) => {
-        if (selectActivePhase(getState()) !== 'feedback') {
+        const state = getState();
+        const phase = selectActivePhase(state);
+        const canAdvance = phase === 'feedback' || (phase === 'answering' && selectSessionMode(state).kind === 'host');
+        if (!canAdvance) {
             return;
         }
-        if (isLastQuestion(selectLiveSession(getState()))) {
+        if (isLastQuestion(selectLiveSession(state))) {
             dispatch(finishSession());
         } else {
             dispatch(showNextQuestion({timeMs: getTime()}));

@@ -4,7 +4,6 @@ import {resetProgress} from '../../src/store/actions';
 import type {AppStore} from '../../src/store/createStore';
 import {recordDuelPoint} from '../../src/store/duelThunks';
 import {addTeamPoints} from '../../src/store/liveSessionSlice';
-import {showNextFood} from '../../src/store/masterThunks';
 import {changeSettings} from '../../src/store/profileSlice';
 import {selectCurrentLevel} from '../../src/store/progressSelectors';
 import {selectCurrentTargetId, selectSessionMode} from '../../src/store/sessionSelectors';
@@ -47,7 +46,7 @@ export function dispatchStep(store: AppStore, step: Step) {
         case 'answerTarget':
             return dispatchAnswer(store, step.isCorrect, step.side);
         case 'advanceQuestion':
-            return dispatch(selectSessionMode(getState()).kind === 'host' ? showNextFood() : advanceQuestion());
+            return dispatch(advanceQuestion());
         case 'buyHint':
             return dispatch(buyHint());
         case 'pauseSession':

@@ -1,13 +1,8 @@
 import type {AppStore} from '../../src/store/createStore';
 import {addTeamPoints, markAnswerRevealed} from '../../src/store/liveSessionSlice';
-import {
-    continueMasterSession,
-    finishMasterSession,
-    showNextFood,
-    startMasterSession,
-} from '../../src/store/masterThunks';
+import {continueMasterSession, finishMasterSession, startMasterSession} from '../../src/store/masterThunks';
 import {selectHasUnshownFoods, selectTeams} from '../../src/store/sessionSelectors';
-import {restartSession} from '../../src/store/sessionThunks';
+import {advanceQuestion, restartSession} from '../../src/store/sessionThunks';
 import {getDifficulties} from '../fixtures/syntheticCatalog';
 import {createModeConfig, getLiveSession, launchSession, launchStore, QUIZ_CONFIG} from './storeHelpers';
 
@@ -21,7 +16,7 @@ async function launchBerriesSession(profile = {}) {
 }
 
 function showAllFoods(store: AppStore) {
-    getLiveSession(store).questions.forEach(() => store.dispatch(showNextFood()));
+    getLiveSession(store).questions.forEach(() => store.dispatch(advanceQuestion()));
 }
 
 it('stores the teams with trimmed names and their scores', async () => {
@@ -54,9 +49,17 @@ it('enters the feedback phase on Reveal', async () => {
 it('shows the next food without a reveal', async () => {
     const {store} = await launchBerriesSession();
 
-    store.dispatch(showNextFood());
+    store.dispatch(advanceQuestion());
 
     expect(getLiveSession(store)).toMatchObject({questionIndex: 1, phase: 'answering'});
+});
+
+it('does not reveal the last food when it is skipped', async () => {
+    const {store} = await launchBerriesSession();
+
+    showAllFoods(store);
+
+    expect(getLiveSession(store)).toMatchObject({session: {status: 'finished'}, phase: 'answering'});
 });
 
 it('counts a play without coins or stars after the last food', async () => {
@@ -78,7 +81,7 @@ it('does not count a session that finishes on its first food', async () => {
 
 it('counts a session that finishes on its second food', async () => {
     const {store} = await launchBerriesSession();
-    store.dispatch(showNextFood());
+    store.dispatch(advanceQuestion());
 
     store.dispatch(finishMasterSession());
 

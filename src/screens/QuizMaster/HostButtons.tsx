@@ -6,11 +6,12 @@ import {useFoodLabels} from '../../hooks/useFoodLabels';
 import {useScreenSize} from '../../hooks/useScreenSize';
 import {useSpeech} from '../../hooks/useSpeech';
 import {useThrottledPress} from '../../hooks/useThrottledPress';
+import {isLastQuestion} from '../../rules/sessionState';
 import {useServices} from '../../services/useServices';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {markAnswerRevealed} from '../../store/liveSessionSlice';
-import {showNextFood} from '../../store/masterThunks';
-import {selectCurrentTargetId, selectIsFeedbackPhase} from '../../store/sessionSelectors';
+import {selectCurrentTargetId, selectIsFeedbackPhase, selectLiveSession} from '../../store/sessionSelectors';
+import {advanceQuestion} from '../../store/sessionThunks';
 import {useHostActionQueue} from './useHostActionQueue';
 
 /** Reveal and Next. */
@@ -18,11 +19,12 @@ export function HostButtons(): ReactElement {
     const {t} = useTranslation();
     const dispatch = useAppDispatch();
     const {gap} = useScreenSize();
-    const {accessibility} = useServices();
+    const {accessibility, narrator} = useServices();
     const {narratePhrases} = useSpeech();
     const getFoodLabels = useFoodLabels();
     const targetId = useAppSelector(selectCurrentTargetId);
     const isRevealed = useAppSelector(selectIsFeedbackPhase);
+    const isLastFood = useAppSelector(state => isLastQuestion(selectLiveSession(state)));
 
     function revealName(): void {
         const {name} = getFoodLabels(targetId);
@@ -31,13 +33,17 @@ export function HostButtons(): ReactElement {
         narratePhrases([name]);
     }
 
-    const {lastPendingAction, enqueueAction} = useHostActionQueue({
-        reveal: revealName,
-        next: () => dispatch(showNextFood()),
-    });
-    const handleNextPress = useThrottledPress(() => enqueueAction('next'));
-    const willBeRevealed = lastPendingAction ? lastPendingAction === 'reveal' : isRevealed;
+    function showNextFood(): void {
+        narrator.stopSpeaking();
+        dispatch(advanceQuestion());
+    }
 
+    const {lastPendingAction, enqueueAction} = useHostActionQueue({reveal: revealName, next: showNextFood});
+    const handleNextPress = useThrottledPress(() => enqueueAction('next'));
+    const willShowNextFood = lastPendingAction === 'next' && !isLastFood;
+    const willBeRevealed = lastPendingAction === 'reveal' || (isRevealed && !willShowNextFood);
+
+    // Next's hue waits for `isRevealed`, so that the first frame of a press recolours only Reveal.
     return (
         <View style={[styles.row, {gap}]}>
             <Button

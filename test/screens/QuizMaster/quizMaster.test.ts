@@ -16,6 +16,13 @@ async function startGame(secondTeamName) {
     return services;
 }
 
+async function advanceToLastFood() {
+    await startGame();
+    for (let pressIndex = 0; pressIndex < 9; pressIndex++) {
+        await pressControl('Next');
+    }
+}
+
 function getSecondFoodName(services) {
     return getFood(getStoredSession(services).questionIds[1]).names.en;
 }
@@ -86,6 +93,25 @@ it('enables Reveal in the render that a press on Next causes', async () => {
     fireEvent.press(getScreen().getByLabelText('Next'));
 
     expect(getScreen().getByLabelText('Reveal')).toBeEnabled();
+});
+
+it('keeps Reveal disabled when Next is pressed after the last reveal', async () => {
+    await advanceToLastFood();
+    await pressControl('Reveal');
+
+    fireEvent.press(getScreen().getByLabelText('Next'));
+
+    expect(getScreen().getByLabelText('Reveal')).toBeDisabled();
+});
+
+it('stops speaking the name on Next', async () => {
+    const services = await startGame();
+    services.speechSynthesizer.holdUtterances();
+    await pressControl('Reveal');
+
+    await pressControl('Next');
+
+    expect(services.speechSynthesizer.isSpeaking).toBe(false);
 });
 
 it('enables Reveal again for the next food', async () => {
